@@ -8,7 +8,8 @@ const ASSETS = new URL('../../../apps/mobile/assets/', import.meta.url);
 const SKY =
   '<linearGradient id="sky" x1="1" y1="0" x2="0" y2="1"><stop stop-color="#A9CEFF"/><stop offset="1" stop-color="#5C9FFF"/></linearGradient>';
 
-const sky = (cornerRadius: number) => `<rect width="100" height="100" rx="${cornerRadius}" fill="url(#sky)"/>`;
+const sky = (cornerRadius: number) =>
+  `<rect width="100" height="100" rx="${cornerRadius}" fill="url(#sky)"/>`;
 
 type Icon = {
   file: string;
@@ -26,7 +27,12 @@ const ADAPTIVE_SHARE = 60;
 const ICONS: Icon[] = [
   { file: 'icon.png', pixels: 1024, mark: drawBrandMark(), share: 84, ground: sky(0), opaque: true },
   { file: 'adaptive-icon.png', pixels: 1024, mark: drawBrandMark(), share: ADAPTIVE_SHARE },
-  { file: 'adaptive-icon-monochrome.png', pixels: 1024, mark: drawBrandMark('#FFFFFF'), share: ADAPTIVE_SHARE },
+  {
+    file: 'adaptive-icon-monochrome.png',
+    pixels: 1024,
+    mark: drawBrandMark('#FFFFFF'),
+    share: ADAPTIVE_SHARE,
+  },
   { file: 'splash-icon.png', pixels: 1024, mark: drawBrandMark(), share: 78, ground: sky(50) },
   { file: 'notification-icon.png', pixels: 96, mark: drawBrandMark('#FFFFFF'), share: 100 },
   { file: 'favicon.png', pixels: 64, mark: drawBrandMark(), share: 94, ground: sky(22) },

@@ -1,14 +1,60 @@
-import { drawBrandMark } from './brand/mark.ts';
+import { drawBird, drawSilhouette } from './bird.ts';
 import type { Drawing } from './drawing.ts';
+import { isKeyOf } from './keys.ts';
+import type { Plan } from './plans/plan.ts';
+import { parsePlumage } from './plumage.ts';
+import { SPECIES } from './species/index.ts';
 
-export function drawGroupSilhouette(_group: string, colour = '#2B5FA8'): Drawing {
-  return drawBrandMark(colour);
+/** The species whose outline stands for its group. */
+const EMBLEMS = {
+  wildfowl: 'anas-platyrhynchos',
+  gamebirds: 'phasianus-colchicus',
+  divers: 'podiceps-cristatus',
+  herons: 'ardea-cinerea',
+  seabirds: 'morus-bassanus',
+  pigeons: 'columba-palumbus',
+  swallows: 'hirundo-rustica',
+  woodpeckers: 'dendrocopos-major',
+  waders: 'limosa-limosa',
+  gulls: 'larus-argentatus',
+  raptors: 'buteo-buteo',
+  owls: 'asio-otus',
+  crows: 'corvus-corone',
+  warblers: 'acrocephalus-scirpaceus',
+  finches: 'fringilla-coelebs',
+  thrushes: 'turdus-merula',
+  larks: 'galerida-cristata',
+  tits: 'parus-major',
+};
+
+const BACKDROPS: Record<Plan['habitat'], string> = {
+  wood: '#DCEBD5',
+  field: '#F3E4C8',
+  marsh: '#D2E8E2',
+  water: '#CFE1F5',
+  sky: '#DAE9FB',
+  dusk: '#DFDCF0',
+};
+
+const emblemOf = (group: string) => `@${isKeyOf(EMBLEMS, group) ? EMBLEMS[group] : EMBLEMS.tits}`;
+
+// Lists redraw the same birds as they scroll; the catalogue bounds the size of this.
+const drawn = new Map<string, Drawing>();
+
+export function drawGroupSilhouette(group: string, colour = '#2B5FA8'): Drawing {
+  return drawSilhouette(parsePlumage(emblemOf(group)), colour);
 }
 
-export function drawSpecies(_speciesId: string, group: string): Drawing {
-  return drawGroupSilhouette(group);
+/** A square drawing that fits its inscribed circle. An unknown species gets its group's silhouette. */
+export function drawSpecies(speciesId: string, group: string): Drawing {
+  const description = SPECIES.get(speciesId);
+  if (!description) return drawGroupSilhouette(group);
+  const drawing = drawn.get(speciesId) ?? drawBird(parsePlumage(description));
+  drawn.set(speciesId, drawing);
+  return drawing;
 }
 
-export function backdropOf(_speciesId: string, _group: string): string {
-  return '#DCE8F7';
+/** A pastel ground for the species' drawing. */
+export function backdropOf(speciesId: string, group: string): string {
+  return BACKDROPS[parsePlumage(SPECIES.get(speciesId) ?? emblemOf(group)).plan.habitat];
 }

@@ -21,8 +21,14 @@ const inFullColour: Layer[] = [
     shapes: [
       { d: LEGS, stroke: INK, strokeWidth: 2.2 },
       { d: BODY, fill: '#FFFFFF' },
-      { d: 'M34 76.2C46 78.5 56 76 64 68L70 75.1C64.1 78.6 57.4 80.5 50 80.5C44 80.5 38.5 79 34 76.2Z', fill: '#DCE8FA' },
-      { d: 'M44.8 33C45.5 34.8 45.9 36.6 46 38.5C46.3 43 48.5 45.5 53 47L44 50C41.5 45 41 39 42 33Z', fill: '#DCE8FA' },
+      {
+        d: 'M34 76.2C46 78.5 56 76 64 68L70 75.1C64.1 78.6 57.4 80.5 50 80.5C44 80.5 38.5 79 34 76.2Z',
+        fill: '#DCE8FA',
+      },
+      {
+        d: 'M44.8 33C45.5 34.8 45.9 36.6 46 38.5C46.3 43 48.5 45.5 53 47L44 50C41.5 45 41 39 42 33Z',
+        fill: '#DCE8FA',
+      },
       { d: VENT, fill: '#F79A3E' },
       { d: CAP_AND_CREST, fill: INK },
       { d: BILL_AND_BIB, fill: INK },

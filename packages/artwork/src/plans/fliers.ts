@@ -1,0 +1,82 @@
+import type { Plan } from './plan.ts';
+
+const swallow = {
+  head: ['round', 20, 0, 7.4, 0],
+  eye: 0.16,
+  bill: ['cone', 0.45, 0.3, 0],
+  back: '27,-5.8 29.5,-6.4 33,-7 40,-7.2 48,-6 55,-4.2 62,-2.8',
+  front: '19,7.4 23,8.4 29,9.2 38,9.2 47,7.6 55,5 62,2.8',
+  leadingEdge: '29,-3 26.6,-13 28,-23 40,-38 61,-50',
+  trailingEdge: '47,-3 46,-12 45.6,-21 51,-35 61.4,-49.4',
+  tail: ['forked', 0, 19, 16],
+  turn: 32,
+  habitat: 'sky',
+} satisfies Plan;
+
+const shearwater = {
+  head: ['sloped', 20, 0, 6, 0],
+  eye: 0.15,
+  bill: ['saw', 1.25, 0.46, 0],
+  back: '26.4,-4.6 29,-5 33,-5.8 40,-6.4 48,-5.8 56,-4.2 63,-2.8',
+  front: '20,5.8 24,6.6 30,7.6 39,8.2 48,7.2 56,5 63,2.8',
+  leadingEdge: '34,-3 32.4,-14 30.6,-27 36,-42 49,-57',
+  trailingEdge: '50,-3 47.4,-14 45,-26 45.6,-41 49.6,-56.6',
+  tail: ['rounded', 0, 11, 9],
+  turn: 28,
+  habitat: 'water',
+} satisfies Plan;
+
+export const FLIER_PLANS = {
+  swallow,
+  shearwater,
+  swift: {
+    ...swallow,
+    head: ['round', 21, 0, 6.2, 0],
+    bill: ['cone', 0.32, 0.28, 0.1],
+    back: '27,-5 29.5,-5.4 33,-5.8 40,-5.8 47,-5 54,-3.6 60,-2.4',
+    front: '20.5,6.2 24,6.8 30,7.2 38,7 46,5.8 54,4 60,2.4',
+    leadingEdge: '28,-3 27,-10 29.6,-20 43,-38 68,-52',
+    trailingEdge: '42,-3 41,-9 42.4,-17 51,-33 68.2,-51.4',
+    tail: ['forked', 0, 18, 10],
+  },
+  petrel: {
+    ...swallow,
+    bill: ['saw', 0.75, 0.36, 0],
+    leadingEdge: '30,-3 27.6,-13 26.6,-23 35,-37 52,-48',
+    trailingEdge: '48,-3 47,-12 46,-21 48.6,-34 52.6,-47.4',
+    tail: ['square', 0, 15, 13],
+    turn: 14,
+    habitat: 'water',
+  },
+  skua: {
+    ...shearwater,
+    bill: ['gull', 1, 0.48, 0],
+    leadingEdge: '33,-3 30.6,-13 28,-25 37,-41 55,-54',
+    trailingEdge: '51,-3 48.6,-13 46,-23 48.4,-38 55.4,-53.4',
+    tail: ['pinned', 0, 13, 11],
+    turn: 18,
+  },
+  gannet: {
+    ...shearwater,
+    head: ['wedge', 15, 0, 5.4, 0],
+    bill: ['cone', 1.9, 0.8, 0],
+    back: '21,-3.8 26,-4.2 33,-5.6 40,-6.4 48,-5.8 56,-4.4 63,-3',
+    front: '16,5 23,5.8 30,7 39,8 48,7.2 56,5 63,3',
+    tail: ['pointed', 0, 19, 8],
+    turn: -28,
+  },
+  kite: {
+    ...shearwater,
+    head: ['flat', 23, 0, 6, 0],
+    eye: 0.17,
+    bill: ['hook', 0.65, 0.66, 0],
+    back: '29,-4.6 31,-5.2 34,-6 41,-6.6 48,-6 55,-4.6 60,-3.6',
+    front: '23,6 26,6.6 31,7.4 39,7.8 47,7 55,5 60,3.6',
+    leadingEdge: '33,-3 31,-14 27.6,-27 29,-40 33,-56',
+    trailingEdge: '53,-3 53.4,-14 52,-26 50,-37 53,-49',
+    fingered: true,
+    tail: ['square', 0, 24, 14],
+    turn: 38,
+    habitat: 'sky',
+  },
+} satisfies Record<string, Plan>;
