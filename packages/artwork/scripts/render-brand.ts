@@ -25,7 +25,7 @@ type Icon = {
 const ADAPTIVE_SHARE = 60;
 
 const ICONS: Icon[] = [
-  { file: 'icon.png', pixels: 1024, mark: drawBrandMark(), share: 84, ground: sky(0), opaque: true },
+  { file: 'icon.png', pixels: 1024, mark: drawBrandMark(), share: 88, ground: sky(0), opaque: true },
   { file: 'adaptive-icon.png', pixels: 1024, mark: drawBrandMark(), share: ADAPTIVE_SHARE },
   {
     file: 'adaptive-icon-monochrome.png',

@@ -1,7 +1,7 @@
+import { backdropFor } from './backdrop.ts';
 import { drawBird, drawSilhouette } from './bird.ts';
 import type { Drawing } from './drawing.ts';
 import { isKeyOf } from './keys.ts';
-import type { Plan } from './plans/plan.ts';
 import { parsePlumage } from './plumage.ts';
 import { SPECIES } from './species/index.ts';
 
@@ -27,15 +27,6 @@ const EMBLEMS = {
   tits: 'parus-major',
 };
 
-const BACKDROPS: Record<Plan['habitat'], string> = {
-  wood: '#DCEBD5',
-  field: '#F3E4C8',
-  marsh: '#D2E8E2',
-  water: '#CFE1F5',
-  sky: '#DAE9FB',
-  dusk: '#DFDCF0',
-};
-
 const emblemOf = (group: string) => `@${isKeyOf(EMBLEMS, group) ? EMBLEMS[group] : EMBLEMS.tits}`;
 
 // Lists redraw the same birds as they scroll; the catalogue bounds the size of this.
@@ -56,5 +47,5 @@ export function drawSpecies(speciesId: string, group: string): Drawing {
 
 /** A pastel ground for the species' drawing. */
 export function backdropOf(speciesId: string, group: string): string {
-  return BACKDROPS[parsePlumage(SPECIES.get(speciesId) ?? emblemOf(group)).plan.habitat];
+  return backdropFor(parsePlumage(SPECIES.get(speciesId) ?? emblemOf(group)));
 }

@@ -46,6 +46,7 @@ export const PALETTE = {
   grass: '#5CAD48',
   moss: '#8C9C48',
   olive: '#858150',
+  khaki: '#94805A',
   green: '#1B8059',
   pine: '#24584A',
   teal: '#15899A',

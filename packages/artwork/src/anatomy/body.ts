@@ -9,11 +9,17 @@ import type { Skeleton } from './skeleton.ts';
 
 const BELLY_SHADOW = 'b2,1.1! b3,0.92 b4,0.82 b5,0.68 b6.6,0.4! b6.6,1.4! b2,1.3!';
 
-/** Cuts paints to an outline. A part with white in it gets a faint rim, to hold its shape on white. */
-export function clipped(outline: Figure[], paints: Paint[]): Sketch {
-  const rim: Paint = { figures: outline, colour: SCENERY.shade, width: 1.1, closed: true, opacity: 0.17 };
-  return { clip: outline, paints: paints.some(({ colour }) => isPale(colour)) ? [...paints, rim] : paints };
+/** Cuts paints to an outline. Pale `edgeColours` bring a faint rim, which holds the shape on white. */
+export function clipped(
+  outline: Figure[],
+  paints: Paint[],
+  edgeColours = paints.map(({ colour }) => colour),
+): Sketch {
+  return { clip: outline, paints: [...paints, ...rim(outline, edgeColours)] };
 }
+
+export const rim = (figures: Figure[], edgeColours: string[]): Paint[] =>
+  edgeColours.some(isPale) ? [{ figures, colour: SCENERY.shade, width: 1, closed: true, opacity: 0.26 }] : [];
 
 export function sketchBody({ colours }: Plumage, { outline, body, region }: Skeleton): Sketch {
   const marks = Object.entries(colours).flatMap(([mark, colour]) => {

@@ -15,6 +15,7 @@ const bothSides = (half: string): Figure[] =>
 
 const DISC = bothSides('-0.01,-0.36! 0.36,-0.64 0.8,-0.38 0.86,0.16 0.52,0.62 -0.01,0.8!');
 const EYEBROWS = bothSides('0.04,0.1! 0.16,-0.32 0.66,-0.46! 0.26,-0.24');
+const FROWN = '-0.72,-0.18! -0.36,-0.36 0.04,-0.36! -0.36,-0.27';
 const OWL_BILL = '-0.06,0.06 0.04,0.22 -0.06,0.5! -0.16,0.22';
 
 export function eyeFigures({ plan, sizes }: Plumage, { head }: Skeleton, share = 1, offset = 0): Figure[] {
@@ -37,13 +38,15 @@ function paintOwlFace({ colours, backColour }: Plumage, { head }: Skeleton): Pai
 
 export function paintFace(plumage: Plumage, skeleton: Skeleton): Paint[] {
   const { eye, eyering } = plumage.colours;
+  const frowns = plumage.plan.head[0] === 'flat' && plumage.plan.bill[0] === 'hook';
   const eyes = (share: number, offset = 0) => eyeFigures(plumage, skeleton, share, offset);
   return [
     ...(plumage.plan.head[0] === 'frontal' ? paintOwlFace : paintBill)(plumage, skeleton),
     // Without a faint ring, a dark eye would vanish in a dark head.
-    ...(eyering ? fill(eyes(1.42), eyering) : fill(eyes(1.22), eye ? PUPIL : PALETTE.white, 0.32)),
+    ...(eyering ? fill(eyes(1.34), eyering) : fill(eyes(1.22), eye ? PUPIL : PALETTE.white, 0.32)),
     ...fill(eyes(1.08), eye),
     ...fill(eyes(eye ? 0.6 : 1), PUPIL),
     ...fill(eyes(eye ? 0.2 : 0.28, 0.32), PALETTE.white),
+    ...(frowns ? fill(place(skeleton.head, FROWN), PUPIL, 0.7) : []),
   ];
 }

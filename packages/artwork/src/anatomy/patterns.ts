@@ -42,17 +42,17 @@ export const BODY_PATTERNS = {
   streaks: streaks([1.4, 4.6, 0.55, 0.97], 6, 4),
   necklace: fineStreaks([1.1, 2.9, 0.45, 1], 4, 6),
   flankstreaks: streaks([2.6, 5, 0.64, 0.9], 4, 2),
-  backstreaks: streaks([1.5, 4, 0.02, 0.36], 4, 3),
+  backstreaks: streaks([1.7, 4, 0.02, 0.36], 4, 3),
   neckstreaks: fineStreaks([0.3, 2.6, 0.1, 1], 6, 5),
   spots: spots([1.3, 4.6, 0.52, 0.99], 7, 5),
   speckles: specks([0.8, 5.6, 0.03, 1], 9, 7),
   bars: bars([1.5, 5, 0.45, 1.02], 11, 4),
-  flankbars: scatter(BAR, 1.5, 9)([3, 5.1, 0.64, 0.82], 7, 1),
+  flankbars: scatter(BAR, 1.4, 7.5)([3, 5, 0.68, 0.78], 8, 1),
 };
 
 /** Repeated markings, in the frame of a folded wing. */
 export const WING_PATTERNS = {
-  scales: scatter(FEATHER, 6.2, 2.4)([0.06, 0.66, -0.48, 0.42], 6, 4),
+  scales: scatter(FEATHER, 5.8, 2)([0.06, 0.66, -0.48, 0.42], 6, 4),
   dashes: scatter(STREAK, 6, 1.5)([0.04, 0.36, -0.5, 0.1], 3, 3),
   dots: scatter(SPOT, 1.6, 1.3)([0.05, 0.7, -0.46, 0.44], 7, 5),
   ripples: bars([0.06, 0.7, -0.5, 0.48], 8, 4),

@@ -5,7 +5,13 @@ import type { Stance } from '../plans/plan.ts';
 
 type Prop = [figures: string, colour: string, opacity?: number];
 
-const SHADOW: Prop[] = [['-20,1.2! 0,-1.2 22,1.2! 0,3.6', SCENERY.shade, 0.12]];
+const SHADOW: Prop[] = [
+  [
+    '-20,1.2 -19.3,0.6 -14,-0.5 0,-1.2 14,-0.5 19.3,0.6 20,1.2 19.3,1.8 14,2.9 0,3.6 -14,2.9 -19.3,1.8',
+    SCENERY.shade,
+    0.12,
+  ],
+];
 
 /** What a bird stands on, around the point between its feet. */
 const PERCHES: Record<Stance, Prop[]> = {
@@ -26,9 +32,9 @@ const PERCHES: Record<Stance, Prop[]> = {
   ],
   rock: [['-19,9! -15,2.5 -8,0.4 6,0.4 13,3 17,9! 0,10', SCENERY.rock]],
   trunk: [
-    ['-11,-34! -6,-37! -1.5,-33! 0,0 1.5,40! -5,41.5 -12,40! -11,0', SCENERY.bark],
+    ['-13,-24! -9,-28! -6,-24.5! -1.5,-27! 0,0 4.5,41! -4,42.5 -13,40! -12.5,0', SCENERY.bark],
     [
-      '-7,-28! -6,-19 -7,-10! -7.6,-19|-4,6! -3,15 -3.6,25! -4.6,15|-8.5,16! -7.6,25 -8.4,35! -9.2,25',
+      '-7,-19! -6,-10 -7,-1! -7.6,-10|-4,6! -3,15 -3.6,25! -4.6,15|-8.5,16! -7.6,25 -8.4,35! -9.2,25',
       SCENERY.wood,
     ],
   ],

@@ -6,6 +6,7 @@ import {
   frameAt,
   parsePoint,
   point,
+  pointAt,
   times,
   type Figure,
   type Frame,
@@ -29,6 +30,8 @@ export type Skeleton = {
   head: Frame;
   /** x is 0 behind the head, 2 at the shoulder and 6 at the tail; y is 0 on the back and 1 in front. */
   body: Frame;
+  /** x runs from 0 at the root to 1 at the tip. */
+  tail: Frame;
   /** The middle of the bill's base, in the head's frame. */
   billBase: Point;
   outline: Figure;
@@ -42,8 +45,24 @@ const TRUNK_RIBS = 5;
 export function buildSkeleton({ plan, sizes }: Plumage): Skeleton {
   const [skull, x, y, radius, tilt] = plan.head;
   const head = frameAt(point(x, y), tilt, radius);
-  const [back, front] = [figure(plan.back), figure(plan.front)];
-  const ribs = frameBetween(back, front);
+  const back = figure(plan.back);
+  // A raised tail hinges on the rump, and swings the underside out behind it.
+  const rump = pointAt(back, back.length - 1);
+  const hinge = frameAt(rump, -(sizes.cock ?? 0) * 0.75, 1);
+  const swung = (edge: Figure) =>
+    edge.map((each, index) =>
+      index < edge.length - 1 ? each : hinge(point(each.x - rump.x, each.y - rump.y)),
+    );
+  const front = swung(figure(plan.front.replace(/\(.*\)/, '')));
+  const underside = swung(figure(plan.front.replace(/[()]/g, '')));
+  const tailAngle = plan.tail[1] - (sizes.cock ?? 0);
+  const tailLength = plan.tail[2] * (sizes.tail ?? 1);
+  // One more rib lies along the tail, so that the coverts taper onto it however it is held.
+  const ontoTail = (edge: Figure) => [
+    ...edge,
+    frameAt(pointAt(edge, edge.length - 1), tailAngle, Math.min(14, tailLength * 0.7))(point(1, 0)),
+  ];
+  const ribs = frameBetween(ontoTail(back), ontoTail(front));
   const neckRibs = back.length - TRUNK_RIBS;
   const toRib = (local: Point): Point => ({
     ...local,
@@ -62,7 +81,8 @@ export function buildSkeleton({ plan, sizes }: Plumage): Skeleton {
     ...(skull === 'frontal' ? [] : face.slice(skull === 'wedge' ? 1 : 0)),
     ...figure(SKULLS[skull].crown),
   ];
-  const outline = [...profile.map(head), ...back, body(point(6.22, 0.5)), ...[...front].reverse()];
+  const outline = [...profile.map(head), ...back, body(corner(6.5, 0.62)), ...underside.reverse()];
+  const tail = frameAt(body(point(6, 0.5)), tailAngle, tailLength, plan.tail[3]);
 
   // An edge that passes several ribs gets a point at each, so that it follows a bent neck.
   const trace = (word: string, previous = ''): Figure => {
@@ -81,5 +101,5 @@ export function buildSkeleton({ plan, sizes }: Plumage): Skeleton {
         .flatMap((word, index, words) => trace(word, words[index - 1])),
     );
 
-  return { head, body, billBase, outline, region };
+  return { head, body, tail, billBase, outline, region };
 }

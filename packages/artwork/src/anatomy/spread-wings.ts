@@ -26,9 +26,9 @@ const QUILLS = times(10, (index) => [
 ]);
 
 const FINGERS = times(5, (index) => [
-  point(3.96, (index + 0.12) / 5),
-  point(3.96, (index + 0.52) / 5),
-  corner(3.25, (index + 1) / 5),
+  corner(4, (index + 0.3) / 5),
+  point(3.8, (index + 0.68) / 5),
+  corner(3.3, (index + 1) / 5),
 ]).flat();
 
 export function sketchSpreadWings({ colours, backColour }: Plumage, plan: Flying): Sketch {

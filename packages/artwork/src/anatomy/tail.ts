@@ -1,4 +1,4 @@
-import { distance, frameAt, place, point, times, type Frame } from '../geometry/points.ts';
+import { distance, place, point, times } from '../geometry/points.ts';
 import { fill, stroke, type Sketch } from '../geometry/sketch.ts';
 import { darken, isPale, lineOn, PALETTE } from '../palette.ts';
 import type { Plumage } from '../plumage.ts';
@@ -8,16 +8,17 @@ import type { Skeleton } from './skeleton.ts';
 
 /** From the upper edge round to the lower one. The root is at x = 0 and the tip near x = 1. */
 export const TAILS = {
-  square: '0.88,-0.5! 0.98,-0.36 1,0 0.98,0.36 0.88,0.5!',
-  notched: '0.9,-0.5! 1,-0.34 0.91,0! 1,0.34 0.9,0.5!',
-  rounded: '0.5,-0.48 0.86,-0.44 1,0 0.86,0.44 0.5,0.48',
-  graduated: '0.5,-0.42 0.92,-0.36 1,-0.12 0.86,0.12! 0.8,0.3 0.68,0.33! 0.6,0.5 0.4,0.48',
-  pointed: '0.4,-0.46 1,0! 0.4,0.46',
+  square: '0.95,-0.5! 0.99,-0.38 1,0 0.99,0.38 0.95,0.5!',
+  notched: '0.95,-0.5! 1,-0.4 0.91,0! 1,0.4 0.95,0.5!',
+  rounded: '0.86,-0.5! 0.96,-0.34 1,0 0.96,0.34 0.86,0.5!',
+  graduated: '0.5,-0.42 0.88,-0.42 1,-0.16! 0.88,0.14! 0.84,0.14! 0.72,0.36! 0.68,0.34! 0.54,0.5! 0.3,0.44',
+  pointed: '0.4,-0.36 1,0! 0.4,0.36',
   forked: '0.5,-0.32 1,-0.5! 0.72,-0.18 0.55,0! 0.72,0.18 1,0.5! 0.5,0.32',
   fishtail: '0.5,-0.46 1,-0.8! 0.72,0! 1,0.8! 0.5,0.46',
-  streamers: '0.6,-0.4 1.75,-0.68! 0.75,-0.3 0.45,0 0.75,0.3 1.75,0.68! 0.6,0.4',
+  streamers: '0.6,-0.42 1.7,-0.68! 0.8,-0.27 0.52,0 0.8,0.27 1.7,0.68! 0.6,0.42',
   pinned: '0.75,-0.46! 0.95,-0.14! 2.2,-0.1! 0.95,0.14! 0.75,0.46!',
   spooned: '0.8,-0.48! 1,-0.1! 1.4,-0.16 1.6,0 1.4,0.16 1,0.1! 0.8,0.48!',
+  train: '0.5,-0.46 0.86,-0.42 1,0 0.86,0.42 0.5,0.46',
   sickles:
     '0.15,-0.9 0.7,-1.35 1.3,-0.8 1.45,0.5! 1.12,-0.4! 1.1,0.8! 0.85,0! 0.72,0.85! 0.52,0.25! 0.35,0.7!',
 };
@@ -29,16 +30,10 @@ const BARS = times(5, (index) =>
 );
 
 export function sketchTail(
-  { plan, colours, sizes, tailShape, backColour }: Plumage,
-  { body }: Skeleton,
+  { plan, colours, tailShape, backColour }: Plumage,
+  { body, tail: frame }: Skeleton,
 ): Sketch {
-  const [shape, angle, length, width] = plan.tail;
-  const frame: Frame = frameAt(
-    body(point(6, 0.5)),
-    angle - (sizes.cock ?? 0),
-    length * (sizes.tail ?? 1),
-    width,
-  );
+  const [shape, , , width] = plan.tail;
   const [upperRoot, lowerRoot] = [body(point(5.8, 0.02)), body(point(5.8, 0.98))];
   const outline = place(frame, TAILS[tailShape ?? shape]).map((edge) => [
     { ...upperRoot, sharp: true },

@@ -1,11 +1,13 @@
 import { between, distance, point, pointAt, times, type Figure, type Frame, type Point } from './points.ts';
 
-type Cubic = [Point, Point, Point, Point];
+type Cubic = { from: Point; leave: Point; arrive: Point; to: Point };
 
 /** The control point that leaves `from` for `to`, chosen so that points on a circle give a circle. */
 function handle(before: Point, from: Point, to: Point): Point {
-  const [behind, ahead] = [distance(before, from), distance(from, to)];
-  if (from.sharp || behind === 0 || ahead === 0) return from;
+  if (from.sharp) return from;
+  const behind = distance(before, from);
+  const ahead = distance(from, to);
+  if (behind === 0 || ahead === 0) return from;
   const weight = Math.sqrt(ahead / behind);
   const x = ((from.x - before.x) / behind) * weight + (to.x - from.x) / ahead;
   const y = ((from.y - before.y) / behind) * weight + (to.y - from.y) / ahead;
@@ -16,22 +18,27 @@ function handle(before: Point, from: Point, to: Point): Point {
   return point(from.x + (x / size) * reach, from.y + (y / size) * reach);
 }
 
-function segment(points: Figure, index: number, closed: boolean): Cubic {
-  const near = (step: number) =>
-    pointAt(points, closed ? (index + step + points.length) % points.length : index + step);
-  return [near(0), handle(near(-1), near(0), near(1)), handle(near(2), near(1), near(0)), near(1)];
+function segment(points: Figure, index: number): Cubic {
+  const from = pointAt(points, index);
+  const to = pointAt(points, index + 1);
+  return {
+    from,
+    leave: handle(pointAt(points, index - 1), from, to),
+    arrive: handle(pointAt(points, index + 2), to, from),
+    to,
+  };
 }
 
 /** The place on an open curve at a fractional point index; past its ends the curve runs straight on. */
 export function along(points: Figure, position: number): Point {
   const index = Math.max(0, Math.min(points.length - 2, Math.floor(position)));
   const share = position - index;
-  const [a, b, c, d] = segment(points, index, false);
-  if (share < 0 || share > 1) return between(a, d, share);
-  const middle = between(b, c, share);
+  const { from, leave, arrive, to } = segment(points, index);
+  if (share < 0 || share > 1) return between(from, to, share);
+  const middle = between(leave, arrive, share);
   return between(
-    between(between(a, b, share), middle, share),
-    between(middle, between(c, d, share), share),
+    between(between(from, leave, share), middle, share),
+    between(middle, between(arrive, to, share), share),
     share,
   );
 }
@@ -44,11 +51,15 @@ export const frameBetween =
 const written = ({ x, y }: Point) => `${Math.round(x)} ${Math.round(y)}`;
 
 export function toPathData(points: Figure, closed: boolean): string {
-  const commands = times(closed ? points.length : points.length - 1, (index) => {
-    const [from, leave, arrive, to] = segment(points, index, closed);
-    return leave === from && arrive === to
-      ? `L${written(to)}`
-      : `C${[leave, arrive, to].map(written).join(' ')}`;
-  });
-  return `M${written(pointAt(points, 0))}${commands.join('')}${closed ? 'Z' : ''}`;
+  // A closed curve borrows neighbours from its other end, so that the seam is smooth too.
+  const run = closed ? points.slice(-1).concat(points, points.slice(0, 2)) : points;
+  let data = `M${written(pointAt(points, 0))}`;
+  for (let index = closed ? 1 : 0; index < run.length - (closed ? 2 : 1); index++) {
+    const { from, leave, arrive, to } = segment(run, index);
+    data +=
+      leave === from && arrive === to
+        ? `L${written(to)}`
+        : `C${written(leave)} ${written(arrive)} ${written(to)}`;
+  }
+  return closed ? `${data}Z` : data;
 }

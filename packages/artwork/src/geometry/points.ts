@@ -45,9 +45,9 @@ export function frameAt(origin: Point, degrees: number, scaleX: number, scaleY =
   const cos = Math.cos((degrees * Math.PI) / 180);
   const sin = Math.sin((degrees * Math.PI) / 180);
   return (local) => ({
-    ...local,
     x: origin.x + local.x * scaleX * cos - local.y * scaleY * sin,
     y: origin.y + local.x * scaleX * sin + local.y * scaleY * cos,
+    sharp: local.sharp,
   });
 }
 

@@ -19,12 +19,19 @@ export const stroke = (figures: Figure[], colour: string | undefined, width: num
 const SIZE = 2000;
 const RADIUS = SIZE * 0.485;
 
-const squaredDistance = (a: Point, b: Point) => (a.x - b.x) ** 2 + (a.y - b.y) ** 2;
-
 /** Approaches the smallest enclosing circle by ever shorter steps towards the farthest point. */
 function enclose(points: Point[]): { centre: Point; radius: number } {
-  const farthestFrom = (from: Point) =>
-    points.reduce((far, each) => (squaredDistance(from, each) > squaredDistance(from, far) ? each : far));
+  const farthestFrom = ({ x, y }: Point) => {
+    let farthest = pointAt(points, 0);
+    let longest = 0;
+    for (const each of points) {
+      const squared = (each.x - x) * (each.x - x) + (each.y - y) * (each.y - y);
+      if (squared <= longest) continue;
+      longest = squared;
+      farthest = each;
+    }
+    return farthest;
+  };
   let centre = pointAt(points, 0);
   for (let step = 2; step < 40; step++) centre = between(centre, farthestFrom(centre), 1 / step);
   return { centre, radius: distance(centre, farthestFrom(centre)) };
@@ -36,7 +43,7 @@ export function toDrawing(sketches: Sketch[], degrees = 0): Drawing {
   const { centre, radius } = enclose(visible.flat());
   const scale = RADIUS / radius;
   const frame = frameAt(point(SIZE / 2, SIZE / 2), degrees, scale);
-  const fitted = (each: Point) => frame({ ...each, x: each.x - centre.x, y: each.y - centre.y });
+  const fitted = (each: Point) => frame({ x: each.x - centre.x, y: each.y - centre.y, sharp: each.sharp });
   const pathData = (figures: Figure[], closed: boolean) =>
     figures.map((points) => toPathData(points.map(fitted), closed)).join('');
   const toShape = ({ figures, colour, width, closed, opacity }: Paint): Shape => ({

@@ -16,7 +16,8 @@ export type Plan = {
   bill: [shape: BillShape, length: number, depth: number, curve: number];
   /**
    * `back` and `front` pair up point by point, like ribs. Two or more pairs shape the neck; the last
-   * five are the shoulder, breast, belly, vent and root of the tail.
+   * five are the shoulder, breast, belly, vent and root of the tail. A point in brackets shapes the
+   * outline without being a rib.
    */
   back: string;
   front: string;

@@ -49,14 +49,14 @@ const reedling = {
 } satisfies Plan;
 
 const chat = {
-  head: ['round', 30, 25, 12, 4],
+  head: ['round', 30, 25.5, 12.4, 4],
   eye: 0.16,
   bill: ['fine', 0.6, 0.26, 0],
-  back: '42.4,24.5 45,30 50,35.5 56.5,42.5 62,50 66.5,56 71.5,60.5',
-  front: '20.4,36.5 19.4,43 21,52 28.5,62.5 42,68.5 56.5,67.5 69,66',
+  back: '42.4,24.5 45.6,30 51,35.4 57.5,42.5 62.6,50 67,56 71.5,60.5',
+  front: '20,36.5 18.6,43 19.6,52.5 27.5,63.5 42,69.5 57,68 69,66',
   wing: [35, 39, 69, 67, 19],
   tail: ['square', 26, 22, 8.5],
-  legs: ['twig', 45, 68, 15, 1.25],
+  legs: ['twig', 45, 69, 14, 1.25],
   habitat: 'wood',
 } satisfies Plan;
 
@@ -131,7 +131,7 @@ export const SONGBIRD_PLANS = {
   shrike: {
     ...finch,
     head: ['flat', 28, 25.5, 11.6, 0],
-    bill: ['gull', 0.62, 0.46, 0],
+    bill: ['stout', 0.66, 0.46, 0.05],
     wing: [33, 39, 67, 67, 19],
     tail: ['rounded', 48, 35, 8.5],
     habitat: 'field',
@@ -151,7 +151,12 @@ export const SONGBIRD_PLANS = {
     tail: ['notched', 16, 19, 8],
     legs: ['ground', 42, 65.5, 11, 1.3],
   },
-  wagtail: { ...pipit, tail: ['square', 2, 37, 6], legs: ['ground', 43, 63.5, 15, 1.2] },
+  wagtail: {
+    ...pipit,
+    tail: ['square', -6, 32, 6],
+    legs: ['ground', 43, 63.5, 15, 1.2],
+    head: ['sloped', 22, 30.5, 9.6, 4],
+  },
   jay: {
     ...crow,
     head: ['round', 24.5, 24.5, 10.2, 0],
@@ -165,8 +170,8 @@ export const SONGBIRD_PLANS = {
   magpie: {
     ...crow,
     bill: ['stout', 1.05, 0.58, 0],
-    wing: [29, 38, 76, 62, 21],
-    tail: ['graduated', 10, 48, 11],
+    wing: [29, 37, 76, 59, 17],
+    tail: ['graduated', 20, 48, 10],
   },
   wren: {
     head: ['sloped', 27, 38, 12.5, 8],
@@ -186,5 +191,14 @@ export const SONGBIRD_PLANS = {
     front: '17.4,41 17.4,47.5 20,56 28,66 42,71.5 57,70.5 69,68',
     tail: ['notched', 30, 18, 8],
     legs: ['twig', 45, 71, 10, 1.2],
+  },
+  reedtit: { ...tit, legs: ['reed', 45, 69, 10, 1.4], habitat: 'marsh' },
+  dipper: {
+    ...chat,
+    bill: ['fine', 0.66, 0.26, 0],
+    eye: 0.125,
+    tail: ['square', -6, 14, 8],
+    legs: ['ground', 45, 69, 13, 1.6],
+    habitat: 'water',
   },
 } satisfies Record<string, Plan>;

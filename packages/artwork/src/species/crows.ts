@@ -26,9 +26,9 @@ export const CROWS = {
     'magpie body:black side:white thighs:black wing:navy panel:cobalt oval:white tail:pine bill:black legs:black',
   'nucifraga-caryocatactes':
     'jay body:umber speckles:white crown:sepia vent:white wing:black tailtip:white tail=0.75 bill=fine bill=1.7',
-  'coloeus-dauuricus': '@coloeus-monedula side:white nape:white collar:white bib:black eye:none',
+  'coloeus-dauuricus': '@coloeus-monedula side:white chest:white shawl:white bib:black eye:none',
   'coloeus-monedula':
-    'crow body:charcoal nape:grey ear:grey crown:black face:black wing:black bill:black bill=0.62 depth=0.8 eye:white legs:black',
+    'crow body:charcoal shawl:grey beret:black face:black wing:black bill:black bill=0.62 depth=0.8 eye:white legs:black',
   'corvus-frugilegus':
     'crow body:black gloss:plum blaze:stone coverts:plum bill:grey cere:stone bill=cone bill=1.15 legs:black',
   'corvus-albus': 'crow body:black chest:white belly:white bib:black thighs:black bill:black legs:black',
@@ -42,7 +42,7 @@ export const CROWS = {
   'bombycilla-garrulus':
     'flycatcher body:fawn visage:cinnamon rump:ash vent:chestnut stripe:black lore:black chin:black wing:taupe panel:charcoal tips:black bar:white pocket:red edges:yellow tail:charcoal tailtip:yellow tail=0.78 sweep:fawn depth=1.3 eye=0.8',
   'sturnus-vulgaris':
-    'starling body:black bust:plum flank:pine back:pine speckles:cream wing:black edges:tan bill:yellow legs:brick',
+    'starling body:black bust:plum flank:pine back:black speckles:cream wing:black edges:tan bill:yellow legs:brick dots:cream coverts:pine',
   'pastor-roseus':
     'starling body:pink neck:black vent:black wing:black mane:black bill:apricot bill=0.85 legs:flesh',
   'agropsar-sturninus':

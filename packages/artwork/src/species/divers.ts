@@ -1,10 +1,10 @@
 export const DIVERS = {
   'tachybaptus-ruficollis':
-    'dabchick body:umber side:tan stern:cream hood:chestnut cap:sepia hindneck:sepia dimple:lemon wing:sepia tail:cream bill:black bill=0.8',
+    'dabchick body:umber side:tan stern:cream hood:chestnut cap:sepia hindneck:sepia wing:sepia tail:cream bill:black bill=0.9 cere:lemon',
   'podilymbus-podiceps':
     'dabchick body:taupe cap:earth chin:black stern:white wing:earth bill:ivory billband:black bill=stout depth=1.4 eyering:white',
   'podiceps-auritus':
-    'dabchick body:chestnut head:black hindneck:black wing:charcoal brow:gold tufts:gold bill:black eye:red',
+    'dabchick body:chestnut head:black hindneck:black wing:charcoal bill:black eye:red spray:gold brow:gold',
   'podiceps-grisegena':
     'grebe body:taupe bust:chestnut head:silver cap:black hindneck:sepia wing:sepia bill:charcoal cere:yellow jaw:yellow bill=0.9',
   'podiceps-cristatus':

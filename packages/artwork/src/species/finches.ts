@@ -22,7 +22,7 @@ export const FINCHES = {
   'bucanetes-githagineus':
     'finch body:pink upper:fawn cap:ash edges:rose bill:coral bill=stout bill=0.75 depth=1.15 tail=0.8 legs:flesh',
   'chloris-chloris':
-    'finch body:lime upper:moss ear:olive belly:yellow lore:soot wing:grey hem:yellow tips:charcoal tail:charcoal tailedge:yellow bill:pink depth=1.15 tail=0.85 legs:pink',
+    'finch body:moss belly:mustard vent:yellow lore:olive wing:grey hem:yellow tips:charcoal tail:charcoal tailedge:yellow bill:pink depth=1.15 tail=0.85 legs:pink',
   'linaria-flavirostris':
     'finch body:ivory bust:buff upper:tan streaks:umber backstreaks:sepia rump:rose wing:umber bar:buff bill:yellow bill=0.68 depth=0.8',
   'linaria-cannabina':
@@ -33,11 +33,11 @@ export const FINCHES = {
   'acanthis-flammea-hornemanni':
     '@acanthis-flammea upper:silver breast:blush flankstreaks:none wing:slate edges:white bill=0.52',
   'loxia-leucoptera': '@loxia-curvirostra body:rose wing:black bar:white upperbar:white depth=1',
-  'loxia-pytyopsittacus': '@loxia-curvirostra nape:taupe depth=1.55 bill=1.3',
+  'loxia-pytyopsittacus': '@loxia-curvirostra depth=1.55 bill=1.3',
   'loxia-curvirostra':
     'finch body:brick rump:coral vent:stone stripe:chestnut wing:umber bill:slate bill=crossed bill=1.3 depth=1.15 tail=0.75',
   'carduelis-carduelis':
-    'finch mantle:tan flank:fawn sash:fawn crown:black crescent:black face:red lore:black rump:white wing:black broadbar:yellow flash:yellow mirrors:white tail=0.85 bill:blush billtip:soot bill=1.15 depth=0.82 legs:flesh',
+    'finch mantle:tan breast:fawn flank:fawn crown:black crescent:black face:red lore:black rump:white wing:black broadbar:yellow flash:yellow mirrors:white tail=0.85 bill:blush billtip:soot bill=1.05 depth=0.82 legs:flesh',
   'serinus-canaria':
     'finch body:yellow wing:lemon tips:cream tail:lemon bill:pink bill=0.78 depth=0.85 legs:pink',
   'serinus-serinus':

@@ -4,7 +4,7 @@ export const GAMEBIRDS = {
   'lyrurus-tetrix':
     'partridge body:black bust:navy vent:white brow:red bar:white tail=sickles tail=1.6 cock=55',
   'perdix-perdix':
-    'partridge body:ash visage:apricot throat:apricot crown:brown belly:ivory blotch:maroon flankbars:rufous mantle:brown dashes:cream ripples:umber tail:rufous bill:stone legs:taupe',
+    'partridge body:ash visage:apricot throat:apricot crown:brown belly:maroon flankbars:rufous mantle:brown dashes:cream ripples:umber tail:rufous bill:stone legs:taupe thighs:ivory',
   'chrysolophus-pictus':
     'pheasant body:red hood:gold nape:orange collar:black mantle:green rump:yellow wing:cobalt scapulars:crimson sweep:yellow tail:tan tailbars:umber bill:yellow legs:ochre',
   'phasianus-colchicus':
@@ -18,7 +18,7 @@ export const GAMEBIRDS = {
   'alectoris-rufa':
     'partridge body:apricot bust:ash flank:ash upper:earth bib:black throat:white brow:white stripe:black necklace:black flankbars:chestnut bill:red legs:red eyering:red',
   'otis-tarda':
-    'bustard hood:ash band:rufous mantle:ochre ripples:sepia hem:white tail:cinnamon tailtip:white bill:stone legs:taupe beard:white',
+    'bustard hood:ash band:rufous mantle:ochre ripples:sepia hem:white tail:cinnamon tailtip:white bill:stone legs:taupe',
   'chlamydotis-macqueenii':
     'bustard neck:stone upper:sand hindneck:black ripples:brown tailbars:umber quiff:white legs:sand eye:yellow',
   'tetrax-tetrax':

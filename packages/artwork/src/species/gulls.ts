@@ -2,7 +2,7 @@ export const GULLS = {
   'onychoprion-fuscatus': 'tern cap:black hindneck:black mantle:black forehead:white bill:black legs:black',
   'onychoprion-anaethetus': 'tern cap:black mantle:soot brow:white forehead:white bill:black legs:black',
   'sternula-albifrons': '@sterna-hirundo forehead:white bill:yellow legs:orange tail=0.7',
-  'hydroprogne-caspia': '@sterna-hirundo quiff:black depth=1.55 bill=1.2 tail=0.6 legs:black legs=1.6',
+  'hydroprogne-caspia': '@sterna-hirundo depth=1.55 bill=1.2 tail=0.6 legs:black legs=1.6',
   'gelochelidon-nilotica':
     '@sterna-hirundo bill:black bill=stout bill=0.78 depth=1.25 tail=0.65 legs:black legs=1.7',
   'chlidonias-hybrida':
@@ -12,13 +12,14 @@ export const GULLS = {
   'chlidonias-niger':
     'tern body:charcoal hood:black stern:white wing:slate tail:grey tail=0.6 bill:black bill=0.85 legs:maroon',
   'thalasseus-sandvicensis':
-    '@sterna-hirundo mantle:silver shag:black bill:black billtip:yellow bill=1.25 tail=0.8 legs:black legs=1.2',
+    '@sterna-hirundo mantle:silver bill:black billtip:yellow bill=1.25 tail=0.8 legs:black legs=1.2 quiff:black',
   'thalasseus-sandvicensis-acuflavidus': '@thalasseus-sandvicensis forehead:white bill=1.12 depth=1.15',
   'thalasseus-elegans': '@thalasseus-sandvicensis bill:orange bill=1.45 curve=0.1',
   'sterna-forsteri': 'tern mask:black mantle:silver tips:ash bill:black legs:orange legs=1.3',
   'sterna-paradisaea':
     '@sterna-hirundo body:silver cheek:white bill:crimson billtip:none bill=0.82 tail=1.35 legs=0.6',
-  'sterna-hirundo': 'tern cap:black mantle:ash tips:slate tail:white bill:red billtip:black legs:red',
+  'sterna-hirundo':
+    'tern cap:black mantle:ash tips:slate tail:white bill:red billtip:black legs:red panel:silver',
   'sterna-dougallii': '@sterna-hirundo front:blush mantle:silver tips:ash bill:black cere:red tail=1.55',
   'hydrocoloeus-minutus':
     'smallgull hood:black mantle:ash tips:silver tail:white bill:sepia bill=0.72 legs:red legs=0.65',
@@ -47,11 +48,11 @@ export const GULLS = {
     'smallgull hood:black mantle:silver tips:white tail:white eyering:white bill:red billband:sepia depth=1.3 legs:red',
   'larus-delawarensis': '@larus-argentatus gonys:none billband:black bill=0.88 legs:yellow',
   'larus-canus':
-    'smallgull mantle:steel tips:black mirrors:white edges:white tail:white bill:mustard bill=0.88 depth=1.1 legs:mustard',
+    'smallgull mantle:steel tips:black mirrors:white tail:white bill:mustard bill=0.88 depth=1.1 legs:mustard tertials:white',
   'larus-cachinnans': '@larus-argentatus eye:none bill:lemon bill=1.22 depth=0.88 legs:sand legs=1.22',
   'larus-smithsonianus': '@larus-argentatus mantle:silver neckstreaks:taupe',
   'larus-argentatus':
-    'gull mantle:ash tips:black mirrors:white edges:white tail:white bill:yellow gonys:red eye:lemon legs:pink',
+    'gull mantle:ash tips:black mirrors:white tail:white bill:yellow gonys:red eye:lemon legs:pink tertials:white',
   'larus-michahellis': '@larus-argentatus mantle:grey bill:gold eyering:red legs:yellow legs=1.1',
   'larus-marinus': '@larus-argentatus mantle:black depth=1.25 bill=1.1',
   'larus-hyperboreus': '@larus-argentatus mantle:silver tips:white depth=1.12 bill=1.08',

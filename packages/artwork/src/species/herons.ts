@@ -7,7 +7,7 @@ export const HERONS = {
     'flamingo body:blush coverts:pink panel:coral tips:black bill:rose billtip:black legs:rose eye:lemon',
   'phoenicopterus-ruber': 'flamingo body:coral tips:black bill:blush billtip:black legs:rose eye:lemon',
   'ciconia-nigra': 'stork bust:black gloss:pine mantle:black coverts:plum bill:red eyering:red legs:red',
-  'ciconia-ciconia': 'stork panel:black tips:black bill:red legs:red',
+  'ciconia-ciconia': 'stork coverts:black shoulder:white panel:black tips:black bill:red legs:red',
   'plegadis-falcinellus': 'ibis body:maroon wing:pine scapulars:maroon panel:plum bill:taupe legs:earth',
   'geronticus-eremita':
     'ibis body:black head:brick wing:pine coverts:plum shag:black bill:brick legs:brick legs=0.7',

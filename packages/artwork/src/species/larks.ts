@@ -38,13 +38,13 @@ export const LARKS = {
     'pipit bust:buff upper:earth brow:cream malar:sepia necklace:sepia flankstreaks:taupe dashes:sepia upperbar:ivory bar:cream edges:buff tailedge:white jaw:pink depth=1.15 legs:pink',
   'anthus-hodgsoni': '@anthus-trivialis upper:olive brow:white spot:white streaks:black dashes:none',
   'anthus-cervinus': '@anthus-pratensis upper:brown apron:flesh throat:brick braces:cream',
-  'anthus-japonicus': '@anthus-pratensis upper:soot streaks:black backstreaks:none dashes:none bar:white',
+  'anthus-japonicus': '@anthus-pratensis upper:earth streaks:black backstreaks:none dashes:none bar:white',
   'anthus-rubescens':
     'pipit body:buff upper:taupe brow:buff necklace:umber bar:buff eyering:ivory tailedge:white',
   'anthus-pratensis':
-    'pipit body:ivory upper:olive malar:sepia streaks:sepia backstreaks:sepia dashes:sepia bar:cream upperbar:cream edges:cream eyering:cream tailedge:white jaw:ochre legs:apricot',
+    'pipit body:ivory upper:khaki malar:sepia streaks:sepia backstreaks:sepia dashes:sepia bar:cream upperbar:cream edges:cream eyering:cream tailedge:white jaw:ochre legs:apricot',
   'anthus-petrosus':
-    'pipit body:stone upper:soot streaks:earth eyering:ivory bar:taupe tailedge:ash bill=1.2 legs:sepia',
+    'pipit body:stone upper:earth streaks:umber eyering:ivory bar:taupe tailedge:ash bill=1.2 legs:sepia',
   'anthus-spinoletta':
     'pipit breast:blush upper:grey mantle:earth brow:white bar:ivory upperbar:ivory tailedge:white bill=1.1 legs:black',
 };

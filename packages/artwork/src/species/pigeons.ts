@@ -12,7 +12,7 @@ export const PIGEONS = {
   'streptopelia-turtur':
     'dove body:ivory bust:mauve crown:ash mantle:brown patch:white necklet:black wing:apricot scales:sepia hem:steel tips:soot tail:soot tailtip:white eye:orange legs:rose',
   'streptopelia-decaocto':
-    'dove body:stone mantle:fawn necklet:black hem:ash tips:soot tail:taupe tailedge:ivory eye:maroon legs:rose',
+    'dove body:stone mantle:fawn necklet:black hem:ash tips:soot tail:taupe tailedge:ivory eye:maroon legs:rose tail=0.9',
   'columba-palumbus':
     'pigeon body:ash bust:mauve hood:steel mantle:steel gloss:teal patch:white hem:white tips:charcoal tailtip:black bill:gold cere:rose eye:lemon legs:rose',
   'columba-livia':

@@ -31,7 +31,7 @@ export const RAPTORS = {
     'hawk body:ivory upper:slate cheek:apricot bars:rufous tailbars:charcoal tail=1.35 cere:yellow bill=0.75 depth=0.85 eye:gold legs:yellow legs=1.2',
   'astur-gentilis':
     'hawk upper:slate bars:slate cap:charcoal brow:white tailbars:charcoal tail=1.25 cere:yellow eye:orange legs:yellow',
-  'circus-macrourus': 'kite upper:silver panel:silver flash:black tail:ash cere:yellow eye:yellow',
+  'circus-macrourus': 'kite upper:silver panel:silver tail:ash cere:yellow eye:yellow tips:charcoal',
   'circus-cyaneus': 'kite bust:ash mantle:ash rump:white panel:ash tips:black cere:yellow eye:yellow',
   'circus-pygargus':
     'kite bust:steel mantle:steel flankstreaks:rufous panel:ash tips:black bar:black cere:yellow eye:yellow',
@@ -45,7 +45,7 @@ export const RAPTORS = {
   'buteo-lagopus':
     'hawk body:ivory neckstreaks:umber belly:sepia mantle:earth dots:ivory thighs:cream tail:white tailtip:sepia cere:yellow legs:cream',
   'buteo-buteo':
-    'hawk body:cream bars:brown bust:brown sash:cream upper:umber chin:cream tail:earth tailbars:sepia tail=0.9 cere:yellow legs:yellow',
+    'hawk body:cream bars:brown bust:brown sash:cream upper:umber chin:cream tail:earth tailbars:sepia tail=0.9 cere:yellow legs:yellow scales:brown',
   'buteo-rufinus':
     'hawk body:buff belly:chestnut necklace:rufous mantle:cinnamon scales:umber tail:apricot cere:yellow legs:yellow legs=1.2',
   'falco-naumanni':

@@ -31,7 +31,7 @@ export const SEABIRDS = {
   'sula-leucogaster': 'gannet bust:sepia mantle:sepia bill:lemon eye:ivory',
   'microcarbo-pygmaeus': 'cormorant body:black hood:umber speckles:stone bill=0.5 tail=1.35 legs:black',
   'gulosus-aristotelis':
-    'cormorant body:pine scales:black dimple:yellow peak:pine depth=0.78 eye:grass legs:black',
+    'cormorant body:black scales:black dimple:yellow peak:black depth=0.78 eye:grass legs:black wing:pine',
   'phalacrocorax-carbo':
-    'cormorant body:black cheek:white chin:gold blotch:white wing:umber scales:black tips:black tail:black bill:stone cere:gold eye:teal legs:black',
+    'cormorant body:black cheek:white chin:gold wing:sepia scales:black tips:black tail:black bill:stone cere:gold eye:teal legs:black hip:white',
 };

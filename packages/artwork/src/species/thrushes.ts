@@ -1,14 +1,13 @@
 export const THRUSHES = {
   'mimus-polyglottos':
     'thrush body:ivory upper:grey lore:soot wing:soot bar:white upperbar:white pocket:white tailedge:white tail=1.45 cock=20 bill=0.8 eye:lemon',
-  'cinclus-cinclus':
-    'wren body:charcoal hood:umber belly:chestnut bib:white breast:white cock=-22 tail=0.75 bill=0.8 depth=1.3 curve=0 legs:taupe',
+  'cinclus-cinclus': 'dipper body:charcoal hood:umber waistcoat:chestnut bodice:white cock=20 legs:taupe',
   'zoothera-aurea':
     'thrush body:ivory upper:ochre bars:black backstreaks:black ripples:black bill=1.15 legs:flesh',
-  'catharus-minimus': 'chat upper:olive ear:grey flank:stone necklace:sepia jaw:gold legs:flesh',
+  'catharus-minimus': 'chat upper:khaki ear:grey flank:stone necklace:sepia jaw:gold legs:flesh',
   'geokichla-sibirica': 'thrush body:charcoal brow:white vent:silver bill:black legs:gold',
   'turdus-viscivorus':
-    'thrush body:ivory upper:taupe cheek:stone spots:black spot:earth edges:ivory tailedge:ivory tail=1.15 eyering:ivory legs:ochre',
+    'thrush body:ivory upper:taupe spots:black edges:ivory tailedge:ivory tail=1.15 eyering:ivory legs:ochre malar:earth',
   'turdus-philomelos':
     'thrush body:ivory bust:buff upper:brown spots:umber malar:umber upperbar:buff eyering:cream jaw:ochre tail=0.85 legs:pink',
   'turdus-iliacus':
@@ -29,7 +28,7 @@ export const THRUSHES = {
   'muscicapa-sibirica': 'flycatcher upper:soot breast:taupe flank:taupe eyering:white bill=0.72',
   'muscicapa-striata':
     'flycatcher body:ivory upper:taupe necklace:earth ridge:earth wing:earth edges:stone bill=1.15',
-  'erithacus-rubecula': 'chat body:ivory flank:sand upper:brown patch:ash arc:ash apron:orange legs:brown',
+  'erithacus-rubecula': 'chat body:ivory flank:sand upper:brown halo:ash apron:orange legs:brown',
   'irania-gutturalis':
     'chat body:orange upper:steel ear:black lore:black throat:white brow:white vent:white tail:black tail=1.2 bill=1.2',
   'luscinia-luscinia':
@@ -37,7 +36,7 @@ export const THRUSHES = {
   'luscinia-megarhynchos':
     'chat body:cream breast:sand upper:brown rump:rufous tail:rufous tail=rounded eyering:ivory cock=42 tail=1.18 legs:flesh',
   'luscinia-svecica':
-    'chat body:ivory flank:sand upper:earth bib:blue gorget:black sash:rufous star:white brow:white tailbase:rufous tail:sepia cock=48',
+    'chat body:ivory flank:sand upper:earth waistcoat:rufous breast:black bodice:blue star:white brow:white tailbase:rufous tail:sepia cock=42',
   'calliope-calliope':
     'chat body:stone upper:earth bib:slate throat:red lore:black brow:white moustache:white cock=35 legs:flesh',
   'ficedula-parva':
@@ -53,7 +52,7 @@ export const THRUSHES = {
     'chat body:orange vent:cream upper:steel visage:black throat:black forehead:white rump:orange wing:soot tail:rufous legs:black',
   'monticola-saxatilis':
     'oriole body:orange neck:steel mantle:slate rump:white wing:sepia tail:rufous tail=0.72',
-  'monticola-solitarius': 'thrush body:cobalt wing:navy bill=1.2 tail=0.9',
+  'monticola-solitarius': 'thrush body:slate bust:steel wing:navy bill=1.2 tail=0.9',
   'saxicola-rubetra':
     'chat body:cream bust:apricot upper:tan cap:umber ear:sepia brow:white moustache:white backstreaks:sepia scales:sepia pocket:white tail:sepia tail=0.72',
   'saxicola-maurus': '@saxicola-rubicola body:white collar:white rump:white mantle:black',

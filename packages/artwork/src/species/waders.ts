@@ -22,7 +22,7 @@ export const WADERS = {
   'thinornis-dubius':
     '@charadrius-hiaticula upper:fawn bill:black bill=0.85 depth=0.9 eyering:yellow legs:flesh legs=0.9',
   'vanellus-vanellus':
-    'lapwing nape:stone mantle:pine chest:black bib:black blaze:black crown:black moustache:black vent:orange wing:green coverts:pine shoulder:violet panel:pine tips:black tail:black wisp:black bill:black legs:brick',
+    'lapwing nape:stone mantle:pine chest:black bib:black blaze:black crown:black moustache:black vent:orange wing:green coverts:pine shoulder:violet panel:pine tips:black tail:black wisp:black bill:black legs:brick bill=0.9',
   'vanellus-spinosus':
     'lapwing mantle:fawn cap:black tie:black flank:black belly:black tips:black tail:black bill:black eye:crimson legs:black legs=1.45',
   'vanellus-cinereus':
@@ -57,7 +57,7 @@ export const WADERS = {
   'lymnocryptes-minimus':
     'snipe bust:sand crown:sepia stripe:sepia streaks:umber mantle:sepia coverts:brown dashes:pine braces:gold bill:tan billtip:sepia bill=0.6 legs:olive legs=0.8',
   'scolopax-rusticola':
-    'snipe body:sand bars:brown upper:tan occiput:sepia frontlet:umber stripe:umber wing:rufous scales:sepia dots:stone bill:flesh billtip:umber bill=0.9 eye=1.2 legs:flesh legs=0.7',
+    'snipe body:sand bars:brown upper:tan occiput:sepia frontlet:umber stripe:umber wing:brown scales:sepia bill:flesh billtip:umber bill=0.9 eye=1.2 legs:flesh legs=0.7 dashes:rufous',
   'gallinago-media': '@gallinago-gallinago bars:umber bar:white upperbar:white bill=0.85',
   'gallinago-gallinago':
     'snipe bust:buff crown:sepia ridge:buff stripe:umber moustache:brown necklace:umber flankbars:umber mantle:brown scales:sepia braces:cream tail:rufous bill:brown billtip:sepia bill=1.12 legs:olive',
@@ -98,7 +98,7 @@ export const WADERS = {
   'calidris-tenuirostris':
     'sandpiper upper:grey breast:soot spots:black scapulars:rufous scales:sepia bill=1.1 legs:olive',
   'calidris-pugnax':
-    'shank flank:black mantle:tan scales:sepia head:chestnut face:apricot ruff:rufous tufts:black bill:apricot billtip:sepia bill=0.66 curve=0.06 legs:orange legs=0.88',
+    'shank flank:black mantle:tan scales:sepia head:sepia face:apricot ruff:rufous mane:sepia bill:apricot billtip:sepia bill=0.66 curve=0.06 legs:orange legs=0.88',
   'calidris-acuminata':
     'sandpiper bust:buff mantle:brown crown:rufous brow:white spots:umber scales:sepia bill=0.78 legs:olive',
   'calidris-falcinellus':
@@ -132,8 +132,8 @@ export const WADERS = {
     'sandpiper upper:grey brow:white necklace:slate flankstreaks:slate rump:white scales:umber cere:tan bill=0.78 legs:black legs=0.85',
   'cursorius-cursor':
     'lapwing body:buff stern:ivory occiput:steel brow:white stripe:black wing:sand tips:black bill=1.3 curve=0.2 legs:stone legs=1.3',
-  'glareola-maldivarum': '@glareola-pratincola belly:peach tail=1',
-  'glareola-nordmanni': '@glareola-pratincola upper:umber lore:black cere:none tail=1.3',
+  'glareola-maldivarum': '@glareola-pratincola belly:peach tail=0.6',
+  'glareola-nordmanni': '@glareola-pratincola upper:umber lore:black cere:none tail=0.8',
   'glareola-pratincola':
-    'tern bust:fawn upper:earth bib:black throat:cream tips:sepia tail:black tail=forked tail=1.7 bill=stout bill=0.4 cere:red eye=1.2 legs=1.7',
+    'pratincole bust:fawn upper:earth bib:black throat:cream tips:sepia tail:black cere:red',
 };

@@ -2,7 +2,7 @@ export const WARBLERS = {
   'vireo-olivaceus':
     'warbler upper:moss crown:slate brow:white stripe:soot eye:crimson depth=1.4 bill=1.15 legs:steel',
   'cisticola-juncidis':
-    'wren body:cream upper:tan flank:buff beret:umber backstreaks:sepia scales:sepia tailtip:white cock=-45 bill:flesh bill=0.75 legs:flesh',
+    'reedtit body:cream upper:tan flank:buff beret:umber backstreaks:sepia scales:sepia tailtip:white tail=rounded tail=0.7 bill:flesh depth=0.8 legs:flesh',
   'hippolais-icterina':
     'flycatcher body:lemon upper:moss brow:lemon wing:olive edges:ivory bill:apricot bill=1.35 eye=0.85 legs:steel',
   'hippolais-polyglotta': 'warbler body:yellow upper:olive brow:yellow bill:apricot bill=1.25 legs:brown',
@@ -18,7 +18,7 @@ export const WARBLERS = {
     '@acrocephalus-schoenobaenus upper:chestnut crown:black brow:white flank:cinnamon legs:soot',
   'acrocephalus-agricola': '@acrocephalus-scirpaceus upper:tan brow:white stripe:brown bill=0.8 tail=1.1',
   'acrocephalus-dumetorum': '@acrocephalus-scirpaceus upper:earth flank:stone rump:none brow:ivory',
-  'acrocephalus-palustris': '@acrocephalus-scirpaceus upper:olive flank:cream rump:none bill=0.92 legs:flesh',
+  'acrocephalus-palustris': '@acrocephalus-scirpaceus upper:khaki flank:cream rump:none bill=0.92 legs:flesh',
   'acrocephalus-scirpaceus':
     'reedling body:cream upper:brown flank:buff throat:white rump:cinnamon eyering:cream bill:umber jaw:apricot legs:earth',
   'acrocephalus-arundinaceus':
@@ -30,9 +30,9 @@ export const WARBLERS = {
   'locustella-luscinioides':
     'reedling body:sand upper:brown throat:ivory brow:sand vent:fawn bill=0.9 tail=graduated tail=1.2 legs:flesh',
   'locustella-naevia':
-    'reedling body:cream upper:olive backstreaks:sepia ridge:umber scales:umber bill=0.78 tail=graduated tail=1.15 legs:pink',
+    'reedling body:cream upper:khaki backstreaks:sepia ridge:umber scales:umber bill=0.78 tail=graduated tail=1.15 legs:pink',
   'cettia-cetti':
-    'warbler body:silver upper:chestnut flank:taupe throat:white brow:silver tail=rounded cock=52 bill=0.85 legs:flesh',
+    'warbler body:silver upper:brown flank:taupe throat:white brow:silver tail=rounded cock=48 bill=0.85 legs:flesh wing:chestnut',
   'phylloscopus-sibilatrix':
     'warbler upper:moss bib:yellow cheek:lemon brow:yellow stripe:olive edges:lime tail=0.8 jaw:apricot legs:tan',
   'phylloscopus-bonelli': 'warbler upper:taupe rump:mustard brow:ivory wing:moss edges:lime jaw:flesh',
@@ -86,7 +86,7 @@ export const WARBLERS = {
   'regulus-ignicapilla':
     'kinglet body:ivory upper:moss cheek:ash patch:gold crown:black ridge:orange brow:white stripe:black panel:soot bar:white legs:brown',
   'regulus-regulus':
-    'kinglet body:stone upper:moss goggle:ivory beret:black ridge:yellow panel:soot pocket:black bar:white upperbar:white edges:lemon legs:brown',
+    'kinglet body:stone upper:moss beret:black ridge:yellow panel:soot pocket:black bar:white upperbar:white edges:lemon legs:brown eyering:ivory',
   'parkesia-noveboracensis': 'pipit body:cream upper:umber streaks:sepia brow:cream tail=0.7 legs:flesh',
   'leiothlypis-peregrina': 'warbler upper:moss cap:ash brow:white stripe:slate tail=0.75',
   'setophaga-striata':

@@ -4,7 +4,7 @@ export const WILDFOWL = {
   'oxyura-jamaicensis':
     'pochard body:chestnut head:white cap:black stern:white bill:sky tail:sepia tail=1.9 cock=45',
   'cygnus-melancoryphus': 'wildswan hood:black stripe:white bill:steel knob:red',
-  'cygnus-olor': 'swan lore:black bill:orange cere:black knob:black tips:white tail:white',
+  'cygnus-olor': 'swan lore:black bill:orange knob:black tips:white tail:white bill=1.1',
   'cygnus-atratus': 'swan body:black wing:charcoal scales:soot tips:white bill:red billband:white eye:red',
   'cygnus-columbianus': 'wildswan lore:yellow bill:black cere:yellow bill=0.85 tips:white',
   'cygnus-cygnus': 'wildswan lore:yellow bill:yellow billtip:black jaw:black bill=1.1 tips:white',
@@ -16,7 +16,7 @@ export const WILDFOWL = {
   'branta-ruficollis':
     'goose body:black stern:white flank:white bust:white neck:rufous chest:rufous head:black hindneck:black cheek:white spot:rufous dimple:white bar:white bill:black bill=0.55 legs:black',
   'branta-canadensis':
-    'goose body:stone side:taupe flankbars:earth stern:white neck:black crescent:white cheek:white wing:earth ripples:stone tail:black bill:black legs:black',
+    'goose body:stone side:taupe flankbars:earth stern:white neck:black wing:earth ripples:stone tail:black bill:black legs:black chinstrap:white',
   'branta-leucopsis':
     'goose bust:black visage:white lore:black flankbars:silver wing:grey ripples:charcoal edges:white tail:black bill:black bill=0.65 legs:black',
   'branta-hutchinsii': '@branta-canadensis shelduck body:taupe side:earth bill=goose bill=0.6',
@@ -27,7 +27,7 @@ export const WILDFOWL = {
   'anser-rossii': 'shelduck tips:black bill:rose cere:steel bill=goose bill=0.6 legs:rose',
   'anser-caerulescens': 'goose tips:black bill:rose jaw:sepia legs:rose',
   'anser-anser':
-    'goose body:stone neck:taupe flankbars:earth stern:white wing:earth coverts:taupe ripples:stone tail:ivory bill:orange depth=1.12 legs:pink',
+    'goose body:taupe side:stone flankbars:earth stern:white wing:earth coverts:taupe ripples:stone tail:ivory bill:orange depth=1.12 legs:pink',
   'anser-anser-f-domesticus': 'goose bill:orange depth=1.12 legs:orange tips:white eye:sky',
   'anser-cygnoides':
     'goose body:sand neck:ivory hindneck:umber cap:umber flankbars:earth stern:white wing:earth ripples:stone bill:black knob:black legs:orange',
@@ -53,7 +53,7 @@ export const WILDFOWL = {
   'alopochen-aegyptiaca':
     'goose body:sand hood:stone collar:chestnut goggle:chestnut blotch:chestnut wing:brown panel:chestnut hem:white speculum:green tips:black tail:black bill:rose bill=0.9 eye:gold legs:rose legs=1.4',
   'tadorna-tadorna':
-    'shelduck hood:pine belt:rufous belly:black vent:cinnamon wing:white scapulars:black panel:chestnut speculum:green tips:black bill:red knob:red legs:pink',
+    'shelduck hood:pine belt:rufous vent:cinnamon wing:white scapulars:black coverts:white panel:chestnut speculum:green tips:black tail:white bill:red knob:red legs:pink',
   'tadorna-cana': '@tadorna-ferruginea body:cinnamon hood:grey collar:none',
   'tadorna-ferruginea':
     'shelduck body:orange hood:buff collar:black hem:white tips:black tail:black bill:black bill=0.85 legs:black',
@@ -99,7 +99,7 @@ export const WILDFOWL = {
   'aythya-americana':
     '@aythya-ferina hood:rufous side:grey wing:grey bill:sky billband:white billtip:black eye:yellow',
   'aythya-fuligula': 'pochard body:black side:white tuft:black bill:steel billtip:black eye:yellow',
-  'aythya-affinis': '@aythya-marila hood:plum quiff:plum ripples:slate bill=0.9',
+  'aythya-affinis': '@aythya-marila hood:plum ripples:slate bill=0.9',
   'aythya-marila':
     'pochard body:black side:white hood:pine wing:silver ripples:grey tail:black bill:steel eye:yellow',
   'sibirionetta-formosa':
@@ -111,7 +111,7 @@ export const WILDFOWL = {
   'spatula-cyanoptera':
     'duck body:chestnut stern:black wing:umber coverts:sky braces:buff bill:black bill=1.1 eye:red',
   'spatula-clypeata':
-    'duck side:rufous hood:pine stern:black hip:white wing:black coverts:sky braces:white tail:white bill:black bill=spoon bill=1.4 depth=0.85 curve=0.16 eye:yellow',
+    'duck side:rufous hood:pine stern:black hip:white wing:black coverts:sky braces:white tail:white bill:black bill=1.3 depth=1 eye:yellow bill=shovel',
   'mareca-falcata':
     'duck body:ash speckles:slate hood:green crown:maroon throat:white stern:black vent:cream panel:black edges:white mane:green bill:black',
   'mareca-strepera':

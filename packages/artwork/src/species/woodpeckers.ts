@@ -1,6 +1,6 @@
 export const WOODPECKERS = {
   'upupa-epops':
-    'hoopoe body:apricot belly:ivory stern:white wing:black scapulars:fawn bar:white upperbar:white ladder:white tail:black tailbase:white fantips:black fan:apricot legs:grey',
+    'hoopoe body:apricot stern:white wing:black scapulars:fawn bar:white upperbar:white ladder:white tail:black tailbase:white fantips:black fan:apricot legs:grey',
   'coracias-garrulus':
     'jay body:turquoise back:cinnamon lore:charcoal wing:turquoise shoulder:cobalt panel:cinnamon tips:navy tail:teal tail=0.8 legs:ochre legs=0.7',
   'merops-apiaster':
@@ -22,7 +22,7 @@ export const WOODPECKERS = {
   'dendrocoptes-medius':
     'woodpecker body:ivory mantle:black hindneck:black crown:red patch:black vent:rose belly:pink flankstreaks:soot oval:white ladder:white bill=0.75',
   'dendrocopos-major':
-    'woodpecker body:ivory mantle:black hindneck:black crown:black occiput:red bridle:black vent:red oval:white ladder:white',
+    'woodpecker body:ivory mantle:black hindneck:black crown:black occiput:red bridle:black vent:red oval:white ladder:white tail:black',
   'dryobates-minor':
     'woodpecker mantle:black hindneck:black crown:black beret:red moustache:black flankstreaks:soot bar:white upperbar:white ladder:white bill=0.6 tail=0.8',
 };
