@@ -12,7 +12,7 @@ const BACKDROPS: Record<Plan['habitat'], Backdrop> = {
     otherwise: 'marsh',
   },
   marsh: { colour: '#CDE5DF', hides: ['ash', 'silver'], otherwise: 'field' },
-  water: { colour: '#CDDFF4', hides: ['ash', 'silver'], otherwise: 'field' },
+  water: { colour: '#CDDFF4', hides: ['ash', 'silver'], otherwise: 'marsh' },
   sky: { colour: '#D4E5FA', hides: ['ash', 'silver'], otherwise: 'field' },
   dusk: { colour: '#DEDAF0', hides: [], otherwise: 'dusk' },
 };

@@ -158,4 +158,10 @@ export const WADER_PLANS = {
     legs: ['stride', 47, 64, 19, 1.8],
     habitat: 'marsh',
   },
+  spoonbill: {
+    ...stork,
+    bill: ['spoon', 4.3, 0.9, 0.03],
+    legs: ['stride', 49, 57, 27, 1.6],
+    habitat: 'water',
+  },
 } satisfies Record<string, Plan>;

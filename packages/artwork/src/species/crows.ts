@@ -30,10 +30,9 @@ export const CROWS = {
   'coloeus-monedula':
     'crow body:charcoal shawl:grey beret:black face:black wing:black bill:black bill=0.62 depth=0.8 eye:white legs:black',
   'corvus-frugilegus':
-    'crow body:black gloss:plum blaze:stone coverts:plum bill:grey cere:stone bill=cone bill=1.15 legs:black',
+    'crow body:black blaze:stone coverts:plum bill:grey cere:stone bill=cone bill=1.15 legs:black thighs:black',
   'corvus-albus': 'crow body:black chest:white belly:white bib:black thighs:black bill:black legs:black',
-  'corvus-corax':
-    'crow body:black coverts:navy beard:black bill:black bill=1.25 depth=1.28 tail=graduated tail=1.3 legs:black',
+  'corvus-corax': 'crow body:black bill:black bill=1.25 depth=1.28 tail=graduated tail=1.3 legs:black',
   'corvus-corone': 'crow body:black coverts:charcoal bill:black legs:black',
   'corvus-cornix':
     'crow body:ash head:black bib:black gorget:black thighs:black wing:black bill:black legs:black',

@@ -35,7 +35,7 @@ export const FINCHES = {
   'loxia-leucoptera': '@loxia-curvirostra body:rose wing:black bar:white upperbar:white depth=1',
   'loxia-pytyopsittacus': '@loxia-curvirostra depth=1.55 bill=1.3',
   'loxia-curvirostra':
-    'finch body:brick rump:coral vent:stone stripe:chestnut wing:umber bill:slate bill=crossed bill=1.3 depth=1.15 tail=0.75',
+    'finch body:brick rump:coral vent:stone wing:umber bill:slate bill=crossed bill=1.3 depth=1.15 tail=0.75',
   'carduelis-carduelis':
     'finch mantle:tan breast:fawn flank:fawn crown:black crescent:black face:red lore:black rump:white wing:black broadbar:yellow flash:yellow mirrors:white tail=0.85 bill:blush billtip:soot bill=1.05 depth=0.82 legs:flesh',
   'serinus-canaria':

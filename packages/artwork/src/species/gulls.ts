@@ -49,7 +49,7 @@ export const GULLS = {
   'larus-delawarensis': '@larus-argentatus gonys:none billband:black bill=0.88 legs:yellow',
   'larus-canus':
     'smallgull mantle:steel tips:black mirrors:white tail:white bill:mustard bill=0.88 depth=1.1 legs:mustard tertials:white',
-  'larus-cachinnans': '@larus-argentatus eye:none bill:lemon bill=1.22 depth=0.88 legs:sand legs=1.22',
+  'larus-cachinnans': '@larus-argentatus eye:none bill:yellow bill=1.22 depth=0.88 legs:flesh legs=1.22',
   'larus-smithsonianus': '@larus-argentatus mantle:silver neckstreaks:taupe',
   'larus-argentatus':
     'gull mantle:ash tips:black mirrors:white tail:white bill:yellow gonys:red eye:lemon legs:pink tertials:white',

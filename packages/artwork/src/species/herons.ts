@@ -2,7 +2,7 @@ export const HERONS = {
   'phoeniconaias-minor':
     'flamingo body:pink coverts:rose tips:black bill:maroon billtip:black legs:red eye:orange legs=0.85',
   'phoenicopterus-chilensis':
-    'flamingo body:blush bust:pink panel:coral tips:black bill:ivory billband:black billtip:black legs:ash eye:lemon',
+    'flamingo body:blush bust:pink panel:coral tips:black bill:ivory billband:black billtip:black legs:steel eye:lemon',
   'phoenicopterus-roseus':
     'flamingo body:blush coverts:pink panel:coral tips:black bill:rose billtip:black legs:rose eye:lemon',
   'phoenicopterus-ruber': 'flamingo body:coral tips:black bill:blush billtip:black legs:rose eye:lemon',
@@ -12,7 +12,7 @@ export const HERONS = {
   'geronticus-eremita':
     'ibis body:black head:brick wing:pine coverts:plum shag:black bill:brick legs:brick legs=0.7',
   'platalea-leucorodia':
-    'stork band:buff lore:black chin:gold tips:white shag:cream bill:black bill=spoon billtip:gold bill=1.2 depth=1.25 legs:black legs=0.88',
+    'spoonbill band:cream chin:gold tips:white shag:cream bill:black billtip:gold legs:black',
   'threskiornis-aethiopicus': 'ibis hood:black panel:black tips:black bill:black depth=1.2 legs:black',
   'pelecanus-onocrotalus': 'pelican band:cream goggle:pink tips:black bill:steel jaw:yellow',
   'pelecanus-crispus': 'pelican body:silver quiff:silver tips:slate bill:grey jaw:orange eye:white',

@@ -10,11 +10,13 @@ export const SEABIRDS = {
     'puffin mantle:black collar:black crown:black nape:black ear:silver bill:red cere:slate billband:orange legs:orange eyering:red',
   'cepphus-grylle': 'auk body:black oval:white coverts:white bill:black bill=0.8 legs:red',
   'alca-torda':
-    'auk hood:black mantle:black bar:white bill:black bill=stout depth=1.7 billband:white bill=0.9 tail=1.5 legs:black',
-  'alle-alle': 'puffin hood:black mantle:black braces:white bill:black bill=0.4 depth=0.42 legs:charcoal',
+    'auk hood:black mantle:black bar:white bill:black bill=stout depth=1.7 billband:white bill=0.9 tail=1.5 legs:black hindneck:black',
+  'alle-alle':
+    'puffin hood:black mantle:black braces:white bill:black bill=0.4 depth=0.42 legs:charcoal hindneck:black',
   'uria-lomvia':
-    'auk hood:black mantle:black bar:white bill:black jaw:ash bill=stout bill=0.85 legs:charcoal',
-  'uria-aalge': 'auk hood:sepia mantle:sepia flankstreaks:umber bar:white bill:black legs:charcoal',
+    'auk hood:black mantle:black bar:white bill:black jaw:ash bill=stout bill=0.85 legs:charcoal hindneck:black',
+  'uria-aalge':
+    'auk hood:sepia mantle:sepia flankstreaks:umber bar:white bill:black legs:charcoal hindneck:sepia',
   'oceanites-oceanicus': 'petrel body:sepia stern:white bar:taupe tail:black bill:black',
   'pelagodroma-marina':
     'petrel mantle:taupe crown:slate mask:slate rump:ash panel:sepia tail:black bill:black',

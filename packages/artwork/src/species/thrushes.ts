@@ -58,7 +58,7 @@ export const THRUSHES = {
   'saxicola-maurus': '@saxicola-rubicola body:white collar:white rump:white mantle:black',
   'saxicola-stejnegeri': '@saxicola-rubicola body:cream rump:peach depth=1.25',
   'saxicola-rubicola':
-    'chat body:peach breast:orange vent:ivory hood:black mantle:sepia patch:white upperbar:white edges:tan tail=0.75 legs:black',
+    'chat body:peach bust:orange vent:ivory upper:sepia hood:black patch:white upperbar:white edges:tan tail=0.75 legs:black',
   'oenanthe-deserti':
     'wheatear body:ivory bust:buff upper:sand ear:black throat:black brow:ivory wing:black tail:black',
   'oenanthe-hispanica':

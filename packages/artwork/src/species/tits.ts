@@ -6,7 +6,7 @@ export const TITS = {
   'parus-major':
     'tit body:yellow mantle:moss rump:steel vent:white hood:black tie:black cheek:white wing:steel bar:white tail:slate tailedge:white bill:black legs:steel',
   'periparus-ater':
-    'tit body:sand mantle:slate hood:black cheek:white necklet:white occiput:white bar:white upperbar:white tail=0.8 legs:slate',
+    'tit body:sand upper:slate hood:black cheek:white occiput:white bar:white upperbar:white tail=0.8 legs:slate',
   'lophophanes-cristatus':
     'tit body:cream upper:brown head:black throat:black jowl:white hook:black beret:slate peak:slate eye:maroon legs:steel tail=0.9',
   'poecile-palustris': 'tit body:cream mantle:taupe cheek:white cap:black chin:black bill=0.85 legs:slate',
@@ -30,7 +30,7 @@ export const TITS = {
   'prunella-collaris':
     'wheatear body:grey chin:white flankstreaks:rufous mantle:taupe dashes:sepia coverts:black bar:white jaw:yellow legs:brick legs=0.7',
   'prunella-modularis':
-    'sparrow body:taupe bust:steel mantle:brown crown:earth ear:earth flankstreaks:umber backstreaks:sepia scales:sepia bill=fine depth=0.48 eye:chestnut legs:apricot',
+    'sparrow body:taupe bust:grey mantle:brown crown:earth ear:earth flankstreaks:umber backstreaks:sepia scales:sepia bill=fine depth=0.48 eye:chestnut legs:apricot',
   'prunella-montanella':
     '@prunella-modularis body:cream bust:buff mantle:chestnut crown:sepia ear:sepia brow:buff',
 };

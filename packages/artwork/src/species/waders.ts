@@ -10,7 +10,7 @@ export const WADERS = {
   'pluvialis-squatarola':
     'plover front:black apron:black beret:ash mantle:silver scales:black tips:black bill:black bill=1.15 depth=1.2 legs:black',
   'pluvialis-apricaria':
-    'plover tie:black belly:black face:black bib:black crown:ochre hindneck:ochre mantle:ochre scales:sepia dots:yellow',
+    'plover tie:black belly:black face:black bib:black crown:ochre hindneck:ochre mantle:ochre scales:sepia dots:yellow breast:black',
   'pluvialis-dominica': '@pluvialis-apricaria front:black vent:black crown:sepia mantle:umber legs=1.1',
   'pluvialis-fulva': '@pluvialis-apricaria flankbars:black mantle:gold dots:white bill=1.2 legs=1.25',
   'eudromias-morinellus':
@@ -18,7 +18,7 @@ export const WADERS = {
   'charadrius-vociferus':
     'plover upper:earth collar:black sash:black forehead:white frontlet:black brow:white tail:cinnamon tail=2.4 eyering:red legs:flesh',
   'charadrius-hiaticula':
-    'plover upper:taupe band:black collar:white mask:black forehead:white frontlet:black tips:sepia bill:orange billtip:black bill=0.75 depth=1.15 legs:orange legs=0.8',
+    'plover upper:taupe band:black collar:white mask:black forehead:white frontlet:black tips:sepia bill:orange billtip:black bill=0.75 depth=1.15 legs:orange legs=0.8 brow:white',
   'thinornis-dubius':
     '@charadrius-hiaticula upper:fawn bill:black bill=0.85 depth=0.9 eyering:yellow legs:flesh legs=0.9',
   'vanellus-vanellus':
@@ -98,7 +98,7 @@ export const WADERS = {
   'calidris-tenuirostris':
     'sandpiper upper:grey breast:soot spots:black scapulars:rufous scales:sepia bill=1.1 legs:olive',
   'calidris-pugnax':
-    'shank flank:black mantle:tan scales:sepia head:sepia face:apricot ruff:rufous mane:sepia bill:apricot billtip:sepia bill=0.66 curve=0.06 legs:orange legs=0.88',
+    'shank flank:black mantle:tan scales:sepia head:chestnut face:apricot ruff:chestnut bill:apricot billtip:sepia bill=0.66 curve=0.06 legs:orange legs=0.88 quiff:chestnut',
   'calidris-acuminata':
     'sandpiper bust:buff mantle:brown crown:rufous brow:white spots:umber scales:sepia bill=0.78 legs:olive',
   'calidris-falcinellus':

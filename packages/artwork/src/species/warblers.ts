@@ -60,7 +60,7 @@ export const WARBLERS = {
     'warbler body:ivory upper:olive brow:ivory stripe:soot wing:moss bar:ivory jaw:apricot bill=0.9',
   'phylloscopus-borealis': '@phylloscopus-trochiloides flankstreaks:stone bill=1.15 depth=1.15 legs:apricot',
   'sylvia-borin':
-    'warbler body:stone upper:taupe belly:ivory patch:ash wing:earth bill:slate bill=0.8 depth=1.3 eye=1.1 legs:slate',
+    'warbler body:stone upper:taupe belly:ivory wing:earth bill:slate bill=0.8 depth=1.3 eye=1.1 legs:slate',
   'sylvia-atricapilla':
     'warbler body:silver hood:ash mantle:taupe crown:black wing:earth bill=0.88 depth=1.15 legs:slate',
   'curruca-nisoria': 'warbler upper:grey bars:slate bar:white upperbar:white eye:yellow depth=1.3 tail=1.2',

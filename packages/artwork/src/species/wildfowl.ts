@@ -18,7 +18,7 @@ export const WILDFOWL = {
   'branta-canadensis':
     'goose body:stone side:taupe flankbars:earth stern:white neck:black wing:earth ripples:stone tail:black bill:black legs:black chinstrap:white',
   'branta-leucopsis':
-    'goose bust:black visage:white lore:black flankbars:silver wing:grey ripples:charcoal edges:white tail:black bill:black bill=0.65 legs:black',
+    'goose bust:black visage:white flankbars:silver wing:grey ripples:charcoal tail:black bill:black bill=0.65 legs:black eye=1.15',
   'branta-hutchinsii': '@branta-canadensis shelduck body:taupe side:earth bill=goose bill=0.6',
   'anser-indicus':
     'goose body:silver neck:slate foreneck:white head:white arc:black occiput:black flankbars:grey stern:white wing:ash ripples:white bill:gold legs:gold',

@@ -18,11 +18,11 @@ export const WOODPECKERS = {
   'picus-viridis':
     'woodpecker body:mint mantle:grass rump:yellow crown:red nape:red goggle:black lore:black malar:black tips:soot bill:slate eye:white',
   'dryocopus-martius':
-    'woodpecker body:black crown:red quiff:red bill:ivory billtip:slate bill=1.25 eye:white',
+    'woodpecker body:black crown:red quiff:red bill:buff billtip:slate bill=1.25 eye:white',
   'dendrocoptes-medius':
     'woodpecker body:ivory mantle:black hindneck:black crown:red patch:black vent:rose belly:pink flankstreaks:soot oval:white ladder:white bill=0.75',
   'dendrocopos-major':
     'woodpecker body:ivory mantle:black hindneck:black crown:black occiput:red bridle:black vent:red oval:white ladder:white tail:black',
   'dryobates-minor':
-    'woodpecker mantle:black hindneck:black crown:black beret:red moustache:black flankstreaks:soot bar:white upperbar:white ladder:white bill=0.6 tail=0.8',
+    'woodpecker mantle:black hindneck:black crown:black beret:red moustache:black flankstreaks:soot bar:white upperbar:white ladder:white bill=0.6 tail=0.95',
 };
