@@ -40,5 +40,7 @@ let placeSearch: ReturnType<typeof buildPlaceSearch> | undefined;
 
 export function searchPlaces(query: string): Place[] {
   placeSearch ??= buildPlaceSearch();
-  return placeSearch(query, ({ kind, population }) => (kind === 'town' ? population : NATURE_WEIGHT));
+  return placeSearch(query, {
+    weightOf: ({ kind, population }) => (kind === 'town' ? population : NATURE_WEIGHT),
+  });
 }

@@ -21,6 +21,11 @@ export interface SearchNames {
   aliases?: readonly string[];
 }
 
+export interface SearchOptions<Item> {
+  weightOf?: (item: Item) => number;
+  forgiveTypo?: boolean;
+}
+
 const RANK = { whole: 0, word: 1, inside: 2, none: Infinity };
 const ALIAS_PENALTY = 2;
 const SCATTERED_WORDS = 5;
@@ -70,7 +75,7 @@ export function createNameSearch<Item>(items: readonly Item[], namesOf: (item: I
     };
   });
 
-  return (typed: string, weightOf: (item: Item) => number = () => 0): Item[] => {
+  return (typed: string, { weightOf = () => 0, forgiveTypo = true }: SearchOptions<Item> = {}): Item[] => {
     const words = foldedWords(typed);
     const query = words.join('');
     const rankBy = (rankName: (name: IndexedName) => number) =>
@@ -86,7 +91,7 @@ export function createNameSearch<Item>(items: readonly Item[], namesOf: (item: I
         ? Math.min(rankOf(name, query), SCATTERED_WORDS)
         : RANK.none,
     );
-    if (asTyped.length > 0 || query.length < SHORTEST_WITH_TYPO) return asTyped;
+    if (asTyped.length > 0 || !forgiveTypo || query.length < SHORTEST_WITH_TYPO) return asTyped;
     const pattern = oneTypoPattern(query);
     return rankBy((name) => {
       const meant = pattern.exec(name.text)?.[0];

@@ -1,0 +1,37 @@
+import { runMigrations as migrateJobQueue, Logger as WorkerLogger } from 'graphile-worker';
+import { DataSource, DefaultNamingStrategy, type DataSourceOptions } from 'typeorm';
+import type { Settings } from '../settings.ts';
+import { MIGRATIONS } from './migrations/index.ts';
+
+class SnakeCaseColumns extends DefaultNamingStrategy {
+  override columnName(propertyName: string, customName?: string): string {
+    return customName ?? propertyName.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+  }
+}
+
+export const databaseOptions = (
+  settings: Pick<Settings, 'DATABASE_URL' | 'DATABASE_POOL_SIZE'>,
+): DataSourceOptions => ({
+  type: 'postgres',
+  url: settings.DATABASE_URL,
+  poolSize: settings.DATABASE_POOL_SIZE,
+  namingStrategy: new SnakeCaseColumns(),
+  installExtensions: false,
+  migrations: MIGRATIONS,
+  // Compiling a plan takes longer than any query here runs.
+  extra: { options: '-c jit=off' },
+});
+
+/** Servers that start together take turns, so that each migration runs once. */
+export async function openMigrated(options: DataSourceOptions): Promise<DataSource> {
+  const dataSource = await new DataSource(options).initialize();
+  await dataSource.transaction(async (turn) => {
+    await turn.query(`SELECT pg_advisory_xact_lock(hashtextextended('migrations', 0))`);
+    await migrateJobQueue({
+      connectionString: 'url' in options ? options.url : undefined,
+      logger: new WorkerLogger(() => () => undefined),
+    });
+    await dataSource.runMigrations();
+  });
+  return dataSource;
+}

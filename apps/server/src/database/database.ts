@@ -1,0 +1,75 @@
+import { hash } from 'node:crypto';
+import { Injectable } from '@nestjs/common';
+import type { PoolClient } from 'pg';
+import sql, { type Sql } from 'sql-template-tag';
+import { DataSource, type EntityManager, type QueryRunner } from 'typeorm';
+
+export { empty, join, raw, type Sql } from 'sql-template-tag';
+export { sql };
+
+type RunnerWork<Result> = (runner: QueryRunner) => Promise<Result>;
+
+/** TypeORM's entity manager for plain reads and writes, and composable SQL for the rest. */
+export abstract class Queries {
+  abstract readonly manager: EntityManager;
+
+  protected abstract withRunner<Result>(work: RunnerWork<Result>): Promise<Result>;
+
+  rows<Row>({ text, values }: Sql): Promise<Row[]> {
+    return this.withRunner(async (runner) => (await runner.query(text, values, true)).records as Row[]);
+  }
+
+  async row<Row>(query: Sql): Promise<Row | undefined> {
+    return (await this.rows<Row>(query))[0];
+  }
+
+  /** For hot queries that take longer to plan than to run. Each distinct text stays on the connection. */
+  prepared<Row>({ text, values }: Sql): Promise<Row[]> {
+    return this.withRunner(async (runner) => {
+      const client = (await runner.connect()) as PoolClient;
+      return (await client.query({ name: hash('sha1', text), text, values })).rows as Row[];
+    });
+  }
+}
+
+/** Use only this inside a transaction: asking the pool for a second connection can deadlock under load. */
+export class Transaction extends Queries {
+  readonly manager: EntityManager;
+
+  constructor(private readonly runner: QueryRunner) {
+    super();
+    this.manager = runner.manager;
+  }
+
+  /** Makes transactions that name the same key take turns, across servers. */
+  async lock(key: string): Promise<void> {
+    await this.prepared(sql`SELECT pg_advisory_xact_lock(hashtextextended(${key}, 0))`);
+  }
+
+  protected withRunner<Result>(work: RunnerWork<Result>): Promise<Result> {
+    return work(this.runner);
+  }
+}
+
+@Injectable()
+export class Database extends Queries {
+  readonly manager: EntityManager;
+
+  constructor(private readonly dataSource: DataSource) {
+    super();
+    this.manager = dataSource.manager;
+  }
+
+  transaction<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
+    return this.withRunner((runner) => runner.manager.transaction(() => work(new Transaction(runner))));
+  }
+
+  protected async withRunner<Result>(work: RunnerWork<Result>): Promise<Result> {
+    const runner = this.dataSource.createQueryRunner();
+    try {
+      return await work(runner);
+    } finally {
+      await runner.release();
+    }
+  }
+}

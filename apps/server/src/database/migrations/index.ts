@@ -1,0 +1,22 @@
+import { AccountsAndSightings1799300000000 } from './1799300000000-accounts-and-sightings.ts';
+import { Radar1799300000001 } from './1799300000001-radar.ts';
+import { People1799300000002 } from './1799300000002-people.ts';
+import { Feed1799300000003 } from './1799300000003-feed.ts';
+import { Cups1799300000004 } from './1799300000004-cups.ts';
+import { Notifications1799300000005 } from './1799300000005-notifications.ts';
+import { Passkeys1799300000006 } from './1799300000006-passkeys.ts';
+import { SpeciesMedia1799300000007 } from './1799300000007-species-media.ts';
+import { Imports1799300000008 } from './1799300000008-imports.ts';
+
+/** In order. A released migration never changes: add another. */
+export const MIGRATIONS = [
+  AccountsAndSightings1799300000000,
+  Radar1799300000001,
+  People1799300000002,
+  Feed1799300000003,
+  Cups1799300000004,
+  Notifications1799300000005,
+  Passkeys1799300000006,
+  SpeciesMedia1799300000007,
+  Imports1799300000008,
+];

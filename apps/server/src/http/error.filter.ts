@@ -1,0 +1,43 @@
+import type { ErrorBody } from '@kievit/domain';
+import { Catch, HttpException, Logger, type ArgumentsHost, type ExceptionFilter } from '@nestjs/common';
+import type { Response } from 'express';
+import { QueryFailedError } from 'typeorm';
+import { conflict, Refusal } from './refusal.ts';
+
+const CODE_BY_STATUS: Record<number, string> = {
+  400: 'invalid',
+  401: 'signed_out',
+  404: 'not_found',
+  413: 'too_large',
+  429: 'too_often',
+};
+const FOREIGN_KEY_VIOLATION = '23503';
+
+/** Gives every error the shape `{code, message}`, and tells nothing of an unexpected one. */
+@Catch()
+export class ErrorFilter implements ExceptionFilter {
+  private readonly logger = new Logger(ErrorFilter.name);
+
+  catch(error: unknown, host: ArgumentsHost): void {
+    const response = host.switchToHttp().getResponse<Response>();
+    const [status, body] = this.answerTo(error);
+    if (response.headersSent) response.destroy();
+    else response.status(status).type('json').set('Cache-Control', 'no-store').json(body);
+  }
+
+  private answerTo(error: unknown): [number, ErrorBody] {
+    if (error instanceof Refusal) return [error.getStatus(), error.body];
+    if (error instanceof HttpException) {
+      return [
+        error.getStatus(),
+        { code: CODE_BY_STATUS[error.getStatus()] ?? 'refused', message: error.message },
+      ];
+    }
+    // Services check what they refer to, so this means that it was deleted between check and write.
+    if (error instanceof QueryFailedError && 'code' in error && error.code === FOREIGN_KEY_VIOLATION) {
+      return this.answerTo(conflict('just_removed', 'Something that this refers to has just been removed.'));
+    }
+    this.logger.error(error);
+    return [500, { code: 'server_error', message: 'Something went wrong on the server. Try again.' }];
+  }
+}

@@ -1,0 +1,34 @@
+import { MINUTE_MS } from '@kievit/domain';
+import { Injectable } from '@nestjs/common';
+import { Reflector } from '@nestjs/core';
+import { ThrottlerGuard, ThrottlerModule } from '@nestjs/throttler';
+import type { SessionRequest } from '../auth/session.guard.ts';
+import { SETTINGS, type Settings } from '../settings.ts';
+
+/** Puts a route under the lower limit for attempts to sign in. */
+export const SignInAttempt = Reflector.createDecorator<undefined, true>({ transform: () => true });
+
+export const rateLimitModule = () =>
+  ThrottlerModule.forRootAsync({
+    inject: [SETTINGS, Reflector],
+    useFactory: (settings: Settings, reflector: Reflector) => ({
+      errorMessage: 'Too many requests. Wait a minute and try again.',
+      throttlers: [
+        {
+          ttl: MINUTE_MS,
+          limit: (context) =>
+            reflector.get<boolean>(SignInAttempt, context.getHandler())
+              ? settings.SIGN_INS_PER_MINUTE
+              : settings.REQUESTS_PER_MINUTE,
+        },
+      ],
+    }),
+  });
+
+/** Counts per route and per account, so that people on one network do not share a limit. */
+@Injectable()
+export class RateLimitGuard extends ThrottlerGuard {
+  protected override async getTracker(request: SessionRequest): Promise<string> {
+    return request.session?.userId ?? super.getTracker(request);
+  }
+}

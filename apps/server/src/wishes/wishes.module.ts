@@ -1,0 +1,12 @@
+import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import { WishBirdEntity } from './wish-bird.entity.ts';
+import { WishesController } from './wishes.controller.ts';
+import { WishesService } from './wishes.service.ts';
+
+@Module({
+  imports: [TypeOrmModule.forFeature([WishBirdEntity])],
+  controllers: [WishesController],
+  providers: [WishesService],
+})
+export class WishesModule {}

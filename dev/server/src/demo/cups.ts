@@ -1,0 +1,3 @@
+import type { DemoStep } from './step.ts';
+
+export const seedCups: DemoStep = () => Promise.resolve();

@@ -1,0 +1,3 @@
+import type { DemoStep } from './step.ts';
+
+export const seedReactions: DemoStep = () => Promise.resolve();
