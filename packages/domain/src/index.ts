@@ -5,6 +5,7 @@ export * from './contracts/sightings.ts';
 export * from './contracts/species.ts';
 export * from './contracts/users.ts';
 export * from './rules/amsterdam-time.ts';
+export * from './rules/app-paths.ts';
 export * from './rules/geo.ts';
 export * from './rules/grid.ts';
 export * from './rules/limits.ts';

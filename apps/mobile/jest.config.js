@@ -1,0 +1,14 @@
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/test/screens/**/*.test.{ts,tsx}'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  // These packages ship only syntax that Node cannot run as it is.
+  transformIgnorePatterns: [
+    '/node_modules/(?!(@?react-native|@?expo|standard-navigation|@shopify/flash-list|supercluster|kdbush))',
+    '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
+  ],
+});
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 240_000 };

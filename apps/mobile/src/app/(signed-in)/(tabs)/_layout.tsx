@@ -1,0 +1,16 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { TabBar, TABS } from '@/components/shell/TabBar';
+import { colors } from '@/theme';
+
+export default function TabsLayout() {
+  return (
+    <Tabs
+      tabBar={(bar) => <TabBar {...bar} />}
+      screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.page } }}
+    >
+      {TABS.map(({ route }) => (
+        <Tabs.Screen key={route} name={route} />
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,20 @@
+import { Stack } from 'expo-router';
+import { AlertsRunner } from '@/components/alerts/AlertsRunner';
+import { OutboxRunner } from '@/components/log/OutboxRunner';
+import { PendingInvite } from '@/components/people/PendingInvite';
+import { CatalogueProvider } from '@/hooks/useCatalogue';
+import { useKeepMeFresh } from '@/hooks/useMe';
+
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function SignedInLayout() {
+  useKeepMeFresh();
+  return (
+    <CatalogueProvider>
+      <Stack screenOptions={{ headerShown: false }} />
+      <OutboxRunner />
+      <AlertsRunner />
+      <PendingInvite />
+    </CatalogueProvider>
+  );
+}

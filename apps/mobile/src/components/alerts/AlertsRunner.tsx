@@ -1,0 +1,3 @@
+export function AlertsRunner() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CupsStrip() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FriendsWhoSaw(_props: { speciesId: string }) {
+  return null;
+}

@@ -1,0 +1,9 @@
+import type { LatLng } from '@kievit/domain';
+export function MapSpot(_props: {
+  position: LatLng;
+  rounded?: boolean;
+  speciesId: string;
+  placeName?: string | null;
+}) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PasskeySignIn() {
+  return null;
+}

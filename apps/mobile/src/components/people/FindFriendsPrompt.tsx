@@ -1,0 +1,3 @@
+export function FindFriendsPrompt() {
+  return null;
+}

@@ -1,0 +1,42 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type PropsWithChildren } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { OverlayHost } from '@/components/ui';
+import { watchConnectivity } from '@/services/connectivity';
+import { queryClient } from '@/services/query-client';
+import { restoreSession } from '@/services/session';
+import { useSession } from '@/stores/session';
+import { FONT_FILES } from '@/theme/font-files';
+
+void SplashScreen.preventAutoHideAsync();
+
+/** Holds the splash screen until the fonts and the stored session are in. Neither needs the network. */
+export function AppProviders({ children }: PropsWithChildren) {
+  const [hasFonts, fontError] = useFonts(FONT_FILES);
+  const isReady = useSession((session) => session.isRestored) && (hasFonts || fontError !== null);
+
+  useEffect(() => {
+    void restoreSession();
+    return watchConnectivity();
+  }, []);
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <QueryClientProvider client={queryClient}>
+          <StatusBar style="dark" />
+          {children}
+          <OverlayHost />
+        </QueryClientProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,69 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+import Svg, { Path } from 'react-native-svg';
+import { colors, durations, space } from '@/theme';
+import { Text } from './Text';
+
+const STEPS = 6;
+
+function Footprint({ step, walk }: { step: number; walk: SharedValue<number> }) {
+  const fade = useAnimatedStyle(() => ({
+    opacity: 1 - ((Math.floor(walk.get()) - step + STEPS) % STEPS) / STEPS,
+  }));
+  const sideways = step % 2 === 0 ? -6 : 6;
+  return (
+    <Animated.View
+      style={[styles.footprint, { left: 6 + step * 12 + sideways, top: 66 - step * 12 + sideways }, fade]}
+    >
+      <Svg width={20} height={20}>
+        <Path
+          d="M4 16L16 4M7.5 12.5V3M7.5 12.5H17"
+          stroke={colors.sky}
+          strokeWidth={2.6}
+          strokeLinecap="round"
+          fill="none"
+        />
+      </Svg>
+    </Animated.View>
+  );
+}
+
+/** A bird's tracks walking up the screen. */
+export function Loader({ text }: { text?: string }) {
+  const { t } = useTranslation();
+  const walk = useSharedValue(0);
+  useEffect(() => {
+    walk.set(
+      withRepeat(withTiming(STEPS, { duration: STEPS * durations.footstep, easing: Easing.linear }), -1),
+    );
+  }, [walk]);
+  return (
+    <View accessible role="progressbar" aria-label={text ?? t('loading')} style={styles.centre}>
+      <View style={styles.trail}>
+        {Array.from({ length: STEPS }, (_, step) => (
+          <Footprint key={step} step={step} walk={walk} />
+        ))}
+      </View>
+      {text !== undefined && (
+        <Text color="quiet" centered>
+          {text}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8, padding: space.margin },
+  trail: { width: 92, height: 92 },
+  footprint: { position: 'absolute' },
+});

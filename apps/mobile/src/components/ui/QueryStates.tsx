@@ -1,0 +1,50 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { errorText } from '@/lib/error-text';
+import { statusOf } from '@/services/api/api-error';
+import { Banner } from './Banner';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { Loader } from './Loader';
+
+export type QueryStatus = Pick<UseQueryResult, 'data' | 'error' | 'isPaused' | 'isFetching'> & {
+  refetch: () => unknown;
+};
+
+/** A query's data, unless the server has since said that it is gone or no longer shared. */
+export const shownData = <Data,>({ data, error }: { data: Data; error: unknown }) =>
+  statusOf(error) === 404 ? undefined : data;
+
+/** What to show in place of data that is not there: loading, offline, gone or failed. */
+export function QueryFallback({ query }: { query: QueryStatus }) {
+  const { t } = useTranslation();
+  if (statusOf(query.error) === 404)
+    return <EmptyState bird="swallows" title={t('missing.title')} text={t('missing.text')} />;
+  if (query.isPaused)
+    return <EmptyState icon="offline" title={t('offline.title')} text={t('offline.text')} />;
+  if (!query.error || query.isFetching) return <Loader />;
+  return (
+    <EmptyState icon="warning" title={t('failed.title')} text={errorText(query.error)}>
+      <Button label={t('retry')} icon="refresh" onPress={query.refetch} />
+    </EmptyState>
+  );
+}
+
+/** Goes above data that may be out of date, because the phone is offline or a refresh failed. */
+export function StaleBanner({ query, style }: { query: QueryStatus; style?: StyleProp<ViewStyle> }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  if (shownData(query) === undefined) return null;
+  if (!isOnline) return <Banner icon="offline" text={t('offline.banner')} style={style} />;
+  if (!query.error) return null;
+  return (
+    <Banner
+      icon="warning"
+      text={t('failed.banner')}
+      action={{ label: t('retry'), onPress: query.refetch }}
+      style={style}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import { MINUTE_MS, type Wish } from '@kievit/domain';
+import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { fetchWishes, setWish } from '@/services/api/wishes';
+import { keptOffline } from '@/services/query-client';
+
+export const wishesQuery = queryOptions({
+  queryKey: ['wishes'],
+  queryFn: fetchWishes,
+  staleTime: 5 * MINUTE_MS,
+  ...keptOffline(),
+});
+
+const NONE: ReadonlySet<string> = new Set();
+const toIds = (wishes: Wish[]): ReadonlySet<string> => new Set(wishes.map(({ speciesId }) => speciesId));
+
+export const useWishedIds = () => useQuery({ ...wishesQuery, select: toIds }).data ?? NONE;
+
+interface WishChange {
+  speciesId: string;
+  wished: boolean;
+}
+
+/** Shows at once, and is sent in order, so that the last of several quick taps wins. */
+export function useSetWish() {
+  const client = useQueryClient();
+  const show = ({ speciesId, wished }: WishChange) =>
+    client.setQueryData(wishesQuery.queryKey, (wishes = []) => [
+      ...(wished ? [{ speciesId, addedAt: new Date().toISOString() }] : []),
+      ...wishes.filter((wish) => wish.speciesId !== speciesId),
+    ]);
+  return useMutation({
+    mutationKey: wishesQuery.queryKey,
+    scope: { id: 'wishes' },
+    mutationFn: ({ speciesId, wished }: WishChange) => setWish(speciesId, wished),
+    onMutate: async (change) => {
+      await client.cancelQueries({ queryKey: wishesQuery.queryKey, exact: true });
+      show(change);
+    },
+    onError: (_error, change) => show({ ...change, wished: !change.wished }),
+    onSettled: () => {
+      if (client.isMutating({ mutationKey: wishesQuery.queryKey }) > 1) return;
+      for (const key of ['wishes', 'radar', 'feed']) void client.invalidateQueries({ queryKey: [key] });
+    },
+  }).mutate;
+}

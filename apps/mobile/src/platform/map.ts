@@ -1,0 +1,3 @@
+export interface MapProps {
+  label: string;
+}

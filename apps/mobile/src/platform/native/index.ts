@@ -1,0 +1,14 @@
+import type { AppParts } from '../parts';
+import { documents } from './documents';
+import { NativeDateTimeInput } from './NativeDateTimeInput';
+import { NativeMap } from './NativeMap';
+import { photoFiles } from './photo-files';
+import { tokenStore } from './token-store';
+
+export const NATIVE_PARTS: Omit<AppParts, 'apiUrl'> = {
+  tokenStore,
+  photoFiles,
+  documents,
+  Map: NativeMap,
+  DateTimeInput: NativeDateTimeInput,
+};

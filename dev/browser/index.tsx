@@ -1,0 +1,12 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { createApp } from '@/create-app';
+import { BROWSER_PARTS } from './src/parts';
+import { Preview } from './src/Preview';
+
+const App = createApp(BROWSER_PARTS);
+
+/** A wide window shows the app in a phone-sized frame of this same page, with the dev panel beside it. */
+const isWideWindow = window.self === window.top && window.innerWidth >= 760;
+
+registerRootComponent(isWideWindow ? Preview : App);

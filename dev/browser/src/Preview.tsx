@@ -1,0 +1,3 @@
+export function Preview() {
+  return <iframe title="Kievit" src={window.location.href} width={390} height={844} />;
+}

@@ -1,0 +1,3 @@
+import type { PushGateway } from '@/platform/push-gateway';
+
+export const createFakePushGateway = (_apiUrl: string): PushGateway | undefined => undefined;

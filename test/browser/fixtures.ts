@@ -1,0 +1,104 @@
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import type { LatLng } from '@kievit/domain';
+import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
+import pg from 'pg';
+import sirv from 'sirv';
+import { createScratchDatabase } from '../../dev/server/src/databases.ts';
+import { UTRECHT, type Account, type ApiClient } from '../support/api-client.ts';
+import { CHECKOUT, spawnDevServer } from '../support/server-process.ts';
+
+export { expect };
+export * from '../support/api-client.ts';
+
+interface PhoneOptions {
+  /** Where the app opens. */
+  path?: string;
+  /** Where the phone is; null denies the location permission. */
+  position?: LatLng | null;
+  permissions?: string[];
+}
+
+interface WorkerFixtures {
+  /** The exported preview, or the running bundler that `APP_URL` names. */
+  appUrl: string;
+  server: { api: ApiClient; database: pg.Pool };
+}
+
+interface TestFixtures {
+  /** A caller who is not signed in, on a server without any account. */
+  api: ApiClient;
+  /** Opens the app on a phone of its own, signed in to the account if there is one. */
+  openApp: (account: Account | null, options?: PhoneOptions) => Promise<Page>;
+}
+
+export const test = base.extend<TestFixtures, WorkerFixtures>({
+  appUrl: [
+    async ({}, provide) => {
+      if (process.env.APP_URL) return provide(process.env.APP_URL);
+      const files = createServer(sirv(join(CHECKOUT, 'dev/browser/dist'), { single: true, etag: true }));
+      await once(files.listen(0, '127.0.0.1'), 'listening');
+      await provide(`http://localhost:${(files.address() as AddressInfo).port}`);
+      files.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  server: [
+    async ({ appUrl }, provide) => {
+      const scratch = await createScratchDatabase('browser');
+      const media = await mkdtemp(join(tmpdir(), 'kievit-browser-'));
+      const server = await spawnDevServer({
+        DATABASE_URL: scratch.url,
+        MEDIA_DIR: media,
+        PUBLIC_URL: appUrl,
+      });
+      const database = new pg.Pool({ connectionString: scratch.url, max: 1 });
+      await provide({ api: server.api, database });
+      await Promise.all([database.end(), server.stop('SIGKILL')]);
+      await Promise.all([scratch.drop(), rm(media, { recursive: true })]);
+    },
+    { scope: 'worker', timeout: 180_000 },
+  ],
+
+  api: async ({ server }, provide) => {
+    await server.database.query('DELETE FROM app_user; DELETE FROM cup; DELETE FROM radar_item');
+    await provide(server.api);
+  },
+
+  openApp: async ({ browser, api, appUrl }, provide) => {
+    const phones: BrowserContext[] = [];
+    const crashes: string[] = [];
+    await provide(async (account, { path = '/', position = UTRECHT, permissions = [] } = {}) => {
+      const stored = {
+        'kievit-dev/api-url': api.url,
+        ...(account && {
+          'kievit-dev/token': account.token,
+          'kievit/device/user': JSON.stringify(await account.get('/me')),
+          'kievit/device/location-explained': 'true',
+        }),
+      };
+      const localStorage = Object.entries(stored).map(([name, value = '']) => ({ name, value }));
+      const phone = await browser.newContext({
+        baseURL: appUrl,
+        storageState: { cookies: [], origins: [{ origin: appUrl, localStorage }] },
+        geolocation: position ? { latitude: position.lat, longitude: position.lng, accuracy: 10 } : undefined,
+      });
+      phones.push(phone);
+      // What is not granted is denied.
+      await phone.grantPermissions(position ? ['geolocation', ...permissions] : permissions);
+      // A running bundler would reload the page whenever a file is saved.
+      if (process.env.APP_URL) await phone.routeWebSocket(/./, () => undefined);
+      phone.on('weberror', (crash) => crashes.push(crash.error().message));
+      const page = await phone.newPage();
+      await page.goto(path);
+      return page;
+    });
+    await Promise.all(phones.map((phone) => phone.close()));
+    expect(crashes, 'uncaught errors in the app').toEqual([]);
+  },
+});
