@@ -28,10 +28,14 @@ export default defineConfig(
     rules: {
       '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
       '@typescript-eslint/no-extraneous-class': ['error', { allowWithDecorator: true }],
+      // NestJS and TypeORM declare option objects and injection tokens as classes.
+      '@typescript-eslint/no-unsafe-class-instance-assignment': 'off',
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
       '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
     },
   },
+  // The root tsconfig.json covers source code only, so these files have no type information.
+  { files: ['*.config.ts'], extends: [tseslint.configs.disableTypeChecked] },
   {
     files: ['{apps/mobile,dev/browser,dev/phone}/**/*.{ts,tsx}'],
     extends: [reactHooks.configs.flat.recommended],

@@ -77,12 +77,12 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
       const stored = {
         'kievit-dev/api-url': api.url,
         ...(account && {
-          'kievit-dev/token': account.token,
+          'kievit-dev/token': account.token ?? '',
           'kievit/device/user': JSON.stringify(await account.get('/me')),
           'kievit/device/location-explained': 'true',
         }),
       };
-      const localStorage = Object.entries(stored).map(([name, value = '']) => ({ name, value }));
+      const localStorage = Object.entries(stored).map(([name, value]) => ({ name, value }));
       const phone = await browser.newContext({
         baseURL: appUrl,
         storageState: { cookies: [], origins: [{ origin: appUrl, localStorage }] },

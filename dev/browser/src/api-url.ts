@@ -2,6 +2,4 @@
 const OVERRIDE_KEY = 'kievit-dev/api-url';
 
 export const API_URL =
-  localStorage.getItem(OVERRIDE_KEY) ??
-  (process.env.EXPO_PUBLIC_API_URL as string | undefined) ??
-  'http://localhost:3000';
+  localStorage.getItem(OVERRIDE_KEY) ?? process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:3000';

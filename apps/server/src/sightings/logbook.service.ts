@@ -70,7 +70,7 @@ export class LogbookService {
       sql`${selectSightings(viewerId, { where: sql`s.id = ANY (ARRAY(${pageIds}))` })} ${newestFirst}`,
     );
     return toPage(
-      rows.map((row) => toSighting<unknown>(row, viewerId)),
+      rows.map((row) => toSighting(row, viewerId)),
       ({ observedAt, id }) => [observedAt, id],
     );
   }

@@ -28,11 +28,14 @@ export const selectSightings = (viewerId: string, { where, also }: Selection) =>
   CROSS JOIN ${sightingSpot(viewerId, { sighting: 's', species: 'sp', observer: 'observer' })} spot
   WHERE (${where}) AND ${maySeeSighting(viewerId, 's')}`;
 
-/** Columns selected with `also` come along as they are. */
-export function toSighting<Also = unknown>(row: SightingRow & Also, viewerId: string): Sighting & Also {
-  const { cell, updatedAt, importBatchId, ...shown } = row;
+/** Converts `row` to its API representation. Columns selected through `also` are copied unchanged. */
+export function toSighting<ExtraColumns = unknown>(
+  row: SightingRow & NoInfer<ExtraColumns>,
+  viewerId: string,
+): Sighting & ExtraColumns {
+  const { cell, updatedAt, importBatchId, ...publicColumns } = row;
   return {
-    ...(shown as SightingRow & Also),
+    ...(publicColumns as SightingRow & ExtraColumns),
     placeName: placeNameOf({ cell, placeName: row.placeName }),
     observedAt: row.observedAt.toISOString(),
     createdAt: row.createdAt.toISOString(),
@@ -47,5 +50,5 @@ export function toSighting<Also = unknown>(row: SightingRow & Also, viewerId: st
 export async function readSighting(queries: Queries, viewerId: string, id: string): Promise<Sighting> {
   const [row] = await queries.prepared<SightingRow>(selectSightings(viewerId, { where: sql`s.id = ${id}` }));
   if (!row) throw notFound('sighting');
-  return toSighting<unknown>(row, viewerId);
+  return toSighting(row, viewerId);
 }

@@ -47,7 +47,7 @@ export class UsersService {
         lock: { mode: 'for_no_key_update' },
       });
       if (!before) throw notFound('account');
-      const user = Object.assign(new UserEntity(), before, changes);
+      const user: UserEntity = Object.assign(new UserEntity(), before, changes);
       assertConsistent(user, changes);
       if (changes.avatarId) await this.photos.claim(tx, id, changes.avatarId);
 

@@ -1,4 +1,4 @@
-import { between, distance, point, pointAt, times, type Figure, type Frame, type Point } from './points.ts';
+import { between, distance, point, pointAt, type Figure, type Frame, type Point } from './points.ts';
 
 type Cubic = { from: Point; leave: Point; arrive: Point; to: Point };
 

@@ -1,5 +1,5 @@
 import type { LatLng } from '@kievit/domain';
-export function MapSpot(_props: {
+export function LocationMap(_props: {
   position: LatLng;
   rounded?: boolean;
   speciesId: string;

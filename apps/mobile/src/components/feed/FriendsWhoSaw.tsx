@@ -1,3 +1,0 @@
-export function FriendsWhoSaw(_props: { speciesId: string }) {
-  return null;
-}

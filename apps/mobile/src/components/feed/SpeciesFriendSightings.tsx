@@ -1,0 +1,3 @@
+export function SpeciesFriendSightings(_props: { speciesId: string }) {
+  return null;
+}
