@@ -32,7 +32,7 @@ export const selectSightings = (viewerId: string, { where, also }: Selection) =>
 export function toSighting<ExtraColumns = unknown>(
   row: SightingRow & NoInfer<ExtraColumns>,
   viewerId: string,
-): Sighting & ExtraColumns {
+): Sighting & NoInfer<ExtraColumns> {
   const { cell, updatedAt, importBatchId, ...publicColumns } = row;
   return {
     ...(publicColumns as SightingRow & ExtraColumns),
