@@ -1,1 +1,3 @@
-export const useIncomingRequestCount = () => 0;
+import { useFriendCounts } from './useFriends';
+
+export const useIncomingRequestCount = () => useFriendCounts().data?.incoming ?? 0;
