@@ -24,6 +24,8 @@ export default defineConfig({
         },
         resolve: { tsconfigPaths: true },
       },
+      { extends: true, test: { name: 'release', include: ['test/release/*.test.ts'] } },
+      { extends: true, test: { name: 'bundles', include: ['test/bundles/*.test.ts'] } },
     ],
   },
 });

@@ -1,5 +1,6 @@
 import 'reflect-metadata';
 import { LIMITS } from '@kievit/domain';
+import type { NestApplicationOptions } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import compression from 'compression';
@@ -8,6 +9,8 @@ import helmet from 'helmet';
 import { AppModule } from './app.module.ts';
 import type { ServerParts } from './core/core.module.ts';
 import { createLog, logRequests, toNestLogger } from './core/logging.ts';
+import { serveOpenApiDocument } from './http/openapi.ts';
+import { requireTls } from './http/require-tls.ts';
 import type { Settings } from './settings.ts';
 
 /** Below this, compressing costs more time than sending saves. */
@@ -23,16 +26,36 @@ const forbidCaching: RequestHandler = (_request, response, next) => {
 const isSmallJson = (request: Request) =>
   Boolean(request.is('json')) && !(request.method === 'POST' && request.path === '/imports');
 
-/** Builds the server on a migrated database. The caller may add routes, and then calls `listen`. */
-export async function createServer(settings: Settings, parts: ServerParts): Promise<NestExpressApplication> {
+export interface TlsOptions {
+  /** The certificate and key, when this process terminates TLS. */
+  httpsOptions: NestApplicationOptions['httpsOptions'];
+  /** IP addresses and CIDR ranges of the proxies whose X-Forwarded-* headers are trusted. */
+  trustedProxies: string[];
+}
+
+/**
+ * Migrates the database and builds the server. The caller may add routes before it calls `listen`.
+ * With `tlsOptions`, every plain HTTP request is rejected.
+ */
+export async function createServer(
+  settings: Settings,
+  parts: ServerParts,
+  tlsOptions?: TlsOptions,
+): Promise<NestExpressApplication> {
   const log = createLog(settings.LOG_LEVEL, parts.logDestination);
   const app = await NestFactory.create<NestExpressApplication>(AppModule.with(settings, parts), {
     logger: toNestLogger(log),
     bodyParser: false,
     abortOnError: false,
+    httpsOptions: tlsOptions?.httpsOptions,
   });
   app.set('etag', false);
   app.use(logRequests(log), helmet(), forbidCaching, compression({ threshold: COMPRESS_FROM_BYTES }));
+  if (tlsOptions) {
+    app.set('trust proxy', tlsOptions.trustedProxies);
+    app.use(requireTls);
+  }
   app.useBodyParser('json', { limit: LIMITS.bodyBytes, type: (request) => isSmallJson(request as Request) });
+  serveOpenApiDocument(app);
   return app;
 }
