@@ -1,14 +1,22 @@
 import { amsterdamYear, type ListEntry } from '@kievit/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { fetchLists } from '@/services/api/sightings';
-import { keptOffline } from '@/services/query-client';
+import { mergeLists } from '@/lib/logbook';
+import { buildListsQuery, deriveNewYearLists, getCachedSightings } from '@/services/logbook-cache';
+import { usePendingChanges } from '@/services/outbox';
 
-const thisYear = () => amsterdamYear(Date.now());
+export const getCurrentYear = () => amsterdamYear(Date.now());
 
-export function useLists(year = thisYear()) {
-  const query = useQuery({ queryKey: ['lists', year], queryFn: () => fetchLists(year), ...keptOffline(4) });
-  return { query, lists: query.data };
+/** The user's lists including the outbox. `lists` is undefined until the server's lists have been loaded once. */
+export function useLists(year = getCurrentYear()) {
+  const changes = usePendingChanges();
+  const query = useQuery({
+    ...buildListsQuery(year),
+    placeholderData: year === getCurrentYear() ? deriveNewYearLists : undefined,
+  });
+  const { data } = query;
+  const lists = useMemo(() => data && mergeLists(data, changes, getCachedSightings), [data, changes]);
+  return { query, lists };
 }
 
 /** The life list by species id, or undefined while it is not known. */
