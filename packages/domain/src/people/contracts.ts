@@ -33,7 +33,11 @@ export const relatedPersonSchema = personSchema
   .meta({ id: 'RelatedPerson' });
 export type RelatedPerson = z.infer<typeof relatedPersonSchema>;
 
-export const userSearchQuerySchema = pageQuerySchema.extend({ q: searchTextSchema });
+export const userSearchQuerySchema = z.object({
+  q: searchTextSchema,
+  // Longer than other cursors: it contains a folded name, which Unicode decomposition can expand many times.
+  cursor: z.string().max(2000).optional(),
+});
 export type UserSearchQuery = z.infer<typeof userSearchQuerySchema>;
 
 export const newFriendRequestSchema = z.object({ userId: idSchema });

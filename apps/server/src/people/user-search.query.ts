@@ -1,0 +1,84 @@
+import { foldName, idSchema } from '@kievit/domain';
+import type { UserSearchQuery } from '@kievit/domain/people';
+import { z } from 'zod';
+import { friendIds, maySeePerson } from '../access/visibility.ts';
+import { join, sql, type Sql } from '../database/database.ts';
+import { decodeCursor, PAGE_SIZE } from '../http/paging.ts';
+import { selectFriendsOfFriends } from './related-person.view.ts';
+
+export interface UserSearchRow {
+  rank: number;
+  searchName: string;
+  id: string;
+}
+
+// Lower ranks sort first. A friend of a friend has the negated number of mutual friends as rank.
+const FRIEND_RANK = -1_000_000;
+const PREFIX_MATCH_RANK = 1;
+const SUBSTRING_MATCH_RANK = 2;
+
+/** The expression of the index app_user_by_name. */
+const SORTED_NAME = sql`person.search_name COLLATE "C"`;
+
+/** Characters that `foldName` drops but that are not ordinary name punctuation, such as %, _ and emoji. */
+const SYMBOL_PATTERN = /[^\p{L}\p{N}\p{M}\s'’.,-]/gu;
+
+const cursorSchema = z.tuple([z.int32(), z.string().regex(/^[\p{L}\p{N}]*$/u), idSchema]);
+
+/** Every word of `searchText` must occur in the folded name, and every symbol literally in the display name. */
+function buildNameCondition(searchText: string): Sql {
+  // Folded words contain only letters and digits, so they cannot act as LIKE wildcards.
+  const words = searchText.split(/\s+/).map(foldName).filter(Boolean);
+  const symbols = searchText.match(SYMBOL_PATTERN) ?? [];
+  const conditions = [
+    ...words.map((word) => sql`person.search_name LIKE ${`%${word}%`}`),
+    ...symbols.map((symbol) => sql`strpos(person.display_name, ${symbol}) > 0`),
+  ];
+  return conditions.length > 0 ? join(conditions, ' AND ') : sql`false`;
+}
+
+function buildCursorCondition(cursor: string | undefined, rank: Sql): Sql {
+  if (!cursor) return sql`true`;
+  const [lastRank, lastName, lastId] = decodeCursor(cursor, cursorSchema);
+  return sql`(${rank}, ${SORTED_NAME}, person.id) > (${lastRank}::int, ${lastName}, ${lastId}::uuid)`;
+}
+
+/**
+ * Selects PAGE_SIZE + 1 matches: friends, then friends of friends, then prefix matches, then the rest.
+ * Each group has its own LIMIT, so a common name never requires sorting all of its matches.
+ */
+export function buildUserSearchQuery(viewerId: string, { q, cursor }: UserSearchQuery): Sql {
+  const selectGroup = ({ rank, from, where }: Record<'rank' | 'from' | 'where', Sql>) => sql`(
+    SELECT ${rank} AS rank, ${SORTED_NAME} AS "searchName", person.id
+    FROM ${from}
+    WHERE ${where} AND ${buildNameCondition(q)} AND ${buildCursorCondition(cursor, rank)}
+      AND person.id <> ${viewerId} AND ${maySeePerson(viewerId, sql`person.id`)}
+    ORDER BY rank, "searchName", person.id LIMIT ${PAGE_SIZE + 1})`;
+  const isStranger = sql`person.id NOT IN (SELECT id FROM contact)`;
+  const isPrefixMatch = sql`${SORTED_NAME} LIKE ${`${foldName(q)}%`}`;
+  const contacts = selectGroup({
+    rank: sql`contact.rank`,
+    from: sql`contact, app_user person`,
+    where: sql`person.id = contact.id`,
+  });
+  const prefixMatches = selectGroup({
+    rank: sql`${PREFIX_MATCH_RANK}::int`,
+    from: sql`app_user person`,
+    where: sql`${isStranger} AND ${isPrefixMatch}`,
+  });
+  const substringMatches = selectGroup({
+    rank: sql`${SUBSTRING_MATCH_RANK}::int`,
+    from: sql`app_user person`,
+    where: sql`${isStranger} AND NOT ${isPrefixMatch}`,
+  });
+
+  return sql`
+    WITH contact AS (
+      SELECT id, min(rank) AS rank FROM (
+        SELECT id, ${FRIEND_RANK}::int AS rank FROM (${friendIds(viewerId)}) friend
+        UNION ALL
+        SELECT id, -mutual_count FROM (${selectFriendsOfFriends(viewerId)}) friend_of_friend) ranked
+      GROUP BY id)
+    ${contacts} UNION ALL ${prefixMatches} UNION ALL ${substringMatches}
+    ORDER BY rank, "searchName", id LIMIT ${PAGE_SIZE + 1}`;
+}
