@@ -1,4 +1,9 @@
 import { Module } from '@nestjs/common';
+import { FeedController } from './feed.controller.ts';
+import { FeedService } from './feed.service.ts';
 
-@Module({})
+@Module({
+  controllers: [FeedController],
+  providers: [FeedService],
+})
 export class FeedModule {}

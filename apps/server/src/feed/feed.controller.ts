@@ -1,0 +1,34 @@
+import { pageQuerySchema, pageSchema, sightingSchema, type PageQuery } from '@kievit/domain';
+import { feedItemSchema, feedMapSchema, feedQuerySchema, type FeedQuery } from '@kievit/domain/feed';
+import { Controller, Get, Query } from '@nestjs/common';
+import { ApiOkResponse } from '@nestjs/swagger';
+import { UserId } from '../auth/session.guard.ts';
+import { SpeciesIdParam } from '../http/params.ts';
+import { FeedService } from './feed.service.ts';
+
+@Controller('feed')
+export class FeedController {
+  constructor(private readonly feed: FeedService) {}
+
+  @Get()
+  @ApiOkResponse({ standardSchema: pageSchema(feedItemSchema) })
+  listFeed(@UserId() viewerId: string, @Query({ schema: feedQuerySchema }) query: FeedQuery) {
+    return this.feed.listFeed(viewerId, query);
+  }
+
+  @Get('map')
+  @ApiOkResponse({ standardSchema: feedMapSchema })
+  getMap(@UserId() viewerId: string) {
+    return this.feed.getMap(viewerId);
+  }
+
+  @Get('species/:speciesId')
+  @ApiOkResponse({ standardSchema: pageSchema(sightingSchema) })
+  listSpeciesSightings(
+    @UserId() viewerId: string,
+    @SpeciesIdParam() speciesId: string,
+    @Query({ schema: pageQuerySchema }) { cursor }: PageQuery,
+  ) {
+    return this.feed.listSpeciesSightings(viewerId, speciesId, cursor);
+  }
+}
