@@ -1,32 +1,43 @@
-import {
-  pageSchema,
-  speciesQuerySchema,
-  speciesSchema,
-  speciesSummarySchema,
-  type SpeciesQuery,
-} from '@kievit/domain';
-import { Controller, Get, Query, Req, Res } from '@nestjs/common';
+import { pageSchema, speciesQuerySchema, speciesSchema, type SpeciesQuery } from '@kievit/domain';
+import { speciesReportsSchema } from '@kievit/domain/guide';
+import { Controller, Get, Query, Res } from '@nestjs/common';
 import { ApiOkResponse } from '@nestjs/swagger';
-import type { Request, Response } from 'express';
-import { Public } from '../auth/session.guard.ts';
+import type { Response } from 'express';
+import { Public, UserId } from '../auth/session.guard.ts';
+import { SpeciesIdParam } from '../http/params.ts';
 import { CatalogueService } from './catalogue.service.ts';
+import { SpeciesReportsService } from './species-reports.service.ts';
 
 @Controller('species')
 export class SpeciesController {
-  constructor(private readonly catalogue: CatalogueService) {}
+  constructor(
+    private readonly catalogue: CatalogueService,
+    private readonly reports: SpeciesReportsService,
+  ) {}
 
   @Public()
   @Get()
   @ApiOkResponse({ standardSchema: pageSchema(speciesSchema) })
-  async list(
+  async listSpecies(
     @Query({ schema: speciesQuerySchema }) { view }: SpeciesQuery,
-    @Req() request: Request,
     @Res() response: Response,
   ) {
-    const { version, species } = await this.catalogue.current();
-    response.set({ ETag: `W/"${version}-${view}"`, 'Cache-Control': 'public, no-cache' });
-    if (request.fresh) return response.status(304).end();
-    const items = view === 'full' ? species : species.map((one) => speciesSummarySchema.parse(one));
-    return response.json({ items, nextCursor: null });
+    const { body, etag } = (await this.catalogue.current()).listResponses[view];
+    // Express responds with 304 when the ETag matches If-None-Match.
+    response.set({ ETag: etag, 'Cache-Control': 'public, no-cache' }).type('json').send(body);
+  }
+
+  @Public()
+  @Get(':speciesId')
+  @ApiOkResponse({ standardSchema: speciesSchema })
+  getSpecies(@SpeciesIdParam() speciesId: string) {
+    return this.catalogue.getSpecies(speciesId);
+  }
+
+  @Get(':speciesId/reports')
+  @ApiOkResponse({ standardSchema: speciesReportsSchema })
+  async listReports(@UserId() viewerId: string, @SpeciesIdParam() speciesId: string) {
+    const species = await this.catalogue.getSpecies(speciesId);
+    return this.reports.listReports(viewerId, species.id);
   }
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Language } from './common.ts';
+import { queryNumber, type Language } from './common.ts';
 
 export const SPECIES_GROUPS = [
   'wildfowl',
@@ -66,16 +66,43 @@ export type SpeciesSummary = z.infer<typeof speciesSummarySchema>;
 
 export const PICTURE_WIDTHS = [240, 480, 960] as const;
 
+export const mediaQuerySchema = z.object({
+  width: queryNumber(z.literal(PICTURE_WIDTHS))
+    .optional()
+    .describe('Scales a picture down to fit a square of 240, 480 or 960 pixels'),
+});
+export type MediaQuery = z.infer<typeof mediaQuerySchema>;
+
+export const mediaKindSchema = z.enum(['illustration', 'photo', 'sound']);
+export type MediaKind = z.infer<typeof mediaKindSchema>;
+
+export const speciesMediaSchema = z
+  .object({
+    kind: mediaKindSchema,
+    url: z.string().describe('Relative to the server'),
+    caption: z.object({ nl: z.string(), en: z.string() }).describe('Empty strings if there is none'),
+    author: z.string(),
+    licence: z.string(),
+    sourceUrl: z.string().nullable(),
+    edited: z.boolean().describe('The file differs from the original at sourceUrl'),
+    note: z.string().describe('A remark on provenance, shown with the credits'),
+  })
+  .meta({ id: 'SpeciesMedia' });
+export type SpeciesMedia = z.infer<typeof speciesMediaSchema>;
+
 const guideTextSchema = z.object({ appearance: z.string(), habitat: z.string(), status: z.string() });
 export const speciesDescriptionSchema = z.object({ nl: guideTextSchema, en: guideTextSchema });
 export type SpeciesDescription = z.infer<typeof speciesDescriptionSchema>;
 
 export const speciesSchema = speciesSummarySchema
-  .extend({ description: speciesDescriptionSchema })
+  .extend({
+    description: speciesDescriptionSchema,
+    media: z.array(speciesMediaSchema).describe('Every plate, photo and sound, with its credits'),
+  })
   .meta({ id: 'Species' });
 export type Species = z.infer<typeof speciesSchema>;
 
-/** `summary` leaves out the guide texts, which keeps the list small enough for the phone's cache. */
+/** `summary` omits `description` and `media`, which keeps the list small enough for the phone's cache. */
 export const speciesQuerySchema = z.object({ view: z.enum(['full', 'summary']).default('full') });
 export type SpeciesQuery = z.infer<typeof speciesQuerySchema>;
 

@@ -1,0 +1,54 @@
+import { mediaKindSchema } from '@kievit/domain';
+import Papa from 'papaparse';
+import { z } from 'zod';
+
+/** The manifest's name inside `CONTENT_DIR/media`. */
+export const MANIFEST_FILE = 'manifest.csv';
+
+const PICTURE_EXTENSION = /\.(webp|jpe?g|png)$/;
+/** The formats that both iOS and Android decode. */
+const SOUND_EXTENSION = /\.(mp3|m4a|aac|wav|flac)$/;
+
+const yesNoSchema = z.enum(['yes', 'no']);
+
+/** One row of the manifest. Every row that passes also satisfies the constraints of `species_media`. */
+export const manifestRowSchema = z
+  .object({
+    sciName: z.string().min(1),
+    kind: mediaKindSchema,
+    file: z.string().regex(/^[\w-]+\/[\w-]+\.[a-z0-9]+$/, 'Must have the form directory/name.extension'),
+    author: z.string().min(1),
+    licence: z.string().min(1),
+    sourceUrl: z.string().regex(/^(https?:\/\/.+)?$/, 'Must be empty or an http(s) URL'),
+    origin: z.string(),
+    nonCommercial: yesNoSchema,
+    note: z.string(),
+    /** Without this column, every file counts as edited. */
+    edited: yesNoSchema.optional(),
+  })
+  .refine(({ kind, file }) => (kind === 'sound' ? SOUND_EXTENSION : PICTURE_EXTENSION).test(file), {
+    path: ['file'],
+    message: 'The extension is not supported for this kind',
+  })
+  .refine(({ licence, nonCommercial }) => nonCommercial === 'yes' || !licence.includes('-NC'), {
+    path: ['nonCommercial'],
+    message: 'Must be "yes" for an NC licence',
+  });
+export type ManifestRow = z.infer<typeof manifestRowSchema>;
+
+/** Returns the valid rows of `csv`, and one message for each invalid row. */
+export function parseManifest(csv: string): { rows: ManifestRow[]; errors: string[] } {
+  const rows: ManifestRow[] = [];
+  const errors: string[] = [];
+  const records = Papa.parse<unknown>(csv, { header: true, delimiter: ',', skipEmptyLines: true }).data;
+  for (const [index, record] of records.entries()) {
+    const result = manifestRowSchema.safeParse(record);
+    if (result.success) {
+      rows.push(result.data);
+    } else {
+      const issues = result.error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`);
+      errors.push(`${MANIFEST_FILE} row ${index + 1} is invalid: ${issues.join('; ')}`);
+    }
+  }
+  return { rows, errors };
+}

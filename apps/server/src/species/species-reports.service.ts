@@ -1,0 +1,45 @@
+import { NETHERLANDS, RADAR_WINDOW_MS } from '@kievit/domain';
+import { MAX_SPECIES_REPORTS, type SpeciesReport, type SpeciesReports } from '@kievit/domain/guide';
+import { Injectable } from '@nestjs/common';
+import { placeNameOf, radarSpot, type NamedSpot } from '../access/precision.ts';
+import { maySeeRadarItem } from '../access/visibility.ts';
+import { Clock } from '../core/clock.ts';
+import { Database, sql } from '../database/database.ts';
+
+type ReportRow = Omit<SpeciesReport, 'observedAt' | 'placeName'> &
+  NamedSpot & { observedAt: Date; total: number };
+
+@Injectable()
+export class SpeciesReportsService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+  ) {}
+
+  /** The nationwide radar items of one species at any rarity: one per 1 km cell, newest first. */
+  async listReports(viewerId: string, speciesId: string): Promise<SpeciesReports> {
+    const { south, north, west, east } = NETHERLANDS;
+    const rows = await this.database.rows<ReportRow>(sql`
+      WITH per_cell AS (
+        SELECT (array_agg(r.id ORDER BY r.observed_at DESC, r.id))[1] AS id, max(r.observed_at) AS newest,
+          count(*)::int AS reports, sum(count(*)) OVER ()::int AS total
+        FROM radar_item r CROSS JOIN ${radarSpot(viewerId, 'r')} spot
+        WHERE r.species_id = ${speciesId} AND r.observed_at > ${this.clock.ago(RADAR_WINDOW_MS)}
+          AND spot.lat BETWEEN ${south} AND ${north} AND spot.lng BETWEEN ${west} AND ${east}
+          AND ${maySeeRadarItem(viewerId, 'r')}
+        GROUP BY r.cell
+        ORDER BY newest DESC, id LIMIT ${MAX_SPECIES_REPORTS})
+      SELECT r.id, r.count, spot.*, r.observed_at AS "observedAt", r.origin, reports, total
+      FROM per_cell JOIN radar_item r ON r.id = per_cell.id CROSS JOIN ${radarSpot(viewerId, 'r')} spot
+      ORDER BY newest DESC, r.id`);
+    return {
+      items: rows.map(({ cell, total, ...report }) => ({
+        ...report,
+        placeName: placeNameOf({ cell, placeName: report.placeName }) ?? '',
+        observedAt: report.observedAt.toISOString(),
+      })),
+      nextCursor: null,
+      total: rows[0]?.total ?? 0,
+    };
+  }
+}

@@ -1,0 +1,3 @@
+export * from './licences.ts';
+export * from './presence.ts';
+export * from './reports.ts';
