@@ -5,10 +5,14 @@ import { rarityFill } from '@/theme';
 
 const LEVELS = ['common', 'fairlyCommon', 'scarce', 'rare', 'veryRare'] as const;
 
-export function RarityBadge({ species }: { species: Pick<SpeciesFacts, 'rarity' | 'status'> }) {
+type Rated = Pick<SpeciesFacts, 'rarity' | 'status'>;
+
+export function useRarityLabel(species: Rated): string {
   const { t } = useTranslation('species');
-  const level = LEVELS[species.rarity - 1] ?? 'common';
-  return (
-    <Tag label={isEscape(species) ? t('escape') : t(`rarity.${level}`)} fill={rarityFill(species.rarity)} />
-  );
+  return isEscape(species) ? t('escape') : t(`rarity.${LEVELS[species.rarity - 1] ?? 'common'}`);
+}
+
+export function RarityBadge({ species }: { species: Rated }) {
+  const label = useRarityLabel(species);
+  return <Tag label={label} fill={rarityFill(species.rarity)} />;
 }

@@ -1,11 +1,12 @@
-import { backdropOf, drawSpecies } from '@kievit/artwork';
 import type { SpeciesSummary } from '@kievit/domain';
 import { Image } from 'expo-image';
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Artwork } from '@/components/ui';
+import { listPlateUrls } from '@/lib/species-pictures';
 import { guidePictureUrl } from '@/services/api/species';
 import { colors, radius } from '@/theme';
+import { SpeciesDrawing } from './SpeciesDrawing';
+import { useFailedUrls } from './useFailedUrls';
 
 export interface SpeciesPictureProps {
   species: SpeciesSummary;
@@ -14,6 +15,16 @@ export interface SpeciesPictureProps {
   /** `photo` suits small round pins. Elsewhere a guide photo could pass for the observer's own. */
   prefer?: 'illustration' | 'photo';
   style?: StyleProp<ViewStyle>;
+  /** Called when a plate or photo has loaded or failed. */
+  onLoadEnd?: () => void;
+}
+
+/** A corner of radius r cuts 0.29 r off an inscribed square. Plates have a small margin of their own. */
+const PLATE_INSET_PER_RADIUS = 0.22;
+
+/** The padding that keeps a head in the corner of a plate inside a rounded or circular frame. */
+function getPlateInset(frame: ViewStyle, size: number): number {
+  return Math.min(Number(frame.borderRadius), size / 2) * PLATE_INSET_PER_RADIUS;
 }
 
 /** The guide's picture of a bird, or our own drawing where there is none or it cannot be loaded. */
@@ -22,30 +33,26 @@ export const SpeciesPicture = memo(function SpeciesPicture({
   size,
   prefer = 'illustration',
   style,
+  onLoadEnd,
 }: SpeciesPictureProps) {
-  const [failedPath, setFailedPath] = useState<string>();
+  const { failedUrls, addFailedUrl } = useFailedUrls();
   const photo = prefer === 'photo' ? species.photoUrls[0] : undefined;
-  // The server lists our drawing as an SVG; the app draws that one itself.
-  const path = photo ?? species.illustrationUrls.find((url) => !url.endsWith('.svg'));
-  const frame = [styles.frame, { width: size, height: size }, style];
+  const path = photo ?? listPlateUrls(species)[0];
+  const frame = StyleSheet.flatten<ViewStyle>([styles.frame, { width: size, height: size }, style]);
 
-  if (!path || path === failedPath) {
-    return (
-      <View style={[frame, { backgroundColor: backdropOf(species.id, species.group) }]}>
-        <Artwork drawing={drawSpecies(species.id, species.group)} width="92%" height="92%" />
-      </View>
-    );
+  if (!path || failedUrls.includes(path)) {
+    return <SpeciesDrawing species={species} style={frame} />;
   }
   return (
-    <View aria-hidden style={frame}>
+    <View aria-hidden style={[frame, !photo && { padding: getPlateInset(frame, size) }]}>
       <Image
         source={guidePictureUrl(path, size)}
         recyclingKey={path}
+        cachePolicy="memory-disk"
         accessibilityLabel=""
         contentFit={photo ? 'cover' : 'contain'}
-        onError={() => {
-          setFailedPath(path);
-        }}
+        onLoadEnd={onLoadEnd}
+        onError={() => addFailedUrl(path)}
         style={photo ? StyleSheet.absoluteFill : styles.plate}
       />
     </View>
@@ -60,5 +67,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.thumbnail,
     backgroundColor: colors.card,
   },
-  plate: { width: '94%', height: '94%' },
+  plate: { width: '100%', height: '100%' },
 });

@@ -1,0 +1,37 @@
+import { appPaths } from '@kievit/domain';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Column, ListRow, RowsCard, SectionHeading } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { useLifeList } from '@/hooks/useLists';
+import { openSightingForm } from '@/lib/open-sighting-form';
+
+export function OwnSightings({ speciesId }: { speciesId: string }) {
+  const { t } = useTranslation('guide');
+  const format = useFormat();
+  const lifeList = useLifeList();
+  const entry = lifeList?.get(speciesId);
+  return (
+    <Column gap={10}>
+      <SectionHeading title={t('yourSightings.title')} />
+      <RowsCard fill="cream">
+        {entry && (
+          <ListRow
+            icon="check"
+            iconFill="mint"
+            label={t('yourSightings.seen')}
+            detail={t('firstSeen', { date: format.date(entry.firstSeenAt) })}
+            onPress={() => router.push(appPaths.sighting(entry.sightingId))}
+          />
+        )}
+        <ListRow
+          icon="plus"
+          iconFill="sky"
+          label={t('yourSightings.log')}
+          detail={lifeList && !entry ? t('yourSightings.unseen') : undefined}
+          onPress={() => openSightingForm({ speciesId })}
+        />
+      </RowsCard>
+    </Column>
+  );
+}

@@ -1,0 +1,114 @@
+import { appPaths } from '@kievit/domain';
+import type { SpeciesReport } from '@kievit/domain/guide';
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Banner,
+  Button,
+  Column,
+  ListRow,
+  Loader,
+  RowsCard,
+  SectionHeading,
+  Text,
+  type QueryStatus,
+} from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { useWishedIds } from '@/hooks/useWishes';
+import { errorText } from '@/lib/error-text';
+import { fetchSpeciesReports } from '@/services/api/species';
+import { ReportsMapButton } from './ReportsMapButton';
+
+const COLLAPSED_ROW_COUNT = 4;
+
+function ReportRow({ report }: { report: SpeciesReport }) {
+  const { t } = useTranslation('guide');
+  const format = useFormat();
+  const getPlaceLabel = () => {
+    if (!report.placeName) return t('reports.unknownPlace');
+    return report.rounded ? t('reports.near', { place: report.placeName }) : report.placeName;
+  };
+  const details = [
+    format.age(report.observedAt),
+    report.count !== null && t('reports.birds', { count: report.count }),
+    report.reports > 1 && t('reports.folded', { count: report.reports }),
+    report.origin === 'external' && t('reports.origins.external'),
+  ];
+  return (
+    <ListRow
+      icon="pin"
+      label={getPlaceLabel()}
+      detail={details.filter(Boolean).join(' · ')}
+      onPress={() => router.push(appPaths.radarItem(report))}
+    />
+  );
+}
+
+function ReportList({ reports }: { reports: SpeciesReport[] }) {
+  const { t } = useTranslation('guide');
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleReports = isExpanded ? reports : reports.slice(0, COLLAPSED_ROW_COUNT);
+  return (
+    <>
+      <Text type="secondary" color="quiet">
+        {t('reports.scope')}
+      </Text>
+      <RowsCard fill="page">
+        {visibleReports.map((report) => (
+          <ReportRow key={report.id} report={report} />
+        ))}
+        {visibleReports.length < reports.length && (
+          <Button look="link" label={t('reports.showMore')} onPress={() => setIsExpanded(true)} />
+        )}
+      </RowsCard>
+    </>
+  );
+}
+
+function NoReports({ speciesId }: { speciesId: string }) {
+  const { t } = useTranslation('guide');
+  const isWished = useWishedIds().has(speciesId);
+  return (
+    <Text type="prose" color="quiet">
+      {t('reports.none')} {!isWished && t('reports.wishHint')}
+    </Text>
+  );
+}
+
+/** A compact `QueryFallback`, because the rest of the screen stays usable. */
+function ReportsFallback({ query }: { query: QueryStatus }) {
+  const { t } = useTranslation();
+  if (query.isPaused) return <Text color="quiet">{t('offline.text')}</Text>;
+  if (!query.error || query.isFetching) return <Loader />;
+  return (
+    <Banner
+      icon="warning"
+      text={errorText(query.error)}
+      action={{ label: t('retry'), onPress: query.refetch }}
+    />
+  );
+}
+
+export function RecentReports({ speciesId }: { speciesId: string }) {
+  const { t } = useTranslation('guide');
+  const query = useQuery({
+    queryKey: ['species-reports', speciesId],
+    queryFn: () => fetchSpeciesReports(speciesId),
+  });
+  const reports = query.data?.items ?? [];
+  const hasReports = reports.length > 0;
+  return (
+    <Column gap={8}>
+      <SectionHeading
+        title={t('reports.title')}
+        count={hasReports ? query.data?.total : undefined}
+        action={hasReports && <ReportsMapButton speciesId={speciesId} reports={reports} />}
+      />
+      {!query.data && <ReportsFallback query={query} />}
+      {query.data && !hasReports && <NoReports speciesId={speciesId} />}
+      {hasReports && <ReportList reports={reports} />}
+    </Column>
+  );
+}
