@@ -1,3 +1,5 @@
+import { appPaths } from '@kievit/domain';
+import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import type { PickedPhoto } from '@/services/pick-photo';
 
@@ -6,12 +8,46 @@ export interface FormPrefill {
   photo?: PickedPhoto;
 }
 
+type PrefillListener = (prefill: FormPrefill) => void;
+
+/** The forms that have opened Identify and wait for its result, topmost last. */
+let prefillListeners: PrefillListener[] = [];
+
+/** The route carries only a key, because a deep link must not be able to name a local file. */
+let prefillPhoto: { key: string; photo: PickedPhoto } | undefined;
+
+export const getPrefillPhoto = (key: string | undefined) =>
+  prefillPhoto && prefillPhoto.key === key ? prefillPhoto.photo : null;
+
+function prepareFormRoute({ speciesId, photo }: FormPrefill) {
+  prefillPhoto = photo && { key: randomUUID(), photo };
+  return { pathname: '/sighting/new', params: { speciesId, photoKey: prefillPhoto?.key } };
+}
+
 /** Opens the form for a new sighting. */
-export function openSightingForm({ speciesId }: FormPrefill = {}): void {
-  router.push({ pathname: '/sighting/new', params: { speciesId } });
+export function openSightingForm(prefill: FormPrefill = {}): void {
+  router.push(prepareFormRoute(prefill));
+}
+
+export function openEditForm(sightingId: string): void {
+  router.push(`${appPaths.sighting(sightingId)}/edit`);
+}
+
+/** Returns a function that removes `listener`. */
+export function addPrefillListener(listener: PrefillListener): () => void {
+  prefillListeners.push(listener);
+  return () => {
+    prefillListeners = prefillListeners.filter((candidate) => candidate !== listener);
+  };
 }
 
 /** Leaves Identify for the form: back to the one that opened it, or else on to a new one. */
 export function continueInSightingForm(prefill: FormPrefill): void {
-  openSightingForm(prefill);
+  const listener = prefillListeners.at(-1);
+  if (listener) {
+    listener(prefill);
+    router.back();
+  } else {
+    router.replace(prepareFormRoute(prefill));
+  }
 }

@@ -15,7 +15,7 @@ export const log = defineTexts({
     segments: { sightings: 'Sightings', annual: 'Annual list', life: 'Life list' },
     search: 'Search species, place or note',
     searchList: 'Search this list',
-    partialSearch: 'Only the sightings on this phone were searched.',
+    localOnly: 'No connection to Kievit. These are only the sightings stored on this phone.',
     empty: {
       title: 'No sightings yet',
       text: 'Log the first bird you see. Your annual list and life list grow by themselves.',
@@ -29,9 +29,6 @@ export const log = defineTexts({
     sync: { queued: 'Queued', synced: 'Synced', failed: 'Failed' },
     outbox: {
       title: 'Not sent',
-      waiting_one: 'You are offline. {{count}} change is safe on this phone and will be sent by itself.',
-      waiting_other:
-        'You are offline. {{count}} changes are safe on this phone and will be sent by themselves.',
       failed_one: '{{count}} sighting could not be sent.',
       failed_other: '{{count}} sightings could not be sent.',
       review: 'Show',
@@ -65,7 +62,7 @@ export const log = defineTexts({
     segments: { sightings: 'Waarnemingen', annual: 'Jaarlijst', life: 'Levenslijst' },
     search: 'Zoek soort, plek of notitie',
     searchList: 'Zoek in deze lijst',
-    partialSearch: 'Er is alleen gezocht in de waarnemingen op deze telefoon.',
+    localOnly: 'Geen verbinding met Kievit. Dit zijn alleen de waarnemingen op deze telefoon.',
     empty: {
       title: 'Nog geen waarnemingen',
       text: 'Voer de eerste vogel in die je ziet. Je jaarlijst en levenslijst groeien vanzelf.',
@@ -79,10 +76,6 @@ export const log = defineTexts({
     sync: { queued: 'In wachtrij', synced: 'Verstuurd', failed: 'Mislukt' },
     outbox: {
       title: 'Niet verstuurd',
-      waiting_one:
-        'Je bent offline. {{count}} wijziging staat veilig op je telefoon en wordt vanzelf verstuurd.',
-      waiting_other:
-        'Je bent offline. {{count}} wijzigingen staan veilig op je telefoon en worden vanzelf verstuurd.',
       failed_one: '{{count}} waarneming kon niet worden verstuurd.',
       failed_other: '{{count}} waarnemingen konden niet worden verstuurd.',
       review: 'Bekijk',

@@ -1,3 +1,83 @@
+import { useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Column, SearchField, Segments } from '@/components/ui';
+import { space } from '@/theme';
+import { AddSightingButton } from './AddSightingButton';
+import { FailedEntriesBanner } from './FailedEntriesBanner';
+import { LogBackdrop } from './LogBackdrop';
+import { HERO_HEIGHT, LogHero } from './LogHero';
+import { SightingsSegment } from './SightingsSegment';
+import { SpeciesListSegment } from './SpeciesListSegment';
+
+const SEGMENTS = ['sightings', 'annual', 'life'] as const;
+type Segment = (typeof SEGMENTS)[number];
+
 export function LogScreen() {
-  return null;
+  const { t } = useTranslation('log');
+  const { top } = useSafeAreaInsets();
+  const scrollOffset = useSharedValue(0);
+  const [segment, setSegment] = useState<Segment>('sightings');
+  const [isPastHero, setIsPastHero] = useState(false);
+  const [inputText, setInputText] = useState('');
+  const searchText = useDeferredValue(inputText.trim());
+  // A search hides the hero, so that its results fit above the keyboard.
+  const hasHero = inputText === '';
+
+  function updateScrollOffset(offset: number): void {
+    scrollOffset.set(offset);
+    setIsPastHero(offset > HERO_HEIGHT);
+  }
+
+  function selectSegment(newSegment: Segment): void {
+    if (newSegment !== segment) updateScrollOffset(0);
+    setSegment(newSegment);
+  }
+
+  const header = (
+    <Column gap={space.grid} style={styles.header}>
+      {hasHero && <LogHero hasAddButton={!isPastHero} />}
+      <Segments
+        options={SEGMENTS.map((value) => ({ value, label: t(`segments.${value}`) }))}
+        value={segment}
+        onChange={selectSegment}
+      />
+      <SearchField
+        label={segment === 'sightings' ? t('search') : t('searchList')}
+        outline="sky"
+        value={inputText}
+        onChangeText={setInputText}
+      />
+      <FailedEntriesBanner />
+    </Column>
+  );
+  const segmentProps = {
+    header,
+    searchText,
+    onScroll: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
+      updateScrollOffset(nativeEvent.contentOffset.y),
+  };
+
+  return (
+    <View style={[styles.fill, { paddingTop: top }]}>
+      <LogBackdrop scrollOffset={scrollOffset} />
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {segment === 'sightings' ? (
+          <SightingsSegment {...segmentProps} />
+        ) : (
+          <SpeciesListSegment key={segment} kind={segment} {...segmentProps} />
+        )}
+      </KeyboardAvoidingView>
+      {(isPastHero || !hasHero) && <AddSightingButton style={styles.floatingButton} />}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: { paddingHorizontal: space.gap / 2, paddingVertical: space.gap },
+  floatingButton: { position: 'absolute', right: space.gutter, bottom: space.gutter },
+});

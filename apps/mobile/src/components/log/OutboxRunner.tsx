@@ -1,3 +1,33 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useVisibilityPreference } from '@/components/sighting-form/useVisibilityPreference';
+import { useLists } from '@/hooks/useLists';
+import { i18n } from '@/locales';
+import { logQuery } from '@/services/logbook-cache';
+import { useOutbox } from '@/services/outbox';
+import { showToast } from '@/stores/overlays';
+
+/** Runs the outbox for as long as the account is signed in. */
 export function OutboxRunner() {
+  const outbox = useOutbox();
+
+  // Loaded up front, so that the Log tab and the form work offline even if they were never opened online.
+  useInfiniteQuery(logQuery);
+  useLists();
+  useVisibilityPreference();
+
+  useEffect(() => {
+    outbox.openQueue().catch(() => showToast({ text: i18n.t('log:outbox.unreadable'), tone: 'error' }));
+    // Timers stop in the background, so a sighting that waits for one would stay unsent in a pocket.
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'background') outbox.flushQueue();
+    });
+    return () => {
+      subscription.remove();
+      outbox.closeQueue();
+    };
+  }, [outbox]);
+
   return null;
 }

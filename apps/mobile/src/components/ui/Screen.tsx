@@ -54,7 +54,8 @@ interface ScreenProps extends HeaderProps {
   scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
-const FOOTER_CLEARANCE = 110;
+/** The height of the tallest footer, a row of chips above a button, plus a margin for the focused input. */
+const FOOTER_CLEARANCE = 140;
 
 /** The frame of a screen above the tabs: it clears the insets and the keyboard. Without a title it has no header. */
 export function Screen({

@@ -1,0 +1,1 @@
+export { EditSightingScreen as default } from '@/components/sighting-form/EditSightingScreen';

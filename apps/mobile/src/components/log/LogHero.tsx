@@ -1,0 +1,55 @@
+import { toAmsterdam } from '@kievit/domain';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Column, Row, Text } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { useLists } from '@/hooks/useLists';
+import { useMe } from '@/hooks/useMe';
+import { space } from '@/theme';
+import { AddSightingButton } from './AddSightingButton';
+
+/** Without the status bar. A small phone gets less, to leave room for the first sightings. */
+export const HERO_HEIGHT = 230;
+
+const DAY_PARTS = ['night', 'morning', 'afternoon', 'evening'] as const;
+const getDayPart = () => DAY_PARTS[Math.floor(toAmsterdam(Date.now()).hour / 6)] ?? 'morning';
+
+export function LogHero({ hasAddButton }: { hasAddButton: boolean }) {
+  const { t } = useTranslation('log');
+  const format = useFormat();
+  const { height } = useWindowDimensions();
+  const { displayName } = useMe();
+  const { lists } = useLists();
+  return (
+    <Column
+      justify="space-between"
+      gap={8}
+      style={[styles.hero, { minHeight: Math.min(HERO_HEIGHT, height * 0.28) }]}
+    >
+      <Column accessible role="heading">
+        <Text type="section" color="quiet">
+          {t(`greeting.${getDayPart()}`)}
+        </Text>
+        <Text type="hero" numberOfLines={1}>
+          {displayName}
+        </Text>
+      </Column>
+      <Row align="flex-end">
+        <Column grow accessible>
+          <Text type="total" color="azureText">
+            {lists ? format.number(lists.life.length) : '–'}
+          </Text>
+          <Text type="secondary">
+            {t('total', { count: lists?.life.length ?? 0 })}
+            {lists && ` · ${t('totalThisYear', { count: lists.annual.length })}`}
+          </Text>
+        </Column>
+        {hasAddButton && <AddSightingButton />}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { paddingHorizontal: space.card, paddingTop: space.margin, paddingBottom: 8 },
+});

@@ -1,0 +1,90 @@
+import type { ListEntry } from '@kievit/domain';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { QueryFallback, Row, StaleBanner, Text } from '@/components/ui';
+import { useCatalogue } from '@/hooks/useCatalogue';
+import { getCurrentYear, useLists } from '@/hooks/useLists';
+import { space, TOUCH_TARGET } from '@/theme';
+import { ListEntryRow } from './ListEntryRow';
+import { NoMatches, NoSightings } from './LogEmptyStates';
+import { segmentStyles, type SegmentProps } from './segment-layout';
+import { YearChip } from './YearChip';
+
+interface NumberedEntry {
+  entry: ListEntry;
+  ordinal: number;
+}
+
+const renderRow = ({ item }: { item: NumberedEntry }) => <ListEntryRow {...item} />;
+
+export function SpeciesListSegment({
+  kind,
+  header,
+  searchText,
+  onScroll,
+}: SegmentProps & { kind: 'annual' | 'life' }) {
+  const { t } = useTranslation('species');
+  const catalogue = useCatalogue();
+  const listRef = useRef<FlashListRef<NumberedEntry>>(null);
+  useScrollToTop(listRef);
+  const [year, setYear] = useState(getCurrentYear);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { query, lists } = useLists(kind === 'annual' ? year : undefined);
+  const entries = lists?.[kind];
+
+  const rows = useMemo(() => {
+    const allRows = (entries ?? []).map((entry, index, { length }) => ({ entry, ordinal: length - index }));
+    if (searchText === '') return allRows;
+    const matchingIds = new Set(catalogue.search(searchText).map(({ id }) => id));
+    return allRows.filter(({ entry }) => matchingIds.has(entry.speciesId));
+  }, [catalogue, entries, searchText]);
+
+  function handleRefresh(): void {
+    setIsRefreshing(true);
+    void query.refetch().finally(() => setIsRefreshing(false));
+  }
+
+  function renderEmptyState() {
+    if (!lists) return <QueryFallback query={query} />;
+    if (searchText !== '') return <NoMatches />;
+    return <NoSightings year={lists.life.length > 0 ? year : undefined} />;
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={rows}
+      keyExtractor={({ entry }) => entry.speciesId}
+      renderItem={renderRow}
+      ListHeaderComponent={
+        <>
+          {header}
+          <StaleBanner query={query} style={segmentStyles.banner} />
+          <Row justify="space-between" style={styles.summary}>
+            <Text type="section">{entries && t('count', { count: entries.length })}</Text>
+            {kind === 'annual' && <YearChip year={year} onChange={setYear} />}
+          </Row>
+        </>
+      }
+      ListEmptyComponent={renderEmptyState()}
+      refreshing={isRefreshing && !query.isPaused}
+      onRefresh={handleRefresh}
+      onScroll={onScroll}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={segmentStyles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    minHeight: TOUCH_TARGET,
+    marginBottom: 2,
+    paddingLeft: space.gutter,
+    paddingRight: space.gap / 2,
+  },
+});

@@ -1,0 +1,133 @@
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCatalogue } from '@/hooks/useCatalogue';
+import { useConfirmLeaving } from '@/hooks/useConfirmLeaving';
+import { waitForPreciseFix } from '@/lib/gps-policy';
+import { goBack } from '@/lib/navigation';
+import { getPrefillPhoto } from '@/lib/open-sighting-form';
+import { showStorageError } from '@/lib/outbox-messages';
+import {
+  buildNewDraft,
+  getPickedPhoto,
+  nameLocation,
+  type NamedLocation,
+  type ValidDraft,
+} from '@/lib/sighting-draft';
+import {
+  confirmDefaultVisibility,
+  getDefaultVisibility,
+  recordVisibilityChoice,
+} from '@/lib/visibility-policy';
+import { GpsStatus } from './GpsStatus';
+import { SightingForm } from './SightingForm';
+import { useCreateSighting } from './useCreateSighting';
+import { useFormFix } from './useFormFix';
+import { useSightingDraft } from './useSightingDraft';
+import { useVisibilityPreference } from './useVisibilityPreference';
+
+export function NewSightingScreen() {
+  const { t } = useTranslation('sighting');
+  const params = useLocalSearchParams<{ speciesId?: string; photoKey?: string }>();
+  const navigation = useNavigation();
+  const catalogue = useCatalogue();
+  const { createSighting, createUndoableSighting } = useCreateSighting();
+  const { preference, savePreference } = useVisibilityPreference();
+
+  const draftState = useSightingDraft(() =>
+    buildNewDraft(
+      catalogue.all.find(({ id }) => id === params.speciesId)?.id,
+      getPrefillPhoto(params.photoKey),
+    ),
+  );
+  const { form, initialDraft, draft, updateDraft, changedFields } = draftState;
+  const hasDetails =
+    draft.photo !== null || changedFields.some((name) => name !== 'speciesId' && name !== 'visibility');
+  const markSaved = useConfirmLeaving(hasDetails);
+
+  const openedAt = Date.parse(initialDraft.observedAt);
+  const fix = useFormFix(openedAt);
+  const gpsLocation = useMemo(() => fix && nameLocation(fix), [fix]);
+  const displayedLocation = draft.location ?? gpsLocation;
+  const defaultVisibility = getDefaultVisibility(preference, displayedLocation, openedAt);
+
+  const [quickSaveSpeciesId, setQuickSaveSpeciesId] = useState<string | null>(null);
+  const [hasQuickSaveTimedOut, setHasQuickSaveTimedOut] = useState(false);
+
+  const resolveVisibility = (location: NamedLocation) =>
+    form.getValues('visibility') ??
+    confirmDefaultVisibility(defaultVisibility, preference, location, Date.now());
+
+  function rememberVisibility(location: NamedLocation): void {
+    const visibility = form.getValues('visibility');
+    if (visibility) savePreference(recordVisibilityChoice(preference, visibility, location, Date.now()));
+  }
+
+  async function saveDraft(validDraft: ValidDraft): Promise<boolean> {
+    const { speciesId, observedAt, count, note } = validDraft;
+    if (!displayedLocation) {
+      form.setError('location', { type: 'required' });
+      return false;
+    }
+    const visibility = resolveVisibility(displayedLocation);
+    await createSighting(
+      { speciesId, observedAt, count, note, visibility, ...displayedLocation },
+      getPickedPhoto(validDraft),
+    );
+    rememberVisibility(displayedLocation);
+    markSaved();
+    router.dismissTo('/log');
+    return true;
+  }
+
+  async function quickSaveSpecies(speciesId: string): Promise<void> {
+    setQuickSaveSpeciesId(speciesId);
+    const preciseFix = await waitForPreciseFix();
+    // Closing the form during the wait cancels the save.
+    if (!navigation.isFocused()) return;
+    if (!preciseFix) {
+      setQuickSaveSpeciesId(null);
+      setHasQuickSaveTimedOut(true);
+      updateDraft({ speciesId });
+      return;
+    }
+    const location = nameLocation(preciseFix);
+    const visibility = resolveVisibility(location);
+    try {
+      await createUndoableSighting({
+        speciesId,
+        observedAt: new Date().toISOString(),
+        count: 1,
+        note: '',
+        visibility,
+        ...location,
+      });
+    } catch {
+      setQuickSaveSpeciesId(null);
+      showStorageError();
+      return;
+    }
+    rememberVisibility(location);
+    goBack();
+  }
+
+  return (
+    <SightingForm
+      title={t('newTitle')}
+      draftState={draftState}
+      location={displayedLocation}
+      visibility={draft.visibility ?? defaultVisibility}
+      notice={hasQuickSaveTimedOut && !draft.location ? t('place.confirm') : undefined}
+      locationStatus={
+        <GpsStatus
+          fix={fix}
+          isOverridden={draft.location !== null}
+          onUseGps={() => updateDraft({ location: null })}
+        />
+      }
+      // A quick-save would discard the details.
+      quickSave={hasDetails ? undefined : { pendingSpeciesId: quickSaveSpeciesId, onPress: quickSaveSpecies }}
+      onSave={saveDraft}
+    />
+  );
+}

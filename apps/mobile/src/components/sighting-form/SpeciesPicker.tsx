@@ -1,0 +1,89 @@
+import { toAmsterdam, type LatLng } from '@kievit/domain';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SpeciesRow } from '@/components/species/SpeciesRow';
+import { NoSuchSpecies } from '@/components/species/SpeciesSearchSheet';
+import { Divider, SearchField, Text } from '@/components/ui';
+import { useCatalogue } from '@/hooks/useCatalogue';
+import { useFormat } from '@/hooks/useFormat';
+import type { PickerRow } from '@/lib/species-suggestions';
+import { space } from '@/theme';
+import { QuickSaveButton, type QuickSave } from './QuickSaveButton';
+import { useSpeciesSuggestions } from './useSpeciesSuggestions';
+
+interface SpeciesPickerProps {
+  /** Shown above the suggestions, and hidden during a search. */
+  header: ReactElement;
+  position: LatLng | null;
+  quickSave?: QuickSave;
+  onSelect: (speciesId: string) => void;
+}
+
+export function SpeciesPicker({ header, position, quickSave, onSelect }: SpeciesPickerProps) {
+  const { t } = useTranslation(['sighting', 'species']);
+  const format = useFormat();
+  const catalogue = useCatalogue();
+  const listRef = useRef<FlashListRef<PickerRow>>(null);
+  const [month] = useState(() => toAmsterdam(Date.now()).month);
+  const [inputText, setInputText] = useState('');
+  const searchText = useDeferredValue(inputText.trim());
+  const suggestions = useSpeciesSuggestions(position);
+  const rows = useMemo(
+    () => (searchText ? catalogue.search(searchText).map(({ id }) => ({ speciesId: id })) : suggestions),
+    [catalogue, searchText, suggestions],
+  );
+
+  function handleChangeText(text: string): void {
+    setInputText(text);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  function renderRow({ item }: { item: PickerRow }) {
+    if ('section' in item) {
+      return (
+        <Text type="label" color="quiet" role="heading" style={styles.heading}>
+          {t(`species.${item.section}`, { month: format.month(month) })}
+        </Text>
+      );
+    }
+    const species = catalogue.get(item.speciesId);
+    return (
+      <SpeciesRow
+        species={species}
+        action={quickSave && <QuickSaveButton species={species} {...quickSave} />}
+        onPress={() => onSelect(species.id)}
+      />
+    );
+  }
+
+  return (
+    <View style={[styles.picker, Boolean(quickSave?.pendingSpeciesId) && styles.locked]}>
+      <View style={styles.search}>
+        <SearchField label={t('species:search')} value={inputText} onChangeText={handleChangeText} />
+      </View>
+      <FlashList
+        ref={listRef}
+        data={rows}
+        keyExtractor={(row) => ('section' in row ? row.section : row.speciesId)}
+        getItemType={(row) => ('section' in row ? 'heading' : 'species')}
+        renderItem={renderRow}
+        ListHeaderComponent={searchText ? null : header}
+        ListEmptyComponent={NoSuchSpecies}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+      />
+      <Divider />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { flex: 1 },
+  locked: { pointerEvents: 'none' },
+  search: { paddingHorizontal: space.gutter, paddingBottom: 12 },
+  list: { paddingHorizontal: space.gutter },
+  heading: { paddingTop: space.gutter, paddingBottom: 2, paddingHorizontal: 6 },
+});

@@ -1,0 +1,4 @@
+import type { LatLng } from '@kievit/domain';
+
+/** Decimal points in both languages, because that is the notation that navigation apps accept. */
+export const formatCoordinates = ({ lat, lng }: LatLng) => `${lat.toFixed(4)}, ${lng.toFixed(4)}`;
