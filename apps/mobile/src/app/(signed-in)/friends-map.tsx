@@ -1,0 +1,1 @@
+export { FriendsMapScreen as default } from '@/components/feed/FriendsMapScreen';

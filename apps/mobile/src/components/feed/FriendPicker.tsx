@@ -1,0 +1,84 @@
+import { foldName, type Person } from '@kievit/domain';
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '@/components/people/Avatar';
+import { Icon, IconTile, QueryFallback, SearchField, Text, Touchable } from '@/components/ui';
+import { useFriends } from '@/hooks/useFriends';
+import { colors, radius, space } from '@/theme';
+
+interface FriendPickerProps {
+  selectedId: string | undefined;
+  /** `null` selects all friends. */
+  onSelect: (friend: Person | null) => void;
+}
+
+const SEARCH_MIN_FRIEND_COUNT = 8;
+
+function FriendOption({ friend, selectedId, onSelect }: FriendPickerProps & { friend: Person | null }) {
+  const { t } = useTranslation('feed');
+  const label = friend?.displayName ?? t('friendFilter.all');
+  const isSelected = friend?.id === selectedId;
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      label={label}
+      onPress={() => onSelect(friend)}
+      style={styles.option}
+    >
+      {friend ? <Avatar person={friend} size={34} /> : <IconTile icon="friends" />}
+      <Text numberOfLines={2} style={styles.name}>
+        {label}
+      </Text>
+      {isSelected && <Icon name="check" color="azureText" />}
+    </Touchable>
+  );
+}
+
+export function FriendPicker(props: FriendPickerProps) {
+  const { t } = useTranslation('feed');
+  const query = useFriends();
+  const [searchText, setSearchText] = useState('');
+  if (!query.data) return <QueryFallback query={query} />;
+
+  return (
+    <>
+      {query.data.length >= SEARCH_MIN_FRIEND_COUNT && (
+        <View style={styles.search}>
+          <SearchField label={t('friendFilter.search')} value={searchText} onChangeText={setSearchText} />
+        </View>
+      )}
+      <FlashList
+        data={query.data.filter(({ displayName }) => foldName(displayName).includes(foldName(searchText)))}
+        keyExtractor={({ id }) => id}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={<FriendOption friend={null} {...props} />}
+        ListEmptyComponent={
+          <Text color="quiet" centered>
+            {t('friendFilter.noMatch')}
+          </Text>
+        }
+        renderItem={({ item }) => <FriendOption friend={item} {...props} />}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: space.gutter, marginBottom: space.grid },
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    marginHorizontal: space.gutter,
+    marginBottom: space.gap,
+    paddingHorizontal: space.card,
+    paddingVertical: space.grid,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+  name: { flex: 1 },
+});

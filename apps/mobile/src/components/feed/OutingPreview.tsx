@@ -1,0 +1,60 @@
+import type { FeedGroup } from '@kievit/domain/feed';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SightingPicture } from '@/components/photos/SightingPicture';
+import { Icon, Row, Text, Touchable } from '@/components/ui';
+import { useCatalogue } from '@/hooks/useCatalogue';
+import { useFormat } from '@/hooks/useFormat';
+import { colors, radius, space } from '@/theme';
+import type { FeedSelection } from './feed-query';
+
+const THUMBNAIL_COUNT = 3;
+const NAME_COUNT = 8;
+
+/** Previews the birds after the best one, and opens the whole outing. */
+export function OutingPreview({ outing, selection }: { outing: FeedGroup; selection: FeedSelection }) {
+  const { t } = useTranslation('feed');
+  const format = useFormat();
+  const catalogue = useCatalogue();
+  const [bestItem, ...otherItems] = outing;
+  const speciesIds = [...new Set(otherItems.map(({ speciesId }) => speciesId))].slice(0, NAME_COUNT);
+
+  return (
+    <Touchable
+      label={t('outing.showAllBy', { count: outing.length, name: bestItem.observer.displayName })}
+      onPress={() => router.push({ pathname: '/outing/[id]', params: { id: bestItem.id, ...selection } })}
+      style={styles.preview}
+    >
+      <Row gap={3}>
+        {otherItems.slice(0, THUMBNAIL_COUNT).map((item, index) => (
+          // Index keys let FlashList recycle the thumbnails.
+          <SightingPicture key={index} sighting={item} size={36} />
+        ))}
+      </Row>
+      <Text type="caption" color="quiet" numberOfLines={2} style={styles.names}>
+        {speciesIds.map((id) => format.species(catalogue.get(id))).join(', ')}
+      </Text>
+      <Row gap={0}>
+        <Text type="label" color="azureText" maxFontSizeMultiplier={1.4}>
+          {t('outing.showAll', { count: outing.length })}
+        </Text>
+        <Icon name="forward" size={16} color="azureText" />
+      </Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    marginHorizontal: 5,
+    marginBottom: 5,
+    padding: space.grid,
+    borderRadius: radius.dialogButton,
+    backgroundColor: colors.cream,
+  },
+  names: { flex: 1 },
+});

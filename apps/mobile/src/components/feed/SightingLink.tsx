@@ -1,0 +1,21 @@
+import { appPaths, type Sighting } from '@kievit/domain';
+import { router } from 'expo-router';
+import { Touchable, type TouchableProps } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { joinDetails, useSightingTexts } from './useSightingTexts';
+
+type SightingLinkProps = Pick<TouchableProps, 'style' | 'children'> & { sighting: Sighting };
+
+/** Opens the detail screen. A screen reader skips the children, so the hint repeats their content. */
+export function SightingLink({ sighting, ...touchable }: SightingLinkProps) {
+  const { accessibilityLabel, countText, placeText } = useSightingTexts(sighting);
+  const age = useFormat().age(sighting.observedAt);
+  return (
+    <Touchable
+      label={accessibilityLabel}
+      accessibilityHint={joinDetails([countText, placeText, age, sighting.note])}
+      onPress={() => router.push(appPaths.sighting(sighting.id))}
+      {...touchable}
+    />
+  );
+}

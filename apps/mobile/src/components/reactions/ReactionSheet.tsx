@@ -1,0 +1,47 @@
+import { appPaths, type Sighting } from '@kievit/domain';
+import { useQuery } from '@tanstack/react-query';
+import { router, useIsFocused } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Sheet } from '@/components/ui';
+import { CommentThread } from './CommentThread';
+import { LikerList } from './LikerList';
+import { getReactionsQueryOptions } from './reactions-query';
+
+export interface ReactionSheetProps {
+  sighting: Sighting;
+  content: 'comments' | 'likes';
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+const HEIGHT_FRACTION = { reading: 0.64, typing: 0.95 };
+
+export function ReactionSheet({ sighting, content, isOpen, onClose }: ReactionSheetProps) {
+  const { t } = useTranslation('reactions');
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+  // A notification can open another screen, which this modal would otherwise cover.
+  const isFocused = useIsFocused();
+  const { data: counts } = useQuery({ ...getReactionsQueryOptions(sighting.id), enabled: isOpen });
+
+  function openProfile(personId: string) {
+    onClose();
+    router.push(appPaths.person(personId));
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen && isFocused}
+      onClose={onClose}
+      title={t(`${content}.title`)}
+      count={content === 'comments' ? counts?.commentCount : counts?.likeCount}
+      height={isKeyboardVisible ? HEIGHT_FRACTION.typing : HEIGHT_FRACTION.reading}
+    >
+      {content === 'comments' ? (
+        <CommentThread key={sighting.id} sighting={sighting} onPersonPress={openProfile} />
+      ) : (
+        <LikerList sightingId={sighting.id} onPersonPress={openProfile} />
+      )}
+    </Sheet>
+  );
+}

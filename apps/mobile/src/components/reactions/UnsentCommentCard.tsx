@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { Button, Text } from '@/components/ui';
+import { useMe } from '@/hooks/useMe';
+import { CommentFrame } from './CommentFrame';
+import { DeleteCommentButton } from './DeleteCommentButton';
+import type { UnsentComment } from './useCommentDraft';
+import { useIsSending } from './useComments';
+
+interface UnsentCommentCardProps {
+  comment: UnsentComment;
+  observerId: string;
+  onAuthorPress: (personId: string) => void;
+  onRetry: () => void;
+  onDelete: () => void;
+}
+
+export function UnsentCommentCard({
+  comment,
+  observerId,
+  onAuthorPress,
+  onRetry,
+  onDelete,
+}: UnsentCommentCardProps) {
+  const { t } = useTranslation(['reactions', 'common']);
+  const { id, displayName, avatarId } = useMe();
+  const author = { id, avatarId, displayName: displayName ?? '' };
+  const isSending = useIsSending(comment.id);
+  const frame = { author, isObserver: id === observerId, text: comment.text, onAuthorPress };
+
+  if (isSending) {
+    return (
+      <CommentFrame
+        {...frame}
+        status={
+          <Text type="caption" color="quiet">
+            {t('comments.sending')}
+          </Text>
+        }
+      />
+    );
+  }
+  return (
+    <CommentFrame
+      {...frame}
+      status={
+        <Text type="caption" color="danger">
+          {t('comments.notSent')}
+        </Text>
+      }
+      actions={<DeleteCommentButton authorName={author.displayName} onConfirm={onDelete} />}
+    >
+      <Button
+        small
+        look="soft"
+        icon="refresh"
+        label={t('common:retry')}
+        aria-label={t('comments.retry')}
+        onPress={onRetry}
+      />
+    </CommentFrame>
+  );
+}
