@@ -19,7 +19,7 @@ export function SightingPicture({
   ...picture
 }: SightingPictureProps) {
   const species = useSpecies(speciesId);
-  const { size, style } = picture;
+  const { size, style, onLoadEnd } = picture;
   const [failedUri, setFailedUri] = useState<string>();
   const source = useMemo(() => {
     if (localPhotoUri) return { uri: localPhotoUri };
@@ -33,6 +33,7 @@ export function SightingPicture({
         source={source}
         recyclingKey={source.uri}
         accessibilityLabel=""
+        onLoadEnd={onLoadEnd}
         onError={() => {
           setFailedUri(source.uri);
         }}

@@ -1,0 +1,92 @@
+import type { Bounds, LatLng } from '@kievit/domain';
+import Supercluster from 'supercluster';
+import {
+  getBoundsCenter,
+  getEnclosingBounds,
+  scaleBounds,
+  TILE_SIZE,
+  type Viewport,
+} from '@/lib/map-geometry';
+
+/** One pin on the map: a single item, or several that are too close to draw apart. */
+export interface Cluster<Item> {
+  /** The member with the lowest index in the input. The pin shows its picture. */
+  topItem: Item;
+  position: LatLng;
+  itemCount: number;
+  /** Null when `itemCount` is 1. */
+  clusterId: number | null;
+}
+
+/** The result of pressing a cluster. `bounds` is null when no zoom level separates `items`. */
+export interface ClusterExpansion<Item> {
+  items: Item[];
+  bounds: Bounds | null;
+}
+
+const CLUSTER_RADIUS = 76;
+/** Items that still overlap at this zoom level (about 55 m apart) stay one cluster at every higher level. */
+const MAX_CLUSTER_ZOOM = 17;
+/** Pins just outside the viewport are included, so that they slide in during a pan. */
+const OVERSCAN_FACTOR = 1.5;
+/** Leaves room for the pins and callouts of the outermost members. */
+const EXPANSION_MARGIN_FACTOR = 1.9;
+
+/** Indexes `items`, which must be ordered by descending priority. */
+export function createClusterIndex<Item extends LatLng>(items: readonly Item[]) {
+  const index = new Supercluster<{ item: Item; rank: number }, { item: Item; rank: number }>({
+    radius: CLUSTER_RADIUS,
+    extent: TILE_SIZE,
+    maxZoom: MAX_CLUSTER_ZOOM,
+    reduce: (top, member) => {
+      if (member.rank < top.rank) Object.assign(top, member);
+    },
+  }).load(
+    items.map((item, rank) => ({
+      type: 'Feature',
+      geometry: { type: 'Point', coordinates: [item.lng, item.lat] },
+      properties: { item, rank },
+    })),
+  );
+
+  /** Returns the clusters in and around `viewport`, by descending priority. */
+  function getClusters(viewport: Viewport): Cluster<Item>[] {
+    const { west, south, east, north } = scaleBounds(viewport.bounds, OVERSCAN_FACTOR);
+    return index
+      .getClusters([west, south, east, north], Math.min(Math.round(viewport.zoom), MAX_CLUSTER_ZOOM))
+      .sort((a, b) => a.properties.rank - b.properties.rank)
+      .map(({ properties, geometry }) => {
+        const topItem = properties.item;
+        if (!('cluster' in properties)) return { topItem, position: topItem, itemCount: 1, clusterId: null };
+        const [lng, lat] = geometry.coordinates as [number, number];
+        return {
+          topItem,
+          position: { lat, lng },
+          itemCount: properties.point_count,
+          clusterId: properties.cluster_id,
+        };
+      });
+  }
+
+  function expandCluster(clusterId: number, viewport: Viewport): ClusterExpansion<Item> {
+    const members = index
+      .getLeaves(clusterId, Infinity)
+      .sort((a, b) => a.properties.rank - b.properties.rank)
+      .map(({ properties }) => properties.item);
+    const splitZoom = index.getClusterExpansionZoom(clusterId);
+    if (splitZoom > MAX_CLUSTER_ZOOM) return { items: members, bounds: null };
+
+    const { bounds } = viewport;
+    const memberBounds = getEnclosingBounds(members, 0);
+    const latShare = (memberBounds.north - memberBounds.south) / (bounds.north - bounds.south);
+    const lngShare = (memberBounds.east - memberBounds.west) / (bounds.east - bounds.west);
+    const scaleToFit = EXPANSION_MARGIN_FACTOR * Math.max(latShare, lngShare);
+    const scaleToSplit = 2 ** (viewport.zoom - splitZoom);
+    return {
+      items: members,
+      bounds: scaleBounds(bounds, Math.min(scaleToFit, scaleToSplit), getBoundsCenter(memberBounds)),
+    };
+  }
+
+  return { getClusters, expandCluster };
+}

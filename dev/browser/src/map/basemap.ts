@@ -1,0 +1,105 @@
+import { PLACES } from '@kievit/domain/catalogue';
+import { API_URL } from '../api-url';
+import outlineData from './data/outline.topo.json';
+import { createDiscShape, createLayerShapes, type LayerTopology, type Shape } from './shapes';
+
+/** A subset of Leaflet's path options. A layer has either `fillColor`, or `color` and `weight`. */
+export interface LayerStyle {
+  id: string;
+  fillColor?: string;
+  color?: string;
+  weight?: number;
+  dashArray?: string;
+  minZoom?: number;
+}
+
+export interface BasemapLayer extends LayerStyle {
+  shapes: Shape[];
+}
+
+export interface Basemap {
+  background: string;
+  /** Returns the layers to draw at `zoom`, from bottom to top. */
+  getLayers: (zoom: number) => BasemapLayer[];
+}
+
+/** The format of basemap/style.json in the content directory. */
+interface BasemapStyle {
+  background: string;
+  detailFromZoom: number;
+  overviewWeight: number;
+  layers: LayerStyle[];
+}
+
+const OUTLINE_COLORS = {
+  water: '#b5d7e8',
+  neighbours: '#e9e8e2',
+  land: '#f1f3e4',
+  nature: '#d9e9c3',
+  town: '#e6dfd5',
+};
+const INHABITANTS_PER_KM2 = 6000;
+const MIN_TOWN_RADIUS_KM = 0.25;
+const NATURE_RADIUS_KM = 1;
+
+async function fetchBasemapFile<Content>(fileName: string): Promise<Content> {
+  const response = await fetch(`${API_URL}/dev/basemap/${fileName}`);
+  if (!response.ok) throw new Error(`GET /dev/basemap/${fileName} returned ${response.status}`);
+  return (await response.json()) as Content;
+}
+
+async function fetchContentBasemap(): Promise<Basemap> {
+  const style = await fetchBasemapFile<BasemapStyle>('style.json');
+  const [overview, detail] = await Promise.all([
+    fetchBasemapFile<LayerTopology>('overview.topo.json'),
+    fetchBasemapFile<LayerTopology>('detail.topo.json'),
+  ]);
+  const createLayers = (topology: LayerTopology, weightFactor: number) =>
+    style.layers.map((layer) => ({
+      ...layer,
+      weight: (layer.weight ?? 0) * weightFactor,
+      shapes: createLayerShapes(topology, layer.id),
+    }));
+
+  let overviewLayers: BasemapLayer[] | undefined;
+  let detailLayers: BasemapLayer[] | undefined;
+  return {
+    background: style.background,
+    getLayers: (zoom) =>
+      zoom < style.detailFromZoom
+        ? (overviewLayers ??= createLayers(overview, style.overviewWeight))
+        : (detailLayers ??= createLayers(detail, 1)),
+  };
+}
+
+/** The bundled coast and lakes, with a disc for each town and nature area of the place list. */
+function createOutlineBasemap(): Basemap {
+  const outline = outlineData as unknown as LayerTopology;
+  const natureDiscs = PLACES.filter(({ kind, municipality }) => kind === 'nature' && municipality !== '').map(
+    (area) => createDiscShape(area, NATURE_RADIUS_KM),
+  );
+  const townDiscs = PLACES.filter(({ kind }) => kind === 'town').map((town) => {
+    const radiusKm = Math.sqrt(town.population / INHABITANTS_PER_KM2 / Math.PI);
+    return createDiscShape(town, Math.max(MIN_TOWN_RADIUS_KM, radiusKm));
+  });
+  const layers = [
+    {
+      id: 'neighbours',
+      fillColor: OUTLINE_COLORS.neighbours,
+      shapes: createLayerShapes(outline, 'neighbours'),
+    },
+    { id: 'land', fillColor: OUTLINE_COLORS.land, shapes: createLayerShapes(outline, 'land') },
+    { id: 'nature', fillColor: OUTLINE_COLORS.nature, shapes: natureDiscs },
+    { id: 'towns', fillColor: OUTLINE_COLORS.town, shapes: townDiscs },
+    { id: 'water', fillColor: OUTLINE_COLORS.water, shapes: createLayerShapes(outline, 'water') },
+  ];
+  return { background: OUTLINE_COLORS.water, getLayers: () => layers };
+}
+
+let basemapPromise: Promise<Basemap> | undefined;
+
+/** Loads the content directory's basemap once, or the bundled outline if the server cannot supply it. */
+export function loadBasemap(): Promise<Basemap> {
+  basemapPromise ??= fetchContentBasemap().catch(createOutlineBasemap);
+  return basemapPromise;
+}
