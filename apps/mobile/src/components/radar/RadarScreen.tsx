@@ -1,3 +1,121 @@
-export function RadarScreen() {
-  return null;
+import { boundsAround, NETHERLANDS, type Bounds, type LatLng } from '@kievit/domain';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ADD_BUTTON_SIZE, AddSightingButton } from '@/components/log/AddSightingButton';
+import { useMapCamera } from '@/components/map/useMapCamera';
+import { useWatchPosition } from '@/hooks/useWatchPosition';
+import { space } from '@/theme';
+import { MapControls } from './MapControls';
+import { PlaceBar } from './PlaceBar';
+import { PlaceSheet } from './PlaceSheet';
+import { ConnectionBanner, EmptyBanner, LocationBanner } from './RadarBanners';
+import { RadarFilters } from './RadarFilters';
+import { RadarMap } from './RadarMap';
+import { RadarSheet } from './RadarSheet';
+import { useRadarData, type RadarData } from './useRadarData';
+import { useRadarSettings, type RadarSettings } from './useRadarSettings';
+import { useStableFix } from './useStableFix';
+
+/** The camera follows the phone only after this distance, so that a walk does not undo a pan or zoom. */
+const CAMERA_FOLLOW_KM = 3;
+const RANGE_MARGIN_FACTOR = 1.06;
+/** The gap above the sheet in which the map draws its logo or legal notice. */
+const ATTRIBUTION_HEIGHT = 30;
+/** Estimates that hold until the first layout. */
+const INITIAL_HEIGHT = { toolbar: 112, sheetPeek: 68 };
+
+function getRangeBounds(center: LatLng, radiusKm: number): Bounds {
+  return boundsAround(center, radiusKm * RANGE_MARGIN_FACTOR);
 }
+
+function useCameraBounds({ mode, place, radiusKm }: RadarSettings, { result }: RadarData): Bounds {
+  const fix = useStableFix(CAMERA_FOLLOW_KM);
+  const cachedCenter = result?.request.mode === 'nearby' ? result.request : null;
+  const center = place ?? fix ?? cachedCenter;
+  return mode === 'nearby' && center ? getRangeBounds(center, radiusKm) : NETHERLANDS;
+}
+
+export function RadarScreen() {
+  useWatchPosition();
+  const insets = useSafeAreaInsets();
+  const settings = useRadarSettings();
+  const data = useRadarData(settings);
+  const camera = useMapCamera(useCameraBounds(settings, data));
+  const [isListOpen, setIsListOpen] = useState(false);
+  const [isPlaceSheetOpen, setIsPlaceSheetOpen] = useState(false);
+  const [toolbarHeight, setToolbarHeight] = useState(insets.top + INITIAL_HEIGHT.toolbar);
+  const [peekHeight, setPeekHeight] = useState(INITIAL_HEIGHT.sheetPeek);
+  const controlsBottom = peekHeight + ATTRIBUTION_HEIGHT;
+
+  function openPlaceSheet() {
+    setIsPlaceSheetOpen(true);
+  }
+
+  function handleToggleNationwide() {
+    if (settings.mode === 'nearby') settings.setMode('nationwide');
+    else if (settings.canShowNearby) settings.setMode('nearby');
+    else openPlaceSheet();
+  }
+
+  function handleLocate(position: LatLng) {
+    settings.selectPlace(null);
+    camera.fitBounds(getRangeBounds(position, settings.radiusKm));
+  }
+
+  return (
+    <View style={styles.screen}>
+      <View style={StyleSheet.absoluteFill}>
+        <RadarMap
+          settings={settings}
+          items={data.result?.items}
+          camera={camera}
+          padding={{ top: toolbarHeight, bottom: peekHeight }}
+          controlsHeight={ATTRIBUTION_HEIGHT + ADD_BUTTON_SIZE}
+        />
+        <MapControls
+          bottom={controlsBottom}
+          isNationwide={settings.mode === 'nationwide'}
+          onToggleNationwide={handleToggleNationwide}
+          onLocate={handleLocate}
+        />
+      </View>
+      <View
+        style={[styles.toolbar, { paddingTop: insets.top + 8 }]}
+        onLayout={({ nativeEvent: { layout } }) => {
+          if (layout.height > 0) setToolbarHeight(layout.height);
+        }}
+      >
+        <PlaceBar
+          place={settings.place}
+          onSearch={openPlaceSheet}
+          onClear={() => settings.selectPlace(null)}
+        />
+        <RadarFilters settings={settings} />
+        <LocationBanner settings={settings} onChoosePlace={openPlaceSheet} />
+        <ConnectionBanner data={data} />
+        {!isListOpen && <EmptyBanner settings={settings} data={data} />}
+      </View>
+      <RadarSheet
+        settings={settings}
+        data={data}
+        isOpen={isListOpen}
+        onOpenChange={setIsListOpen}
+        peekHeight={peekHeight}
+        onPeekHeightChange={setPeekHeight}
+      />
+      <AddSightingButton style={[styles.addButton, { bottom: isListOpen ? space.gutter : controlsBottom }]} />
+      <PlaceSheet
+        isOpen={isPlaceSheetOpen}
+        onClose={() => setIsPlaceSheetOpen(false)}
+        onSelect={settings.selectPlace}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, justifyContent: 'space-between', overflow: 'hidden' },
+  toolbar: { pointerEvents: 'box-none' },
+  addButton: { position: 'absolute', right: space.gutter },
+});

@@ -13,6 +13,7 @@ import { colors, durations, radius, shadows } from '@/theme';
 
 interface SheetPanelProps {
   isOpen: boolean;
+  onDragStart?: () => void;
   onDragged: (toOpen: boolean) => void;
   /** How much stays in view when closed. */
   peek?: number;
@@ -27,6 +28,7 @@ const FLING_SECONDS = 0.2;
 /** The sliding, draggable panel of every sheet. It sits at the bottom of its parent. */
 export function SheetPanel({
   isOpen,
+  onDragStart,
   onDragged,
   peek = 0,
   header,
@@ -42,6 +44,9 @@ export function SheetPanel({
 
   const drag = Gesture.Pan()
     .activeOffsetY([-8, 8])
+    .onStart(() => {
+      if (onDragStart) scheduleOnRN(onDragStart);
+    })
     .onChange(({ changeY }) => {
       closedness.set(clamp(closedness.get() + changeY / travel.get(), 0, 1));
     })

@@ -1,0 +1,78 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Button, Row, Text } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { colors, space } from '@/theme';
+import type { RadarData } from './useRadarData';
+import type { RadarSettings } from './useRadarSettings';
+
+interface RadarSheetHeaderProps {
+  settings: RadarSettings;
+  data: RadarData;
+  isOpen: boolean;
+  onToggle: () => void;
+  onLayout: (event: LayoutChangeEvent) => void;
+}
+
+const TAP_SLOP = 8;
+
+export function RadarSheetHeader({ settings, data, isOpen, onToggle, onLayout }: RadarSheetHeaderProps) {
+  const { t } = useTranslation(['radar', 'common']);
+  const format = useFormat();
+  const { mode, radiusKm, place, locationStatus } = settings;
+  const { query, result, isFallback, isAwaitingCenter } = data;
+  const isLoading = query.isLoading || (isAwaitingCenter && locationStatus === 'pending');
+  // Unlike a Pressable, a tap gesture fails as soon as the touch turns into a drag of the sheet.
+  const tap = Gesture.Tap().maxDistance(TAP_SLOP).runOnJS(true).onEnd(onToggle);
+
+  function getTitle(): string {
+    if (isFallback && !isLoading) return t('list.cached');
+    if (isAwaitingCenter) return t('list.locating');
+    return mode === 'nearby' ? t('list.nearby', { radiusKm }) : t('list.nationwide');
+  }
+
+  function getSubtitle(): string {
+    if (result && result.total > result.items.length) {
+      return t('list.truncated', { itemCount: result.items.length, total: result.total });
+    }
+    if (result && isFallback && !isLoading) return format.age(result.fetchedAt);
+    return place && mode === 'nearby' ? t('list.periodAround', { name: place.name }) : t('list.period');
+  }
+
+  return (
+    <Row onLayout={onLayout} style={styles.header}>
+      <GestureDetector gesture={tap}>
+        <View collapsable={false} style={styles.summary}>
+          <Row accessible role="heading" aria-live="polite">
+            <Text type="section" numberOfLines={1} style={styles.title}>
+              {getTitle()}
+            </Text>
+            {isLoading && <ActivityIndicator aria-label={t('common:loading')} color={colors.azureText} />}
+            {!isLoading && result && (
+              <Text type="section" color="azureText">
+                {format.number(result.total)}
+              </Text>
+            )}
+          </Row>
+          <Text type="caption" color="quiet" numberOfLines={1}>
+            {getSubtitle()}
+          </Text>
+        </View>
+      </GestureDetector>
+      <Button
+        small
+        look="outline"
+        icon={isOpen ? 'map' : 'list'}
+        label={isOpen ? t('list.close') : t('list.open')}
+        onPress={onToggle}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingLeft: space.margin, paddingRight: space.gutter, paddingTop: 1, paddingBottom: 10 },
+  summary: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
+  title: { flexShrink: 1 },
+});
