@@ -3,10 +3,14 @@ import { registerRootComponent } from 'expo';
 import { createApp } from '@/create-app';
 import { BROWSER_PARTS } from './src/parts';
 import { Preview } from './src/Preview';
+import { installSimulatedLocation } from './src/simulated-location';
 
 const App = createApp(BROWSER_PARTS);
 
+const isInPreviewFrame = window.self !== window.top;
+if (isInPreviewFrame) installSimulatedLocation();
+
 /** A wide window shows the app in a phone-sized frame of this same page, with the dev panel beside it. */
-const isWideWindow = window.self === window.top && window.innerWidth >= 760;
+const isWideWindow = !isInPreviewFrame && window.innerWidth >= 760;
 
 registerRootComponent(isWideWindow ? Preview : App);
