@@ -26,6 +26,8 @@ interface PhoneOptions {
 interface WorkerFixtures {
   /** The exported preview, or the running bundler that `APP_URL` names. */
   appUrl: string;
+  /** Extra settings for the server. Override it with `test.extend`; the spec then runs in its own worker. */
+  serverEnv: NodeJS.ProcessEnv;
   server: { api: ApiClient; database: pg.Pool };
 }
 
@@ -48,14 +50,17 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     { scope: 'worker' },
   ],
 
+  serverEnv: [{}, { scope: 'worker' }],
+
   server: [
-    async ({ appUrl }, provide) => {
+    async ({ appUrl, serverEnv }, provide) => {
       const scratch = await createScratchDatabase('browser');
       const media = await mkdtemp(join(tmpdir(), 'kievit-browser-'));
       const server = await spawnDevServer({
         DATABASE_URL: scratch.url,
         MEDIA_DIR: media,
         PUBLIC_URL: appUrl,
+        ...serverEnv,
       });
       const database = new pg.Pool({ connectionString: scratch.url, max: 1 });
       await provide({ api: server.api, database });
