@@ -6,6 +6,15 @@ const folder = z
   .min(1)
   .transform((path) => resolve(path));
 const wholeNumber = (min: number) => z.coerce.number().int().min(min);
+const fingerprintSchema = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, 'Must be a SHA-256 fingerprint: 32 colon-separated hex bytes');
+const fingerprintListSchema = z
+  .string()
+  .transform((list) => list.split(','))
+  .pipe(z.array(fingerprintSchema));
 
 /** Every setting of the server, under the name of its environment variable. */
 export const settingsSchema = z.object({
@@ -23,9 +32,12 @@ export const settingsSchema = z.object({
   RARE_FEED_URL: z.url({ protocol: /^https?$/ }).optional(),
   RARE_FEED_TOKEN: z.string().optional(),
   RARE_FEED_CREDIT: z.string().optional(),
-  APPLE_APP_ID: z.string().optional(),
+  APPLE_APP_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}\.[\w.-]+$/, 'Must be <team ID>.<bundle identifier>')
+    .optional(),
   ANDROID_PACKAGE: z.string().optional(),
-  ANDROID_CERT_FINGERPRINTS: z.string().optional(),
+  ANDROID_CERT_FINGERPRINTS: fingerprintListSchema.default([]),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
