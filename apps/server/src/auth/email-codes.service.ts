@@ -4,7 +4,7 @@ import { Inject, Injectable, Logger } from '@nestjs/common';
 import { LessThan, MoreThan } from 'typeorm';
 import { Clock } from '../core/clock.ts';
 import { Jobs } from '../core/jobs.ts';
-import { Database } from '../database/database.ts';
+import { Database, type Transaction } from '../database/database.ts';
 import { invalid, tooOften, unavailable } from '../http/refusal.ts';
 import { Mailer } from '../mail/mailer.ts';
 import { SETTINGS, type Settings } from '../settings.ts';
@@ -79,6 +79,11 @@ export class EmailCodesService {
       return matches;
     });
     if (!isRight) throw invalid('wrong_code', 'This code is wrong or has expired.');
+  }
+
+  /** Deletes every code issued for `email`, whatever its purpose. */
+  async deleteCodes(tx: Transaction, email: string): Promise<void> {
+    await tx.manager.delete(SignInCodeEntity, { emailHash: this.keyedHash(email) });
   }
 
   private keyedHash(...parts: string[]): Buffer {

@@ -1,0 +1,42 @@
+import { appPaths, idSchema, LANGUAGES, type Language } from '@kievit/domain';
+import { Controller, Get, Header, HttpStatus, Inject, Param, Res } from '@nestjs/common';
+import { ApiProduces, ApiQuery } from '@nestjs/swagger';
+import type { Response } from 'express';
+import { Public } from '../auth/session.guard.ts';
+import { SETTINGS, type Settings } from '../settings.ts';
+import { PageLanguage } from './page-language.ts';
+import { renderBrokenInvitePage, renderInvitePage, renderLegalPage } from './templates.ts';
+import { PRIVACY_TEXTS } from './texts/privacy.ts';
+import { TERMS_TEXTS } from './texts/terms.ts';
+
+@Public()
+@Controller()
+@ApiProduces('text/html')
+@ApiQuery({ name: 'language', enum: LANGUAGES, required: false })
+export class PagesController {
+  constructor(@Inject(SETTINGS) private readonly settings: Settings) {}
+
+  @Get('privacy')
+  getPrivacyPage(@PageLanguage() language: Language) {
+    return renderLegalPage(language, '/privacy', PRIVACY_TEXTS[language], this.settings.STAFF_EMAIL);
+  }
+
+  @Get('terms')
+  getTermsPage(@PageLanguage() language: Language) {
+    return renderLegalPage(language, '/terms', TERMS_TEXTS[language], this.settings.STAFF_EMAIL);
+  }
+
+  /** Never queries the database, so it cannot reveal who `id` is or whether that user exists. */
+  @Get('invite/:id')
+  @Header('X-Robots-Tag', 'noindex')
+  getInvitePage(
+    @PageLanguage() language: Language,
+    @Param('id') id: string,
+    @Res({ passthrough: true }) response: Response,
+  ) {
+    const path = appPaths.invite(encodeURIComponent(id));
+    if (idSchema.safeParse(id).success) return renderInvitePage(language, path);
+    response.status(HttpStatus.NOT_FOUND);
+    return renderBrokenInvitePage(language, path);
+  }
+}
