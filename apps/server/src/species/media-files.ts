@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 import { statSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Inject, Injectable } from '@nestjs/common';
 import { LRUCache } from 'lru-cache';
@@ -15,8 +16,9 @@ export class MediaFiles {
     maxSize: RESIZE_CACHE_BYTES,
     sizeCalculation: (bytes) => bytes.length,
     ignoreFetchAbort: true,
-    fetchMethod: (_key, _staleValue, { context: { file, width } }) =>
-      sharp(this.getPath(file), { autoOrient: true })
+    // sharp gets a buffer because libvips caches a path's content even after the file is replaced.
+    fetchMethod: async (_key, _staleValue, { context: { file, width } }) =>
+      sharp(await readFile(this.getPath(file)), { autoOrient: true })
         .resize(width, width, { fit: 'inside', withoutEnlargement: true })
         .webp({ quality: 84, effort: 2 })
         .toBuffer(),

@@ -48,11 +48,12 @@ export class MediaController {
       'Cache-Control',
       requestedFingerprint === fingerprint ? CACHE_IMMUTABLE : 'public, no-cache',
     );
+    response.set('ETag', `"${fingerprint}"`);
     if (width === undefined) {
       response.sendFile(this.files.getPath(file), { dotfiles: 'allow' });
     } else {
       const picture = await this.files.resizePicture(file, fingerprint, width);
-      response.set('ETag', `"${fingerprint}-${width}"`).type('webp').send(picture);
+      response.type('webp').send(picture);
     }
   }
 

@@ -1,6 +1,7 @@
 import type { SpeciesSummary } from '@kievit/domain';
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
+import { BlurredBackdrop } from '@/components/species/BlurredBackdrop';
 import { SpeciesDrawing } from '@/components/species/SpeciesDrawing';
 import { Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
@@ -29,9 +30,7 @@ export function CarouselSlide({ species, slide, onError }: CarouselSlideProps) {
   const caption = slide.media?.caption[language];
   return (
     <View style={[styles.fill, slide.kind === 'illustration' && styles.plate]}>
-      {slide.kind === 'photo' && (
-        <Image source={thumbnailUrl} accessibilityLabel="" blurRadius={24} style={styles.backdrop} />
-      )}
+      {slide.kind === 'photo' && <BlurredBackdrop url={thumbnailUrl} blurRadius={20} />}
       {caption ? (
         <Text type="caption" color="quiet" centered style={styles.caption}>
           {caption}
@@ -53,7 +52,5 @@ export function CarouselSlide({ species, slide, onError }: CarouselSlideProps) {
 const styles = StyleSheet.create({
   fill: { flex: 1, overflow: 'hidden' },
   plate: { padding: space.gutter },
-  // Scaled up to move the blur's soft edges out of the frame.
-  backdrop: { position: 'absolute', inset: 0, transform: [{ scale: 1.3 }] },
   caption: { paddingHorizontal: 8, paddingBottom: 4 },
 });

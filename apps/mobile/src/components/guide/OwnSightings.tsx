@@ -14,7 +14,7 @@ export function OwnSightings({ speciesId }: { speciesId: string }) {
   return (
     <Column gap={10}>
       <SectionHeading title={t('yourSightings.title')} />
-      <RowsCard fill="cream">
+      <RowsCard fill="haze">
         {entry && (
           <ListRow
             icon="check"

@@ -15,6 +15,7 @@ import {
   Text,
   type QueryStatus,
 } from '@/components/ui';
+import { useCurrentMinute } from '@/hooks/useCurrentMinute';
 import { useFormat } from '@/hooks/useFormat';
 import { useWishedIds } from '@/hooks/useWishes';
 import { errorText } from '@/lib/error-text';
@@ -24,17 +25,18 @@ import { ReportsMapButton } from './ReportsMapButton';
 const COLLAPSED_ROW_COUNT = 4;
 
 function ReportRow({ report }: { report: SpeciesReport }) {
-  const { t } = useTranslation('guide');
+  const { t } = useTranslation(['guide', 'radar']);
   const format = useFormat();
+  const now = useCurrentMinute();
   const getPlaceLabel = () => {
     if (!report.placeName) return t('reports.unknownPlace');
-    return report.rounded ? t('reports.near', { place: report.placeName }) : report.placeName;
+    return report.rounded ? t('radar:near', { placeName: report.placeName }) : report.placeName;
   };
   const details = [
-    format.age(report.observedAt),
+    format.age(report.observedAt, now),
     report.count !== null && t('reports.birds', { count: report.count }),
-    report.reports > 1 && t('reports.folded', { count: report.reports }),
-    report.origin === 'external' && t('reports.origins.external'),
+    report.reports > 1 && t('radar:reports', { count: report.reports }),
+    report.origin === 'external' && t('radar:source.external'),
   ];
   return (
     <ListRow

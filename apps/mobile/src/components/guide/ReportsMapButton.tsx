@@ -13,7 +13,7 @@ interface ReportsMapButtonProps {
 
 /** Opens a sheet with `reports` on a map. */
 export function ReportsMapButton({ speciesId, reports }: ReportsMapButtonProps) {
-  const { t } = useTranslation('guide');
+  const { t } = useTranslation(['guide', 'radar']);
   const [isOpen, setIsOpen] = useState(false);
   const sightings = useMemo(
     () =>
@@ -21,7 +21,7 @@ export function ReportsMapButton({ speciesId, reports }: ReportsMapButtonProps) 
         ...report,
         speciesId,
         photoId: null,
-        sourceLabel: t(`reports.origins.${report.origin}`),
+        sourceLabel: t(`radar:source.${report.origin}`),
       })),
     [reports, speciesId, t],
   );

@@ -5,6 +5,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { listPlateUrls } from '@/lib/species-pictures';
 import { guidePictureUrl } from '@/services/api/species';
 import { colors, radius } from '@/theme';
+import { BlurredBackdrop } from './BlurredBackdrop';
 import { SpeciesDrawing } from './SpeciesDrawing';
 import { useFailedUrls } from './useFailedUrls';
 
@@ -43,17 +44,19 @@ export const SpeciesPicture = memo(function SpeciesPicture({
   if (!path || failedUrls.includes(path)) {
     return <SpeciesDrawing species={species} style={frame} />;
   }
+  const url = guidePictureUrl(path, size);
   return (
     <View aria-hidden style={[frame, !photo && { padding: getPlateInset(frame, size) }]}>
+      {photo && <BlurredBackdrop url={url} blurRadius={6} onLoadEnd={onLoadEnd} />}
       <Image
-        source={guidePictureUrl(path, size)}
+        source={url}
         recyclingKey={path}
         cachePolicy="memory-disk"
         accessibilityLabel=""
-        contentFit={photo ? 'cover' : 'contain'}
+        contentFit="contain"
         onLoadEnd={onLoadEnd}
         onError={() => addFailedUrl(path)}
-        style={photo ? StyleSheet.absoluteFill : styles.plate}
+        style={styles.image}
       />
     </View>
   );
@@ -67,5 +70,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.thumbnail,
     backgroundColor: colors.card,
   },
-  plate: { width: '100%', height: '100%' },
+  image: { width: '100%', height: '100%' },
 });
