@@ -1,12 +1,18 @@
 import { MINUTE_MS, type Wish } from '@kievit/domain';
 import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { fetchWishes, setWish } from '@/services/api/wishes';
+import { fetchWishes, fetchWishReports, setWish } from '@/services/api/wishes';
 import { keptOffline } from '@/services/query-client';
 
 export const wishesQuery = queryOptions({
   queryKey: ['wishes'],
   queryFn: fetchWishes,
   staleTime: 5 * MINUTE_MS,
+  ...keptOffline(),
+});
+
+export const wishReportsQuery = queryOptions({
+  queryKey: ['wish-reports'],
+  queryFn: fetchWishReports,
   ...keptOffline(),
 });
 
@@ -20,10 +26,10 @@ interface WishChange {
   wished: boolean;
 }
 
-/** Shows at once, and is sent in order, so that the last of several quick taps wins. */
+/** Updates the cache optimistically and serializes the requests, so that the last of several taps wins. */
 export function useSetWish() {
   const client = useQueryClient();
-  const show = ({ speciesId, wished }: WishChange) =>
+  const updateCache = ({ speciesId, wished }: WishChange) =>
     client.setQueryData(wishesQuery.queryKey, (wishes = []) => [
       ...(wished ? [{ speciesId, addedAt: new Date().toISOString() }] : []),
       ...wishes.filter((wish) => wish.speciesId !== speciesId),
@@ -34,12 +40,13 @@ export function useSetWish() {
     mutationFn: ({ speciesId, wished }: WishChange) => setWish(speciesId, wished),
     onMutate: async (change) => {
       await client.cancelQueries({ queryKey: wishesQuery.queryKey, exact: true });
-      show(change);
+      updateCache(change);
     },
-    onError: (_error, change) => show({ ...change, wished: !change.wished }),
+    onError: (_error, change) => updateCache({ ...change, wished: !change.wished }),
     onSettled: () => {
       if (client.isMutating({ mutationKey: wishesQuery.queryKey }) > 1) return;
-      for (const key of ['wishes', 'radar', 'feed']) void client.invalidateQueries({ queryKey: [key] });
+      for (const key of ['wishes', 'wish-reports', 'radar', 'feed'])
+        void client.invalidateQueries({ queryKey: [key] });
     },
   }).mutate;
 }

@@ -1,0 +1,1 @@
+export { WishListScreen as default } from '@/components/me/WishListScreen';

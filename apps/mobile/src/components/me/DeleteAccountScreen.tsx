@@ -1,0 +1,103 @@
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  Banner,
+  Button,
+  Column,
+  IconTile,
+  Row,
+  RowsCard,
+  Screen,
+  Text,
+  type IconName,
+} from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { useMe } from '@/hooks/useMe';
+import { getCurrentYear, useStats } from '@/hooks/useStats';
+import { deleteAccount } from '@/services/account-deletion';
+import { ask, showToast } from '@/stores/overlays';
+
+function DeletedDataRow({ icon, label, detail }: { icon: IconName; label: string; detail?: string }) {
+  return (
+    <Row gap={12} style={styles.row}>
+      <IconTile icon={icon} fill="blush" color="danger" />
+      <Column grow gap={2}>
+        <Text>{label}</Text>
+        {detail !== undefined && (
+          <Text type="secondary" color="quiet">
+            {detail}
+          </Text>
+        )}
+      </Column>
+    </Row>
+  );
+}
+
+export function DeleteAccountScreen() {
+  const { t } = useTranslation('me');
+  const format = useFormat();
+  const user = useMe();
+  const sightingCount = useStats(getCurrentYear()).data?.sightingCount;
+  const deletion = useMutation({
+    mutationFn: () => deleteAccount(user.id),
+    onSuccess: () => showToast({ text: t('deletion.done') }),
+  });
+
+  async function handleDeletePress() {
+    const isConfirmed = await ask({
+      title: t('deletion.confirmTitle'),
+      text: t('deletion.confirmText', { email: user.email }),
+      confirm: t('deletion.confirm'),
+      destructive: true,
+    });
+    if (isConfirmed) deletion.mutate();
+  }
+
+  return (
+    <Screen
+      title={t('menu.deleteAccount')}
+      footer={
+        <Button
+          look="danger"
+          label={t('deletion.submit')}
+          busy={deletion.isPending}
+          onPress={handleDeletePress}
+        />
+      }
+    >
+      <Column gap={6} style={styles.introduction}>
+        <Text type="title" role="heading">
+          {t('deletion.heading')}
+        </Text>
+        <Text type="prose" color="quiet">
+          {t('deletion.text')}
+        </Text>
+      </Column>
+      <RowsCard>
+        <DeletedDataRow
+          icon="notebook"
+          label={t('deletion.sightings')}
+          detail={
+            sightingCount
+              ? t('deletion.sightingCount', { count: sightingCount, total: format.number(sightingCount) })
+              : undefined
+          }
+        />
+        <DeletedDataRow icon="friends" label={t('deletion.social')} />
+        <DeletedDataRow icon="person" label={t('deletion.profile')} />
+      </RowsCard>
+      <Banner
+        icon="share"
+        text={t('deletion.exportText')}
+        action={{ label: t('deletion.exportFirst'), onPress: () => router.push('/export') }}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { paddingHorizontal: 8, paddingTop: 8 },
+  row: { paddingVertical: 10 },
+});

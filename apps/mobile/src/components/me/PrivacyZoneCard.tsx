@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path, Rect } from 'react-native-svg';
+import { Card, Column, Icon, Row, Text } from '@/components/ui';
+import { colors, radius } from '@/theme';
+
+const DIAGRAM_SIZE = 60;
+
+/** The four grid cells of the privacy zone, with the home between them. */
+function ZoneDiagram() {
+  return (
+    <View aria-hidden style={styles.diagram}>
+      <Svg width={DIAGRAM_SIZE} height={DIAGRAM_SIZE} style={StyleSheet.absoluteFill}>
+        <Rect x={1} y={1} width={58} height={58} rx={10} fill={colors.sky} stroke={colors.skyText} />
+        <Path d="M30 1V59M1 30H59" stroke={colors.skyText} strokeDasharray="3 3" />
+      </Svg>
+      <View style={styles.home}>
+        <Icon name="home" size={20} fill="amber" />
+      </View>
+    </View>
+  );
+}
+
+export function PrivacyZoneCard() {
+  const { t } = useTranslation('me');
+  return (
+    <Card fill="mist">
+      <Row gap={14} align="flex-start">
+        <ZoneDiagram />
+        <Column grow gap={4}>
+          <Text type="strong">{t('home.zoneTitle')}</Text>
+          <Text type="secondary">{t('home.zoneText')}</Text>
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  diagram: { width: DIAGRAM_SIZE, height: DIAGRAM_SIZE, alignItems: 'center', justifyContent: 'center' },
+  home: { padding: 4, borderRadius: radius.pill, backgroundColor: colors.card },
+});

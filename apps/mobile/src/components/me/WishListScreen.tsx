@@ -1,0 +1,126 @@
+import type { Wish } from '@kievit/domain';
+import { FlashList } from '@shopify/flash-list';
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SpeciesSearchSheet } from '@/components/species/SpeciesSearchSheet';
+import { WishButton } from '@/components/species/WishButton';
+import {
+  Banner,
+  Button,
+  Column,
+  EmptyState,
+  QueryFallback,
+  Screen,
+  StaleBanner,
+  Text,
+} from '@/components/ui';
+import { useCatalogue } from '@/hooks/useCatalogue';
+import { useLifeList } from '@/hooks/useLists';
+import { useMe } from '@/hooks/useMe';
+import { useSetWish, useWishedIds, wishesQuery, wishReportsQuery } from '@/hooks/useWishes';
+import { space } from '@/theme';
+import { buildWishListEntries } from './wish-list-entries';
+import { WishCard } from './WishCard';
+
+function WishList({ wishes }: { wishes: Wish[] }) {
+  const { t } = useTranslation('me');
+  const { notifyWish } = useMe();
+  const lifeList = useLifeList();
+  const reports = useQuery(wishReportsQuery);
+  const entries = useMemo(() => buildWishListEntries(wishes, reports.data), [wishes, reports.data]);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  function handleRefresh() {
+    setIsRefreshing(true);
+    void reports.refetch().finally(() => setIsRefreshing(false));
+  }
+
+  const header = (
+    <Column gap={space.gap} style={styles.header}>
+      {/* `entries` replaces the query's data so that the banner also reports a failed first load. */}
+      <StaleBanner query={{ ...reports, data: entries }} />
+      {!notifyWish && (
+        <Banner
+          icon="bellOff"
+          text={t('wishes.alertsOff')}
+          action={{ label: t('wishes.switchOn'), onPress: () => router.push('/settings/notifications') }}
+        />
+      )}
+      <Text type="secondary" color="quiet" style={styles.count}>
+        {t('wishes.count', { count: entries.length })}
+      </Text>
+    </Column>
+  );
+
+  return (
+    <FlashList
+      data={entries}
+      extraData={lifeList}
+      keyExtractor={({ speciesId }) => speciesId}
+      renderItem={({ item }) => <WishCard entry={item} isSeen={lifeList?.has(item.speciesId) ?? false} />}
+      ListHeaderComponent={header}
+      refreshing={isRefreshing && !reports.isPaused}
+      onRefresh={handleRefresh}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.list}
+    />
+  );
+}
+
+function WishListContent() {
+  const { t } = useTranslation('me');
+  const query = useQuery(wishesQuery);
+  if (!query.data) return <QueryFallback query={query} />;
+  if (query.data.length === 0)
+    return <EmptyState icon="star" title={t('wishes.emptyTitle')} text={t('wishes.emptyText')} />;
+  return <WishList wishes={query.data} />;
+}
+
+/** Stays open after a choice, so that several species can be added in a row. */
+function AddWishesSheet({ isOpen, onClose }: { isOpen: boolean; onClose: () => void }) {
+  const { t } = useTranslation('me');
+  const catalogue = useCatalogue();
+  const lifeList = useLifeList();
+  const wishedIds = useWishedIds();
+  const setWish = useSetWish();
+  // An empty query ranks by presence this month, so these are the uncommon lifers most likely to be seen now.
+  const suggestions = useMemo(
+    () => catalogue.search('').filter(({ id, rarity }) => rarity > 1 && !lifeList?.has(id)),
+    [catalogue, lifeList],
+  );
+  return (
+    <SpeciesSearchSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t('wishes.add')}
+      suggestions={suggestions}
+      onChoose={({ id }) => setWish({ speciesId: id, wished: !wishedIds.has(id) })}
+      actionFor={(species) => <WishButton species={species} />}
+    />
+  );
+}
+
+export function WishListScreen() {
+  const { t } = useTranslation('me');
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
+  return (
+    <Screen
+      list
+      wash="sand"
+      title={t('menu.wishes')}
+      footer={<Button icon="plus" label={t('wishes.add')} onPress={() => setIsSearchOpen(true)} />}
+    >
+      <WishListContent />
+      <AddWishesSheet isOpen={isSearchOpen} onClose={() => setIsSearchOpen(false)} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: space.gutter, paddingBottom: space.gutter },
+  header: { paddingBottom: 10 },
+  count: { paddingHorizontal: 6 },
+});
