@@ -1,4 +1,12 @@
 import { Module } from '@nestjs/common';
+import { NotificationsModule } from '../notifications/notifications.module.ts';
+import { AlertJobsService } from './alert-jobs.service.ts';
+import { FriendHighlightsService } from './friend-highlights.service.ts';
+import { RadarAlertsService } from './radar-alerts.service.ts';
 
-@Module({})
+@Module({
+  imports: [NotificationsModule],
+  providers: [AlertJobsService, FriendHighlightsService, RadarAlertsService],
+  exports: [AlertJobsService],
+})
 export class AlertsModule {}

@@ -1,3 +1,4 @@
+import { maySeeComment, maySeeReaction } from '../access/reaction-visibility.ts';
 import {
   isFriend,
   maySeePerson,
@@ -14,11 +15,18 @@ import { raw, sql, type Sql } from '../database/database.ts';
 export function isNotificationVisible(viewer: Viewer, alias: string): Sql {
   const n = raw(alias);
   const actorId = sql`${n}.actor_id`;
-  const isSightingVisibleToBoth = sql`EXISTS (
-    SELECT FROM sighting subject WHERE subject.id = ${n}.sighting_id
-      AND subject.species_id = coalesce(${n}.species_id, subject.species_id)
-      AND ${maySeeSighting(viewer, 'subject')} AND ${maySeeSighting(actorId, 'subject')})`;
   const friendshipStatus = sql`(SELECT status FROM friendship WHERE id = ${n}.friendship_id)`;
+  const reactionAliases = { reaction: 'reaction', sighting: 'subject' };
+  const isSightingActivityVisible = sql`EXISTS (
+    SELECT FROM sighting subject
+    WHERE subject.id = ${n}.sighting_id AND ${maySeeSighting(viewer, 'subject')} AND CASE ${n}.kind
+      WHEN 'like' THEN EXISTS (
+        SELECT FROM sighting_like reaction WHERE reaction.sighting_id = subject.id
+          AND reaction.user_id = ${actorId} AND ${maySeeReaction(viewer, reactionAliases)})
+      WHEN 'comment' THEN EXISTS (
+        SELECT FROM comment reaction
+        WHERE reaction.id = ${n}.comment_id AND ${maySeeComment(viewer, reactionAliases)})
+      ELSE subject.species_id = ${n}.species_id AND ${isFriend(viewer, actorId)} END)`;
 
   return sql`((${actorId} IS NULL OR ${maySeePerson(viewer, actorId)}) AND CASE
     WHEN ${n}.kind IN ('wish', 'rareNearby') THEN EXISTS (
@@ -29,12 +37,5 @@ export function isNotificationVisible(viewer: Viewer, alias: string): Sql {
     WHEN ${n}.kind IN ('cupInvite', 'cupFinished') THEN EXISTS (
       SELECT FROM cup_member member
       WHERE member.cup_id = ${n}.cup_id AND member.user_id = ${n}.user_id AND member.status <> 'left')
-    ELSE ${isSightingVisibleToBoth} AND CASE ${n}.kind
-      WHEN 'like' THEN EXISTS (
-        SELECT FROM sighting_like subject
-        WHERE subject.sighting_id = ${n}.sighting_id AND subject.user_id = ${actorId})
-      WHEN 'comment' THEN EXISTS (
-        SELECT FROM comment subject WHERE subject.id = ${n}.comment_id AND subject.hidden_at IS NULL)
-      ELSE ${isFriend(viewer, actorId)} END
-    END)`;
+    ELSE ${isSightingActivityVisible} END)`;
 }

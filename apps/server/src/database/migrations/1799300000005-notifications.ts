@@ -24,6 +24,8 @@ export class Notifications1799300000005 extends SqlMigration {
     -- The guarantee of one alert per user and species: deduplicate_until is cleared only once it has passed.
     CREATE UNIQUE INDEX notification_one_alert_per_species ON notification (species_id, user_id)
       WHERE deduplicate_until IS NOT NULL;
+    CREATE UNIQUE INDEX notification_one_per_radar_item ON notification (radar_item_id, user_id, species_id)
+      WHERE radar_item_id IS NOT NULL;
     CREATE UNIQUE INDEX notification_one_per_like ON notification (sighting_id, actor_id) WHERE kind = 'like';
     CREATE UNIQUE INDEX notification_one_per_highlight ON notification (sighting_id, species_id, user_id)
       WHERE kind IN ('friendLifer', 'friendRarity');
@@ -37,14 +39,13 @@ export class Notifications1799300000005 extends SqlMigration {
     CREATE INDEX notification_by_sighting ON notification (sighting_id, created_at) WHERE sighting_id IS NOT NULL;
     CREATE INDEX notification_by_comment ON notification (comment_id) WHERE comment_id IS NOT NULL;
     CREATE INDEX notification_by_cup ON notification (cup_id) WHERE cup_id IS NOT NULL;
-    CREATE INDEX notification_by_radar_item ON notification (radar_item_id, user_id) WHERE radar_item_id IS NOT NULL;
     CREATE INDEX notification_by_friendship ON notification (friendship_id) WHERE friendship_id IS NOT NULL;
 
     -- Sightings and external items whose recipients are not all notified yet. graphile-worker keeps the job
     -- of a killed process locked for four hours, so recovery after a crash reads this table.
     CREATE TABLE pending_fan_out (report_id uuid PRIMARY KEY);
 
-    CREATE INDEX app_user_rare_nearby ON app_user (home_lat, home_lng) WHERE notify_rare_nearby;
+    CREATE INDEX app_user_rare_nearby ON app_user (radar_radius_km, home_lat, home_lng) WHERE notify_rare_nearby;
 
     CREATE TABLE external_report (
       radar_item_id uuid PRIMARY KEY REFERENCES radar_item ON DELETE CASCADE,
