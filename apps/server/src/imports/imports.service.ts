@@ -1,0 +1,116 @@
+import type { ImportBatch, NameMapping, NewImport } from '@kievit/domain/imports';
+import { Injectable } from '@nestjs/common';
+import { Clock } from '../core/clock.ts';
+import { Events } from '../core/events.ts';
+import { Database, sql, type Transaction } from '../database/database.ts';
+import { conflict, invalid } from '../http/refusal.ts';
+import { PhotosService } from '../photos/photos.service.ts';
+import { CatalogueService } from '../species/catalogue.service.ts';
+import { deleteUnmatchedRows, insertFailedRows, partitionRows } from './failed-rows.ts';
+import { ImportBatchEntity } from './import-batch.entity.ts';
+import { getOwnBatch, toImportBatch } from './import-batch.view.ts';
+import {
+  createMatchedRow,
+  deleteBatchSightings,
+  insertUniqueSightings,
+  type MatchedRow,
+} from './imported-sightings.ts';
+
+/** Writes import batches. Each method is one transaction and is idempotent. */
+@Injectable()
+export class ImportsService {
+  constructor(
+    private readonly database: Database,
+    private readonly catalogue: CatalogueService,
+    private readonly photos: PhotosService,
+    private readonly events: Events,
+    private readonly clock: Clock,
+  ) {}
+
+  async createImport(userId: string, request: NewImport): Promise<ImportBatch> {
+    const { id, sourceKind, fileName } = request;
+    const { byId } = await this.catalogue.current();
+    return this.runExclusively(userId, async (tx) => {
+      const existingBatch = await tx.manager.findOneBy(ImportBatchEntity, { id });
+      if (existingBatch?.userId === userId) return existingBatch;
+      if (existingBatch) throw conflict('id_taken', `Import id ${id} is already in use.`);
+
+      await this.events.emit(tx, 'sightingsChanging', { userId });
+      const createdAt = this.clock.now();
+      const { matchedRows, failedRows } = partitionRows(
+        request,
+        (speciesId) => byId.has(speciesId),
+        createdAt,
+      );
+      const rowsTotal = matchedRows.length + failedRows.length;
+      const batch = tx.manager.create(ImportBatchEntity, {
+        id,
+        userId,
+        sourceKind,
+        fileName,
+        rowsTotal,
+        imported: 0,
+        duplicates: 0,
+        failed: rowsTotal,
+        newSpeciesIds: [],
+        createdAt,
+        undoneAt: null,
+      });
+      await tx.manager.insert(ImportBatchEntity, batch);
+      await insertFailedRows(tx, id, failedRows);
+      return this.importRows(tx, batch, matchedRows);
+    });
+  }
+
+  /** Imports the batch's unknown-species rows named `sourceName` as `speciesId`. */
+  async mapName(userId: string, id: string, { sourceName, speciesId }: NameMapping): Promise<ImportBatch> {
+    const { byId } = await this.catalogue.current();
+    return this.runExclusively(userId, async (tx) => {
+      const batch = await getOwnBatch(tx, userId, id);
+      if (batch.undoneAt) throw conflict('import_undone', `Import ${id} has been undone.`);
+      if (!byId.has(speciesId))
+        throw invalid('unknown_species', `speciesId ${speciesId} is not in the catalogue.`);
+
+      await this.events.emit(tx, 'sightingsChanging', { userId });
+      const rows = await deleteUnmatchedRows(tx, id, sourceName);
+      const matchedRows = rows.map((row) => createMatchedRow(row, speciesId));
+      return this.importRows(tx, batch, matchedRows);
+    });
+  }
+
+  undoImport(userId: string, id: string): Promise<ImportBatch> {
+    return this.runExclusively(userId, async (tx) => {
+      const batch = await getOwnBatch(tx, userId, id);
+      if (batch.undoneAt) return batch;
+      const { canUndo, undoDeadline } = toImportBatch(batch, this.clock.now());
+      if (!canUndo)
+        throw conflict('undo_expired', `The undo period of import ${id} ended at ${undoDeadline}.`);
+
+      await this.events.emit(tx, 'sightingsChanging', { userId });
+      const photoIds = await deleteBatchSightings(tx, id);
+      await this.photos.release(tx, ...photoIds);
+      await tx.rows(sql`DELETE FROM import_row WHERE batch_id = ${id}`);
+      batch.undoneAt = this.clock.now();
+      batch.newSpeciesIds = [];
+      return tx.manager.save(batch);
+    });
+  }
+
+  /** Serializes one user's imports, so that concurrent batches see each other's rows as duplicates. */
+  private runExclusively(userId: string, writeBatch: (tx: Transaction) => Promise<ImportBatchEntity>) {
+    return this.database.transaction(async (tx) => {
+      await tx.lock(`imports:${userId}`);
+      return toImportBatch(await writeBatch(tx), this.clock.now());
+    });
+  }
+
+  /** Moves `rows` from the batch's `failed` count to its `imported` and `duplicates` counts. */
+  private async importRows(tx: Transaction, batch: ImportBatchEntity, rows: MatchedRow[]) {
+    const { insertedCount, newSpeciesIds } = await insertUniqueSightings(tx, batch, rows, this.clock.now());
+    batch.failed -= rows.length;
+    batch.imported += insertedCount;
+    batch.duplicates += rows.length - insertedCount;
+    batch.newSpeciesIds = [...new Set([...batch.newSpeciesIds, ...newSpeciesIds])];
+    return tx.manager.save(batch);
+  }
+}

@@ -1,0 +1,10 @@
+export * from './contracts.ts';
+export * from './duplicates.ts';
+export { assertFileSize } from './extract-text.ts';
+export * from './import-draft.ts';
+export * from './import-file-error.ts';
+export { DATE_ORDERS, type DateOrder } from './parse-dates.ts';
+export { isImportable, isPrivacyFlag, type ParsedRow, type RowFlag } from './parse-row.ts';
+export * from './read-import-file.ts';
+export { formatSightingsCsvRows, SIGHTINGS_CSV_HEADER, type CsvSighting } from './sightings-csv.ts';
+export * from './suggest-species.ts';
