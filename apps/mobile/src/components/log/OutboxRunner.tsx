@@ -1,6 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { useNearbySpecies } from '@/components/sighting-form/useNearbySpecies';
 import { useVisibilityPreference } from '@/components/sighting-form/useVisibilityPreference';
 import { useLists } from '@/hooks/useLists';
 import { i18n } from '@/locales';
@@ -12,9 +13,10 @@ import { showToast } from '@/stores/overlays';
 export function OutboxRunner() {
   const outbox = useOutbox();
 
-  // Loaded up front, so that the Log tab and the form work offline even if they were never opened online.
+  // Loaded up front, so that the Log tab and the form open at once, and offline even on their first use.
   useInfiniteQuery(logQuery);
   useLists();
+  useNearbySpecies();
   useVisibilityPreference();
 
   useEffect(() => {

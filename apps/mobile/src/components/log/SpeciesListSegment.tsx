@@ -33,6 +33,8 @@ export function SpeciesListSegment({
   const [year, setYear] = useState(getCurrentYear);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const { query, lists } = useLists(kind === 'annual' ? year : undefined);
+  // Read from the current year, since the selected year may not be cached offline.
+  const lifeList = useLists().lists?.life;
   const entries = lists?.[kind];
 
   const rows = useMemo(() => {
@@ -65,7 +67,7 @@ export function SpeciesListSegment({
           <StaleBanner query={query} style={segmentStyles.banner} />
           <Row justify="space-between" style={styles.summary}>
             <Text type="section">{entries && t('count', { count: entries.length })}</Text>
-            {kind === 'annual' && <YearChip year={year} onChange={setYear} />}
+            {kind === 'annual' && <YearChip year={year} lifeList={lifeList} onChange={setYear} />}
           </Row>
         </>
       }

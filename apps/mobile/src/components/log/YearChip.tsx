@@ -1,14 +1,20 @@
-import { amsterdamYear } from '@kievit/domain';
+import { amsterdamYear, type ListEntry } from '@kievit/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChoiceSheet } from '@/components/ui';
-import { getCurrentYear, useLists } from '@/hooks/useLists';
+import { getCurrentYear } from '@/hooks/useLists';
 
-/** Offers every year from the user's first sighting until now. */
-export function YearChip({ year, onChange }: { year: number; onChange: (year: number) => void }) {
+interface YearChipProps {
+  year: number;
+  lifeList: readonly ListEntry[] | undefined;
+  onChange: (year: number) => void;
+}
+
+/** Offers every year from the earliest entry of `lifeList` until now. */
+export function YearChip({ year, lifeList, onChange }: YearChipProps) {
   const { t } = useTranslation('log');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const firstSeenAt = useLists().lists?.life.at(-1)?.firstSeenAt;
+  const firstSeenAt = lifeList?.at(-1)?.firstSeenAt;
   const currentYear = getCurrentYear();
   const firstYear = firstSeenAt ? Math.min(amsterdamYear(firstSeenAt), year) : year;
   const years = Array.from({ length: currentYear - firstYear + 1 }, (_, index) => currentYear - index);

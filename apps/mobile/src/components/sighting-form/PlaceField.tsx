@@ -19,26 +19,14 @@ interface PlaceFieldProps {
 export function PlaceField({ location, hasError, status, onChange }: PlaceFieldProps) {
   const { t } = useTranslation('sighting');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  // A copy, so that a GPS fix that arrives while the picker is open does not move its map.
-  const [pickerPosition, setPickerPosition] = useState(location);
   const name = location && (location.placeName ?? formatCoordinates(location));
   const error = hasError ? t('errors.place') : undefined;
-
-  function openPicker(): void {
-    setPickerPosition(location);
-    setIsPickerOpen(true);
-  }
-
-  function handlePick({ lat, lng, placeName }: NamedLocation): void {
-    setIsPickerOpen(false);
-    onChange({ lat, lng, placeName });
-  }
 
   return (
     <Labelled label={t('place.label')} error={error}>
       <Touchable
         label={name === null ? t('place.choose') : t('place.adjustFrom', { name })}
-        onPress={openPicker}
+        onPress={() => setIsPickerOpen(true)}
         style={[fieldOutline({ active: location !== null, error }), styles.field]}
       >
         <Icon
@@ -62,8 +50,8 @@ export function PlaceField({ location, hasError, status, onChange }: PlaceFieldP
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
         title={t('place.pickerTitle')}
-        initialPosition={pickerPosition}
-        onPick={handlePick}
+        initialPosition={location}
+        onPick={onChange}
       />
     </Labelled>
   );

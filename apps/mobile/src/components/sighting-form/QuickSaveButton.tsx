@@ -1,7 +1,7 @@
 import type { SpeciesSummary } from '@kievit/domain';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Icon, IconButton, Row, Text } from '@/components/ui';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Row, Tag, Text, Touchable } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { colors, radius, TOUCH_TARGET } from '@/theme';
 
@@ -28,13 +28,16 @@ export function QuickSaveButton({
     );
   }
   return (
-    <IconButton
-      icon="check"
-      look="sky"
+    <Touchable
       label={t('quickSave.label', { name })}
       disabled={pendingSpeciesId !== null}
       onPress={() => onPress(species.id)}
-    />
+      style={styles.button}
+    >
+      <Text type="strong" maxFontSizeMultiplier={1.4}>
+        +1
+      </Text>
+    </Touchable>
   );
 }
 
@@ -42,9 +45,7 @@ export function QuickSaveHint() {
   const { t } = useTranslation('sighting');
   return (
     <Row gap={6} justify="center" aria-hidden>
-      <View style={styles.legendIcon}>
-        <Icon name="check" size={12} />
-      </View>
+      <Tag label="+1" fill="sky" />
       <Text type="secondary" color="quiet" style={styles.legendText}>
         {t('quickSave.hint')}
       </Text>
@@ -54,6 +55,11 @@ export function QuickSaveHint() {
 
 const styles = StyleSheet.create({
   spinner: { width: TOUCH_TARGET, height: TOUCH_TARGET },
-  legendIcon: { padding: 3, borderRadius: radius.pill, backgroundColor: colors.sky },
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.sky,
+  },
   legendText: { flexShrink: 1 },
 });

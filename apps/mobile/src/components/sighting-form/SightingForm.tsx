@@ -116,7 +116,7 @@ export function SightingForm(props: SightingFormProps) {
       >
         <SpeciesPicker
           header={photoField}
-          position={location}
+
           quickSave={availableQuickSave}
           onSelect={selectSpecies}
         />

@@ -1,4 +1,4 @@
-import { toAmsterdam, type LatLng } from '@kievit/domain';
+import { toAmsterdam } from '@kievit/domain';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,12 +16,11 @@ import { useSpeciesSuggestions } from './useSpeciesSuggestions';
 interface SpeciesPickerProps {
   /** Shown above the suggestions, and hidden during a search. */
   header: ReactElement;
-  position: LatLng | null;
   quickSave?: QuickSave;
   onSelect: (speciesId: string) => void;
 }
 
-export function SpeciesPicker({ header, position, quickSave, onSelect }: SpeciesPickerProps) {
+export function SpeciesPicker({ header, quickSave, onSelect }: SpeciesPickerProps) {
   const { t } = useTranslation(['sighting', 'species']);
   const format = useFormat();
   const catalogue = useCatalogue();
@@ -29,7 +28,7 @@ export function SpeciesPicker({ header, position, quickSave, onSelect }: Species
   const [month] = useState(() => toAmsterdam(Date.now()).month);
   const [inputText, setInputText] = useState('');
   const searchText = useDeferredValue(inputText.trim());
-  const suggestions = useSpeciesSuggestions(position);
+  const suggestions = useSpeciesSuggestions();
   const rows = useMemo(
     () => (searchText ? catalogue.search(searchText).map(({ id }) => ({ speciesId: id })) : suggestions),
     [catalogue, searchText, suggestions],

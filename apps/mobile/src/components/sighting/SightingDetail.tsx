@@ -1,9 +1,10 @@
 import { appPaths } from '@kievit/domain';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SyncBadge } from '@/components/log/SyncBadge';
+import { SightingReactions } from '@/components/reactions/SightingReactions';
 import { ReportSheet } from '@/components/safety/ReportSheet';
 import { RarityBadge } from '@/components/species/RarityBadge';
 import {
@@ -32,11 +33,11 @@ import { TitleCard } from './TitleCard';
 interface SightingDetailProps {
   sighting: LocalSighting;
   query: QueryStatus;
-  reactions: ReactNode;
+  showComments: boolean;
   onDelete: () => unknown;
 }
 
-export function SightingDetail({ sighting, query, reactions, onDelete }: SightingDetailProps) {
+export function SightingDetail({ sighting, query, showComments, onDelete }: SightingDetailProps) {
   const { t } = useTranslation(['sighting', 'species', 'common']);
   const { id, speciesId, note, source, syncState } = sighting;
   const species = useSpecies(speciesId);
@@ -99,7 +100,7 @@ export function SightingDetail({ sighting, query, reactions, onDelete }: Sightin
                 </Text>
               )}
             </Column>
-            {reactions}
+            <SightingReactions sighting={sighting} showComments={showComments} />
           </TitleCard>
           <SyncNotice sighting={sighting} />
           {syncState === 'synced' && <StaleBanner query={query} />}

@@ -5,9 +5,8 @@ import { LocationMap } from '@/components/map/LocationMap';
 import { VISIBILITY_ICONS } from '@/components/sighting-form/VisibilityChips';
 import { Card, Column, Icon, Row, Text, type IconName } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
-import { formatCoordinates } from '@/lib/format-coordinates';
 
-function FactRow({ icon, text, detail }: { icon: IconName; text: string; detail?: string }) {
+export function FactRow({ icon, text, detail }: { icon: IconName; text: string; detail?: string }) {
   return (
     <Row gap={12} accessible>
       <Icon name={icon} size={22} color="amberText" fill="sand" />
@@ -29,14 +28,14 @@ export function SightingFacts({ sighting }: { sighting: Sighting }) {
   const format = useFormat();
   const { lat, lng, rounded, placeName, observedAt, count, visibility, speciesId } = sighting;
   const position = lat === null || lng === null ? null : { lat, lng };
-  const positionText = position && (rounded ? t('place.rounded') : formatCoordinates(position));
+  const precisionText = rounded ? t('place.rounded') : undefined;
   return (
     <>
       <Card style={styles.card}>
         <FactRow
           icon="pin"
           text={placeName ?? t('place.unknown')}
-          detail={positionText ?? t('place.noPosition')}
+          detail={position ? precisionText : t('place.noPosition')}
         />
         <FactRow icon="clock" text={`${format.day(observedAt)}, ${format.time(observedAt)}`} />
         <FactRow icon="tally" text={t('count.birds', { count })} />

@@ -31,7 +31,13 @@ export function SightingHero({ sighting, speciesName, isOwn }: SightingHeroProps
     styles.frame,
     { aspectRatio: photo ? clamp(photo.width / photo.height, 0.56, 2) : 1.15 },
   ];
-  const picture = <SightingPicture sighting={sighting} size={PICTURE_SIZE} style={styles.picture} />;
+  const picture = (
+    <SightingPicture
+      sighting={sighting}
+      size={PICTURE_SIZE}
+      style={[styles.picture, !photo && styles.plate]}
+    />
+  );
 
   return (
     <View style={styles.hero}>
@@ -55,7 +61,7 @@ export function SightingHero({ sighting, speciesName, isOwn }: SightingHeroProps
           {picture}
         </Touchable>
       ) : (
-        <View style={frameStyle}>{picture}</View>
+        <View style={[frameStyle, styles.tintedFrame]}>{picture}</View>
       )}
       {photo && isViewerOpen && (
         <PictureViewer
@@ -71,6 +77,9 @@ const styles = StyleSheet.create({
   hero: { marginHorizontal: space.grid, marginTop: space.grid },
   frame: { overflow: 'hidden', borderRadius: radius.photo },
   picture: { position: 'absolute', width: '100%', height: '100%' },
+  // A white plate would merge with the white card that overlaps it.
+  tintedFrame: { isolation: 'isolate', backgroundColor: colors.cream },
+  plate: { mixBlendMode: 'multiply', paddingBottom: space.gutter },
   controls: { position: 'absolute', top: 12, left: 12, right: 14, zIndex: 1, pointerEvents: 'box-none' },
   observer: {
     flexDirection: 'row',

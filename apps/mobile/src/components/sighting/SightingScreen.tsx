@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SightingReactions } from '@/components/reactions/SightingReactions';
 import { useSighting } from '@/hooks/useSighting';
 import type { LocalSighting } from '@/lib/logbook';
 import { goBack } from '@/lib/navigation';
@@ -15,7 +14,7 @@ export function SightingScreen() {
   const { t } = useTranslation(['sighting', 'common']);
   const { id, show } = useLocalSearchParams<{ id: string; show?: string }>();
   const outbox = useOutbox();
-  const { query, sighting: currentSighting, isDeleted, isOnServer } = useSighting(id);
+  const { query, sighting: currentSighting, isDeleted } = useSighting(id);
   // Keeps the content on screen during the closing transition after a delete.
   const [deletedSighting, setDeletedSighting] = useState<LocalSighting | null>(null);
   const sighting = deletedSighting ?? currentSighting;
@@ -46,10 +45,7 @@ export function SightingScreen() {
     <SightingDetail
       sighting={sighting}
       query={query}
-      reactions={
-        isOnServer &&
-        !deletedSighting && <SightingReactions sighting={sighting} showComments={show === 'comments'} />
-      }
+      showComments={show === 'comments'}
       onDelete={deleteSighting}
     />
   );
