@@ -1,11 +1,22 @@
 import { createDatabaseIfAbsent, databaseUrlFrom } from './databases.ts';
 import { DEMO_LOGINS } from './demo/birders.ts';
 import { keepDemoRecent } from './demo/index.ts';
+import { buildNotableObservations } from './demo/notable-observations.ts';
 import { createDevServer } from './dev-server.ts';
+import { startFakeRareFeed } from './fake-rare-feed.ts';
 import { Mailbox } from './stand-ins.ts';
 import { freePort } from './startup.ts';
 
-/** Starts the server as a developer wants it: its database made and seeded, and its mail in the terminal. */
+/** Starts the demo's rare-bird feed and returns the settings that point the server at it. */
+async function startDemoFeed(): Promise<NodeJS.ProcessEnv> {
+  const { url } = await startFakeRareFeed((_request, response) => {
+    response.setHeader('Content-Type', 'application/json');
+    response.end(JSON.stringify(buildNotableObservations(new Date())));
+  });
+  return { RARE_FEED_URL: url, RARE_FEED_CREDIT: 'Kievit demo feed' };
+}
+
+/** Starts the dev server. Creates its database if absent, seeds the demo data, and prints mail to the terminal. */
 export async function startForDevelopment(env: NodeJS.ProcessEnv, host = '127.0.0.1') {
   const port = await freePort(Number(env.PORT ?? 3000));
   const databaseUrl = databaseUrlFrom(env);
@@ -14,8 +25,10 @@ export async function startForDevelopment(env: NodeJS.ProcessEnv, host = '127.0.
   const mailbox = new Mailbox(({ to, subject }) => {
     console.log(`Mail to ${to}: ${subject}`);
   });
-  const server = await createDevServer({ ...env, DATABASE_URL: databaseUrl }, { mailbox });
-  const logins = env.DEMO_DATA === 'off' ? [] : DEMO_LOGINS;
+  const isDemo = env.DEMO_DATA !== 'off';
+  const feedSettings = isDemo && !env.RARE_FEED_URL ? await startDemoFeed() : {};
+  const server = await createDevServer({ ...env, ...feedSettings, DATABASE_URL: databaseUrl }, { mailbox });
+  const logins = isDemo ? DEMO_LOGINS : [];
   server.app
     .getHttpAdapter()
     .getInstance()
