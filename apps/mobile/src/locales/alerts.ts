@@ -1,3 +1,90 @@
 import { defineTexts } from './define-texts';
 
-export const alerts = defineTexts({ en: {}, nl: {} });
+export const alerts = defineTexts({
+  en: {
+    title: 'Notifications',
+    channels: { birds: 'Wish birds and rarities', friends: 'Friends and cups' },
+    permission: {
+      denied: 'Notifications are switched off for Kievit. Alerts only appear in your inbox.',
+      requestable: 'Allow notifications to hear about a wish bird while it is still there.',
+      allow: 'Allow',
+    },
+    firstWish: {
+      title: 'Hear when it turns up?',
+      text: 'Kievit can tell you when one of your wish birds is seen, anywhere in the Netherlands.',
+      confirm: 'Tell me',
+      cancel: 'Not now',
+    },
+    topics: 'Tell me about',
+    wish: { label: 'Wish birds', detail: 'Anywhere in the country, once a day per species' },
+    rareNearby: {
+      label: 'Rare nearby',
+      detail: 'Scarce and rare birds within {{radiusKm}} km of home',
+      home: 'Home',
+      changeHome: 'Change your home',
+      pickHome: 'Where is home?',
+      radius: 'Distance, the same as on your radar',
+      radiusOption: '{{radiusKm}} km',
+    },
+    friends: { label: 'Friend activity', detail: 'Requests, likes, comments, lifers and cups' },
+    quietHours: {
+      heading: 'Peace and quiet',
+      label: 'Quiet hours',
+      detail: 'Notifications wait until these are over',
+      start: 'From',
+      end: 'Until',
+      hint: 'In Dutch time. Afterwards you only hear about birds seen in the last 12 hours. The rest is in your inbox.',
+      sameTime: 'Choose two different times, or there are no quiet hours.',
+    },
+    external: {
+      title: 'External report',
+      confirmed: 'Confirmed',
+      unconfirmed: 'Not yet confirmed',
+      source: 'Reported outside Kievit. It stays on the radar for a week.',
+      credit: 'Source: {{credit}}',
+    },
+  },
+  nl: {
+    title: 'Meldingen',
+    channels: { birds: 'Wensvogels en zeldzaamheden', friends: 'Vrienden en cups' },
+    permission: {
+      denied: 'Meldingen staan uit voor Kievit. Je ziet ze alleen in je inbox.',
+      requestable: 'Sta meldingen toe, dan hoor je van een wensvogel terwijl hij er nog zit.',
+      allow: 'Toestaan',
+    },
+    firstWish: {
+      title: 'Een seintje als hij opduikt?',
+      text: 'Kievit kan je waarschuwen als een van je wensvogels ergens in Nederland wordt gezien.',
+      confirm: 'Graag',
+      cancel: 'Niet nu',
+    },
+    topics: 'Houd me op de hoogte van',
+    wish: { label: 'Wensvogels', detail: 'In het hele land, per soort één keer per dag' },
+    rareNearby: {
+      label: 'Zeldzaam dichtbij',
+      detail: 'Schaarse en zeldzame vogels binnen {{radiusKm}} km van huis',
+      home: 'Thuis',
+      changeHome: 'Wijzig je thuislocatie',
+      pickHome: 'Waar woon je?',
+      radius: 'Afstand, dezelfde als op je radar',
+      radiusOption: '{{radiusKm}} km',
+    },
+    friends: { label: 'Vrienden', detail: 'Verzoeken, likes, reacties, nieuwe soorten en cups' },
+    quietHours: {
+      heading: 'Even rust',
+      label: 'Stille uren',
+      detail: 'Meldingen wachten tot deze voorbij zijn',
+      start: 'Van',
+      end: 'Tot',
+      hint: 'In Nederlandse tijd. Daarna hoor je alleen van vogels van de laatste 12 uur. De rest staat in je inbox.',
+      sameTime: 'Kies twee verschillende tijden, anders zijn er geen stille uren.',
+    },
+    external: {
+      title: 'Externe melding',
+      confirmed: 'Bevestigd',
+      unconfirmed: 'Nog niet bevestigd',
+      source: 'Buiten Kievit gemeld. De melding blijft een week op de radar.',
+      credit: 'Bron: {{credit}}',
+    },
+  },
+});

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { DateTimeInputProps } from './date-time-input';
 import type { Documents } from './documents';
 import type { MapProps } from './map';
+import type { Notifier } from './notifier';
 import type { PhotoFiles } from './photo-files';
 import type { PushGateway } from './push-gateway';
 
@@ -19,6 +20,7 @@ export interface AppParts {
   documents: Documents;
   Map: ComponentType<MapProps>;
   DateTimeInput: ComponentType<DateTimeInputProps>;
+  notifier: Notifier;
   pushGateway?: PushGateway;
 }
 

@@ -4,6 +4,7 @@ import { API_URL } from '../api-url';
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
 import { documents } from './documents';
 import { LeafletMap } from './LeafletMap';
+import { notifier } from './notifier';
 import { photoFiles } from './photo-files';
 import { tokenStore } from './token-store';
 
@@ -12,6 +13,7 @@ export const BROWSER_PARTS: AppParts = {
   tokenStore,
   photoFiles,
   documents,
+  notifier,
   Map: LeafletMap,
   DateTimeInput: BrowserDateTimeInput,
   pushGateway: createFakePushGateway(API_URL),

@@ -1,3 +1,20 @@
+import { appPaths } from '@kievit/domain';
+import { useQuery } from '@tanstack/react-query';
+import { router, useIsFocused } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/ui';
+import { unreadCountQuery } from '@/hooks/useInbox';
+
 export function InboxBell() {
-  return null;
+  const { t } = useTranslation('inbox');
+  // Re-enabling refetches, so the count is current whenever the bell comes into view.
+  const { data: unreadCount } = useQuery({ ...unreadCountQuery, staleTime: 0, enabled: useIsFocused() });
+  return (
+    <IconButton
+      icon="bell"
+      label={t('title')}
+      badge={unreadCount}
+      onPress={() => router.push(appPaths.inbox)}
+    />
+  );
 }

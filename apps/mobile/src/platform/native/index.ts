@@ -2,6 +2,7 @@ import type { AppParts } from '../parts';
 import { documents } from './documents';
 import { NativeDateTimeInput } from './NativeDateTimeInput';
 import { NativeMap } from './NativeMap';
+import { notifier } from './notifier';
 import { photoFiles } from './photo-files';
 import { tokenStore } from './token-store';
 
@@ -9,6 +10,7 @@ export const NATIVE_PARTS: Omit<AppParts, 'apiUrl'> = {
   tokenStore,
   photoFiles,
   documents,
+  notifier,
   Map: NativeMap,
   DateTimeInput: NativeDateTimeInput,
 };

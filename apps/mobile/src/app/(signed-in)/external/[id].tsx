@@ -1,0 +1,1 @@
+export { ExternalReportScreen as default } from '@/components/external/ExternalReportScreen';

@@ -1,0 +1,4 @@
+import type { ExternalReport } from '@kievit/domain/alerts';
+import { api } from './client';
+
+export const fetchExternalReport = (id: string) => api.get<ExternalReport>(`/external-reports/${id}`);
