@@ -5,7 +5,7 @@ export const feed = defineTexts({
     searchPeople: 'Search people',
     menu: { requests: 'Requests', friends: 'My friends', cups: 'Cups' },
     title: 'What your friends saw',
-    filter: { label: 'Show', all: 'Everything', highlights: 'Highlights', photo: 'With photo' },
+    filter: { label: 'Show', all: 'All', highlights: 'Highlights', photo: 'With photo' },
     friendFilter: {
       title: 'Whose sightings?',
       all: 'All friends',
@@ -57,8 +57,6 @@ export const feed = defineTexts({
       open: 'Map',
       openLabel: 'Map of your friends’ last 7 days',
       title: 'Friends’ last 7 days',
-      total_one: '{{count, number}} sighting',
-      total_other: '{{count, number}} sightings',
       truncated: 'The best {{count, number}} of {{total, number}} sightings: wish birds and rarities first.',
       empty: { title: 'A quiet week', text: 'Your friends shared no sightings in the last 7 days.' },
     },
@@ -125,8 +123,6 @@ export const feed = defineTexts({
       open: 'Kaart',
       openLabel: 'Kaart van de laatste 7 dagen van je vrienden',
       title: 'Vrienden, laatste 7 dagen',
-      total_one: '{{count, number}} waarneming',
-      total_other: '{{count, number}} waarnemingen',
       truncated:
         'De beste {{count, number}} van {{total, number}} waarnemingen: wensvogels en zeldzaamheden eerst.',
       empty: { title: 'Een stille week', text: 'Je vrienden deelden de laatste 7 dagen geen waarnemingen.' },

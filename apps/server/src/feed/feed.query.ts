@@ -18,40 +18,47 @@ const SOURCE_BY_FILTER: Record<FeedFilter, Sql> = {
 /** `rowCount` is inlined: with a LIMIT parameter PostgreSQL would plan every execution again. */
 const takeNewest = (rowCount: number) => raw(`ORDER BY observed_at DESC, id DESC LIMIT ${rowCount}`);
 
+const SAMPLE_FRIEND_COUNT = raw('4');
+
 /**
  * Selects `query.limit + 1` rows by a k-way merge whose cost is independent of history and page depth:
- * 1. `head`: one index probe per friend finds their newest row. Only the newest heads can reach the page.
- * 2. `merged`: those friends' rows, down to the oldest head.
- * 3. `page`: for highlights, adds the viewer's wish birds from the time range that `merged` spans.
+ * 1. `sample`: a page from a few friends gives a lower time bound, without which every probe of step 2
+ *    would examine a whole index leaf.
+ * 2. `head`: one index probe per friend finds their newest row. Only the newest heads can reach the page.
+ * 3. `merged`: those friends' rows, down to the oldest head.
+ * 4. `page`: for highlights, adds the viewer's wish birds from the time range that `merged` spans.
  */
 export function buildFeedQuery(viewerId: string, query: FeedQuery): Sql {
   const rowCount = query.limit + 1;
-  const source = SOURCE_BY_FILTER[query.filter];
-  const since = sql`${query.since ?? '-infinity'}::timestamptz`;
+  const since = sql`${query.since ? new Date(query.since) : '-infinity'}::timestamptz`;
+  const isAfterCursor = olderThan(query.cursor, sql`observed_at, id`);
 
-  const scanFriend = (rows: Sql, lowerBound: Sql, limit: number) => sql`LATERAL (
-    SELECT id, observed_at FROM (${rows}) candidate
-    WHERE candidate.user_id = friend.user_id AND observed_at >= ${lowerBound}
-      AND ${olderThan(query.cursor, sql`observed_at, id`)}
+  const scanFriend = (lowerBound: Sql, limit: number) => sql`LATERAL (
+    SELECT id, observed_at FROM (${SOURCE_BY_FILTER[query.filter]}) candidate
+    WHERE candidate.user_id = friend.user_id AND observed_at >= ${lowerBound} AND ${isAfterCursor}
     ${takeNewest(limit)})`;
   // Once `table` holds a full page, no row older than its oldest can be on the page.
   const selectLowerBound = (table: string) => sql`(
     SELECT CASE WHEN count(*) = ${rowCount} THEN min(observed_at) ELSE ${since} END FROM ${raw(table)})`;
 
-  const wishedSightings = sql`${FEED_SIGHTINGS} AND ${isWished(viewerId, sql`species_id`)}`;
   const unionWishBirds = sql`
     UNION
-    SELECT item.* FROM followed friend
-    CROSS JOIN ${scanFriend(wishedSightings, selectLowerBound('merged'), rowCount)} item
-    WHERE EXISTS (SELECT FROM wish_bird WHERE user_id = ${viewerId})`;
+    SELECT id, observed_at FROM (${FEED_SIGHTINGS}) candidate
+    WHERE user_id = ANY (ARRAY(SELECT user_id FROM followed)) AND ${isWished(viewerId, sql`species_id`)}
+      AND observed_at >= ${selectLowerBound('merged')} AND ${isAfterCursor}`;
 
   return sql`
     WITH followed (user_id) AS (${selectFollowedIds(viewerId, query.friendIds)}),
+    sample AS (
+      SELECT item.* FROM (SELECT user_id FROM followed LIMIT ${SAMPLE_FRIEND_COUNT}) friend
+      CROSS JOIN ${scanFriend(since, rowCount)} item
+      ${takeNewest(rowCount)}),
     head AS (
-      SELECT friend.user_id, item.* FROM followed friend CROSS JOIN ${scanFriend(source, since, 1)} item
+      SELECT friend.user_id, item.* FROM followed friend
+      CROSS JOIN ${scanFriend(selectLowerBound('sample'), 1)} item
       ${takeNewest(rowCount)}),
     merged AS (
-      SELECT item.* FROM head friend CROSS JOIN ${scanFriend(source, selectLowerBound('head'), rowCount)} item
+      SELECT item.* FROM head friend CROSS JOIN ${scanFriend(selectLowerBound('head'), rowCount)} item
       ${takeNewest(rowCount)}),
     page AS (
       SELECT * FROM merged ${query.filter === 'highlights' ? unionWishBirds : empty} ${takeNewest(rowCount)})

@@ -12,7 +12,7 @@ export const COMMENT_THREADS = {
     ['Mooie soort voor de jaarlijst!'],
     ['Goed gezien, daar was ik zo voorbijgelopen.'],
     ['Waar herkende je hem aan?', 'Eerst aan het silhouet, daarna klopte alles met de gids.'],
-    ['Dat wordt trakteren 🎉', 'Appeltaart bij de volgende excursie, beloofd.'],
+    ['Dat wordt trakteren!', 'Appeltaart bij de volgende excursie, beloofd.'],
   ],
   photo: [
     ['Wat een plaat! Met welke lens is dit?', 'Dank je! 400 mm, uit de hand.'],

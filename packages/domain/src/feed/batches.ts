@@ -1,6 +1,7 @@
 import type { Page } from '../contracts/common.ts';
 import { amsterdamDay, startOfAmsterdamDay } from '../rules/amsterdam-time.ts';
 import { FEED_PAGE_SIZES, type FeedItem, type FeedQuery } from './contracts.ts';
+import { groupFeedItems, type FeedGroup } from './outings.ts';
 
 export type FetchFeedPage = (query: Partial<FeedQuery>) => Promise<Page<FeedItem>>;
 
@@ -60,4 +61,14 @@ export async function fetchFeedBatch(
       prefetchedIds: [...prefetchedIds.filter((id) => !pageIds.has(id)), ...remainder.map(({ id }) => id)],
     },
   };
+}
+
+/**
+ * Groups the loaded batches into cards. A group whose newest sighting lies beyond the cursor is withheld,
+ * because the next batch could insert cards above it.
+ */
+export function groupFeedBatches(batches: FeedBatch[]): FeedGroup[] {
+  const prefetchedIds = new Set(batches.at(-1)?.next?.prefetchedIds);
+  const groups = groupFeedItems(batches.flatMap(({ items }) => items));
+  return groups.filter(([newestItem]) => !prefetchedIds.has(newestItem.id));
 }

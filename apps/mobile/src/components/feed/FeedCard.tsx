@@ -24,6 +24,7 @@ export const FeedCard = memo(function FeedCard({ group, nowMs, onOpenSheet, ...s
   const outingTitle = useOutingTitle(group, selection.filter);
   const [bestItem] = group;
   const isOuting = group.length > 1;
+  const isPlaceInTitle = isOuting && !bestItem.rounded && outingTitle.includes(bestItem.placeName ?? '');
   const latestTimeMs = Math.max(...group.map(({ observedAt }) => Date.parse(observedAt)));
 
   return (
@@ -39,7 +40,11 @@ export const FeedCard = memo(function FeedCard({ group, nowMs, onOpenSheet, ...s
           {outingTitle}
         </Text>
       )}
-      <SightingSummary item={bestItem} hasWidePhoto={selection.filter === 'photo'} />
+      <SightingSummary
+        item={bestItem}
+        hasPlace={!isPlaceInTitle}
+        hasWidePhoto={selection.filter === 'photo'}
+      />
       <FeedCardActions item={bestItem} onOpenSheet={onOpenSheet} />
       {isOuting && <OutingPreview outing={group} selection={selection} />}
     </View>

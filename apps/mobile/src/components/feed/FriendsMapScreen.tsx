@@ -27,11 +27,7 @@ function FriendsMap({ sightings, total }: ReturnType<typeof selectMapSightings>)
   }
   return (
     <>
-      <Banner
-        icon="friends"
-        text={total > count ? t('map.truncated', { count, total }) : t('map.total', { count })}
-        style={styles.banner}
-      />
+      {total > count && <Banner text={t('map.truncated', { count, total })} style={styles.banner} />}
       <View style={styles.map}>
         <SightingsMap
           label={t('map.openLabel')}

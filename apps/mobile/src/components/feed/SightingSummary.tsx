@@ -5,15 +5,20 @@ import { Column, Icon, Row, Text } from '@/components/ui';
 import { radius, space } from '@/theme';
 import { FeedMarks } from './FeedMarks';
 import { SightingLink } from './SightingLink';
-import { joinDetails, useSightingTexts } from './useSightingTexts';
+import { useSightingTexts } from './useSightingTexts';
 
 const THUMBNAIL_SIZE = 112;
 const WIDE_PHOTO_HEIGHT_RATIO = 0.62;
 
-export function SightingSummary({ item, hasWidePhoto }: { item: FeedItem; hasWidePhoto: boolean }) {
+interface SightingSummaryProps {
+  item: FeedItem;
+  hasPlace: boolean;
+  hasWidePhoto: boolean;
+}
+
+export function SightingSummary({ item, hasPlace, hasWidePhoto }: SightingSummaryProps) {
   const { speciesName, countText, placeText } = useSightingTexts(item);
   const { width } = useWindowDimensions();
-  const details = joinDetails([placeText, countText]);
 
   return (
     <SightingLink sighting={item} style={styles.summary}>
@@ -26,19 +31,24 @@ export function SightingSummary({ item, hasWidePhoto }: { item: FeedItem; hasWid
       )}
       <Row gap={10} align="flex-start">
         <Column grow gap={6}>
-          <Text type="birdLarge">{speciesName}</Text>
+          <Text type="birdLarge">
+            {speciesName}
+            {countText !== null && <Text color="quiet"> {countText}</Text>}
+          </Text>
           <FeedMarks item={item} />
           {item.note !== '' && (
             <Text type="note" numberOfLines={2}>
               {item.note}
             </Text>
           )}
-          <Row gap={4}>
-            {placeText !== null && <Icon name="pin" size={14} color="quiet" />}
-            <Text type="secondary" color="quiet" numberOfLines={2} style={styles.details}>
-              {details}
-            </Text>
-          </Row>
+          {hasPlace && placeText !== null && (
+            <Row gap={4}>
+              <Icon name="pin" size={14} color="quiet" />
+              <Text type="secondary" color="quiet" numberOfLines={2} style={styles.place}>
+                {placeText}
+              </Text>
+            </Row>
+          )}
         </Column>
         {!hasWidePhoto && <SightingPicture sighting={item} size={THUMBNAIL_SIZE} style={styles.picture} />}
       </Row>
@@ -49,5 +59,5 @@ export function SightingSummary({ item, hasWidePhoto }: { item: FeedItem; hasWid
 const styles = StyleSheet.create({
   summary: { gap: 10, paddingTop: 4, paddingHorizontal: space.card },
   picture: { borderRadius: radius.dialogButton },
-  details: { flexShrink: 1 },
+  place: { flexShrink: 1 },
 });

@@ -1,4 +1,4 @@
-import { groupFeedItems, sortBestFirst, type FeedBatch, type FeedGroup } from '@kievit/domain/feed';
+import { groupFeedBatches, sortBestFirst, type FeedBatch, type FeedGroup } from '@kievit/domain/feed';
 import { useMemo } from 'react';
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { useWishedIds } from '@/hooks/useWishes';
@@ -9,7 +9,7 @@ export function useFeedGroups(batches: FeedBatch[] | undefined): FeedGroup[] {
   const wishedIds = useWishedIds();
   return useMemo(() => {
     const getRarity = (speciesId: string) => catalogue.get(speciesId).rarity;
-    const groups = groupFeedItems(batches?.flatMap(({ items }) => items) ?? []);
+    const groups = groupFeedBatches(batches ?? []);
     return groups.map((group) => sortBestFirst(group, { getRarity, wishedIds }));
   }, [batches, catalogue, wishedIds]);
 }

@@ -27,6 +27,8 @@ export function CommentInput({ value, onChangeText, onSubmit }: CommentInputProp
       <Row align="flex-end">
         <TextInput
           multiline
+          // The placeholder stays on one line; typed text may wrap.
+          numberOfLines={value === '' ? 1 : undefined}
           aria-label={t('comments.write')}
           placeholder={t('comments.write')}
           placeholderTextColor={colors.quiet}
