@@ -1,3 +1,98 @@
 import { defineTexts } from './define-texts';
 
-export const safety = defineTexts({ en: {}, nl: {} });
+export const safety = defineTexts({
+  en: {
+    block: {
+      action: 'Block',
+      detail: 'You disappear for each other, everywhere in Kievit',
+      title: 'Block {{name}}?',
+      text: "You will no longer see each other's profile, sightings, likes or comments, and a friendship ends. They get no message about it.",
+      done: '{{name}} is blocked',
+    },
+    unblock: {
+      action: 'Unblock',
+      label: 'Unblock {{name}}',
+      title: 'Unblock {{name}}?',
+      text: "You can see each other's profile and public sightings again. A friendship does not come back by itself.",
+      done: '{{name}} is unblocked',
+    },
+    blocked: {
+      title: 'Blocked people',
+      since: 'Since {{date}}',
+      emptyTitle: 'You have blocked nobody',
+      emptyText: 'To block someone, open their profile and tap the three dots.',
+    },
+    report: {
+      action: 'Report',
+      detail: 'Ask the Kievit team to take a look',
+      titles: {
+        person: 'Report this person',
+        sighting: 'Report this sighting',
+        comment: 'Report this comment',
+      },
+      question: 'What is wrong?',
+      reasons: {
+        spam: 'Spam or advertising',
+        harassment: 'Bullying or hate',
+        inappropriate: 'Offensive picture or text',
+        disturbance: 'Puts birds or a nest at risk',
+        misleading: 'Fake or misleading',
+        other: 'Something else',
+      },
+      reasonRequired: 'Choose a reason first.',
+      details: 'Explanation (optional)',
+      detailsInvalid: 'Use plain text of at most 500 characters.',
+      anonymous: 'They will not find out who reported it.',
+      send: 'Send report',
+      sent: 'Thank you. The Kievit team will look into it.',
+      errors: { too_many_reports: 'You have sent many reports today. Try again tomorrow.' },
+    },
+  },
+  nl: {
+    block: {
+      action: 'Blokkeren',
+      detail: 'Jullie zien elkaar nergens meer in Kievit',
+      title: '{{name}} blokkeren?',
+      text: 'Jullie zien elkaars profiel, waarnemingen, likes en reacties niet meer, en een vriendschap stopt. De ander krijgt hier geen bericht van.',
+      done: '{{name}} is geblokkeerd',
+    },
+    unblock: {
+      action: 'Deblokkeer',
+      label: 'Deblokkeer {{name}}',
+      title: '{{name}} deblokkeren?',
+      text: 'Jullie zien elkaars profiel en openbare waarnemingen dan weer. Een vriendschap komt niet vanzelf terug.',
+      done: '{{name}} is gedeblokkeerd',
+    },
+    blocked: {
+      title: 'Geblokkeerde mensen',
+      since: 'Sinds {{date}}',
+      emptyTitle: 'Je hebt niemand geblokkeerd',
+      emptyText: 'Iemand blokkeren? Open het profiel en tik op de drie puntjes.',
+    },
+    report: {
+      action: 'Rapporteren',
+      detail: 'Vraag het Kievit-team om ernaar te kijken',
+      titles: {
+        person: 'Persoon rapporteren',
+        sighting: 'Waarneming rapporteren',
+        comment: 'Reactie rapporteren',
+      },
+      question: 'Wat is er mis?',
+      reasons: {
+        spam: 'Spam of reclame',
+        harassment: 'Pesten of haat',
+        inappropriate: 'Aanstootgevende foto of tekst',
+        disturbance: 'Brengt vogels of een nest in gevaar',
+        misleading: 'Nep of misleidend',
+        other: 'Iets anders',
+      },
+      reasonRequired: 'Kies eerst een reden.',
+      details: 'Toelichting (niet verplicht)',
+      detailsInvalid: 'Gebruik gewone tekst van hooguit 500 tekens.',
+      anonymous: 'De ander hoort niet wie dit heeft gerapporteerd.',
+      send: 'Versturen',
+      sent: 'Bedankt. Het Kievit-team kijkt ernaar.',
+      errors: { too_many_reports: 'Je hebt vandaag al veel gerapporteerd. Probeer het morgen opnieuw.' },
+    },
+  },
+});

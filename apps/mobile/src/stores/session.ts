@@ -20,3 +20,10 @@ export const useSession = create<SessionState>(() => ({
 
 /** The id of whoever is signed in. */
 export const accountIdOf = ({ token, user }: SessionState) => (token && user ? user.id : null);
+
+/** The route of the root stack that is accessible in this session state. */
+export function getRootRoute({ token, user, isLocationExplained }: SessionState) {
+  if (!token) return 'sign-in';
+  if (!user?.displayName) return 'welcome/name';
+  return isLocationExplained ? '(signed-in)' : 'welcome/location';
+}

@@ -1,0 +1,1 @@
+export { RankingScreen as default } from '@/components/people/RankingScreen';

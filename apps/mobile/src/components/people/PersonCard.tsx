@@ -1,0 +1,65 @@
+import { appPaths } from '@kievit/domain';
+import type { RelatedPerson } from '@kievit/domain/people';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Card, Column, Row, Text, Touchable } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { space } from '@/theme';
+import { Avatar } from './Avatar';
+import { formatMutualFriends } from './mutual-friends-text';
+import { RelationshipAction } from './RelationshipAction';
+
+/** A search result, suggestion or friend request. It includes the gap to the next card. */
+export function PersonCard({ person, requestSentAt }: { person: RelatedPerson; requestSentAt?: string }) {
+  const { t } = useTranslation('people');
+  const format = useFormat();
+  const mutualFriendsText = formatMutualFriends(person, t);
+  // Accept and Decline do not fit beside a name on a small phone.
+  const hasActionRow = person.relationship.status === 'incoming';
+
+  function openProfile() {
+    Keyboard.dismiss();
+    router.push(appPaths.person(person.id));
+  }
+
+  return (
+    <Card style={styles.card}>
+      <Row>
+        <Touchable
+          label={person.displayName}
+          accessibilityHint={mutualFriendsText}
+          onPress={openProfile}
+          style={styles.person}
+        >
+          <Avatar person={person} size={46} />
+          <Column grow gap={2}>
+            <Text type="strong" numberOfLines={2}>
+              {person.displayName}
+            </Text>
+            <Text type="secondary" color="quiet" numberOfLines={3}>
+              {mutualFriendsText}
+            </Text>
+            {requestSentAt !== undefined && (
+              <Text type="caption" color="amberText">
+                {format.age(requestSentAt)}
+              </Text>
+            )}
+          </Column>
+        </Touchable>
+        {!hasActionRow && (
+          <View style={styles.action}>
+            <RelationshipAction person={person} isCompact />
+          </View>
+        )}
+      </Row>
+      {hasActionRow && <RelationshipAction person={person} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 10, marginBottom: space.gap, padding: 12 },
+  person: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  action: { maxWidth: '42%' },
+});

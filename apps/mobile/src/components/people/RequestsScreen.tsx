@@ -1,0 +1,62 @@
+import type { RequestDirection } from '@kievit/domain/people';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { allItems, Button, EmptyState, PagedList, Screen, Segments } from '@/components/ui';
+import { fetchFriendRequests } from '@/services/api/friends';
+import { BY_CURSOR, keptOffline } from '@/services/query-client';
+import { space } from '@/theme';
+import { peoplePaths } from './people-paths';
+import { PersonCard } from './PersonCard';
+
+const DIRECTIONS: RequestDirection[] = ['incoming', 'outgoing'];
+
+export function RequestsScreen() {
+  const { t } = useTranslation('people');
+  const [direction, setDirection] = useState<RequestDirection>('incoming');
+  const query = useInfiniteQuery({
+    queryKey: ['friend-requests', direction],
+    queryFn: ({ pageParam }) => fetchFriendRequests(direction, pageParam),
+    select: allItems,
+    // A badge or push that opens this screen can be newer than the cached list.
+    staleTime: 0,
+    ...BY_CURSOR,
+    ...keptOffline(DIRECTIONS.length),
+  });
+
+  return (
+    <Screen list title={t('requests.title')} wash="sand">
+      <View style={styles.segments}>
+        <Segments
+          options={DIRECTIONS.map((value) => ({ value, label: t(`requests.${value}`) }))}
+          value={direction}
+          onChange={setDirection}
+        />
+      </View>
+      <PagedList
+        key={direction}
+        query={query}
+        data={query.data}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <PersonCard person={item.person} requestSentAt={item.sentAt} />}
+        empty={
+          <EmptyState
+            icon="addPerson"
+            title={t(`requests.${direction}EmptyTitle`)}
+            text={t(`requests.${direction}EmptyText`)}
+          >
+            <Button icon="search" label={t('search.title')} onPress={() => router.push(peoplePaths.search)} />
+          </EmptyState>
+        }
+        contentContainerStyle={styles.list}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  segments: { paddingHorizontal: space.gutter, paddingBottom: 12 },
+  list: { paddingHorizontal: space.gutter, paddingBottom: space.margin },
+});

@@ -1,0 +1,5 @@
+export const peoplePaths = {
+  search: '/people/search',
+  invite: '/people/invite',
+  blocked: '/people/blocked',
+};
