@@ -30,7 +30,7 @@ interface SpeciesCarouselProps {
   species: SpeciesSummary;
   /** Undefined until the species' details have loaded. */
   media: SpeciesMedia[] | undefined;
-  /** Round buttons that overlap the bottom right corner. */
+  /** Round buttons in the bottom right corner. */
   actions: ReactNode;
 }
 
@@ -42,7 +42,9 @@ export function SpeciesCarousel({ species, media, actions }: SpeciesCarouselProp
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
   const { failedUrls, addFailedUrl } = useFailedUrls();
 
-  const width = useSafeAreaFrame().width - 2 * space.gutter;
+  // The estimate avoids an empty first frame; onLayout corrects it.
+  const estimatedWidth = useSafeAreaFrame().width - 2 * space.gutter;
+  const [width, setWidth] = useState(estimatedWidth);
   const height = Math.min(width / ASPECT_RATIO, MAX_HEIGHT);
   const slides = buildSlides(species, media, failedUrls);
   const activeIndex = Math.max(0, Math.min(scrollIndex, slides.length - 1));
@@ -66,7 +68,10 @@ export function SpeciesCarousel({ species, media, actions }: SpeciesCarouselProp
 
   return (
     <View>
-      <View style={styles.frame}>
+      <View
+        style={styles.frame}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || estimatedWidth)}
+      >
         <ScrollView
           ref={scrollRef}
           horizontal
@@ -90,16 +95,14 @@ export function SpeciesCarousel({ species, media, actions }: SpeciesCarouselProp
         </ScrollView>
         {activeSlide?.kind === 'illustration' && <View style={styles.outline} />}
         {slides.length > 1 && <PageDots pageCount={slides.length} activeIndex={activeIndex} />}
-      </View>
-      <Row align="flex-end" style={styles.footer}>
-        <Column grow justify="center" style={styles.credit}>
-          {activeSlide?.media && <MediaCredit media={activeSlide.media} />}
-          {activeSlide?.kind === 'drawing' && (
-            <CreditLines author={t('credits.drawingAuthor')} licence={t('credits.drawingLicence')} />
-          )}
-        </Column>
         <Row style={styles.actions}>{actions}</Row>
-      </Row>
+      </View>
+      <Column justify="center" style={styles.credit}>
+        {activeSlide?.media && <MediaCredit media={activeSlide.media} />}
+        {activeSlide?.kind === 'drawing' && (
+          <CreditLines author={t('credits.drawingAuthor')} licence={t('credits.drawingLicence')} />
+        )}
+      </Column>
       {viewerIndex !== null && (
         <PictureViewer
           pictures={slides.map(toViewerPicture)}
@@ -111,8 +114,6 @@ export function SpeciesCarousel({ species, media, actions }: SpeciesCarouselProp
     </View>
   );
 }
-
-const ACTIONS_OVERLAP = 26;
 
 const styles = StyleSheet.create({
   frame: { marginHorizontal: space.gutter, overflow: 'hidden', borderRadius: radius.photo },
@@ -135,12 +136,6 @@ const styles = StyleSheet.create({
   },
   dot: { width: 7, height: 7, borderRadius: radius.pill, backgroundColor: colors.handle },
   activeDot: { width: 16, backgroundColor: colors.azure },
-  footer: {
-    marginTop: -ACTIONS_OVERLAP,
-    paddingLeft: space.margin,
-    paddingRight: 32,
-    pointerEvents: 'box-none',
-  },
-  credit: { minHeight: TOUCH_TARGET, marginTop: ACTIONS_OVERLAP + 2 },
-  actions: { alignSelf: 'flex-start' },
+  credit: { minHeight: TOUCH_TARGET, marginTop: 2, paddingHorizontal: space.margin },
+  actions: { position: 'absolute', right: 12, bottom: 12 },
 });

@@ -25,7 +25,7 @@ import { SpeciesTexts } from './SpeciesTexts';
 import { SpeciesTitle } from './SpeciesTitle';
 
 const OFFLINE_SPECIES_COUNT = 30;
-const ACTION_SIZE = 52;
+const ACTION_SIZE = 46;
 
 function DetailsBanner({ query }: { query: UseQueryResult<Species> }) {
   const { t } = useTranslation(['guide', 'common']);

@@ -28,7 +28,7 @@ interface PictureViewerProps {
   onClose: () => void;
 }
 
-const MAX_ZOOM = 5;
+const MAX_ZOOM = 3.5;
 const DISMISS_DISTANCE = 90;
 
 /** Takes the picture's own aspect ratio, because the gallery derives its pan limits from this size. */
