@@ -37,7 +37,10 @@ function addArc(ring: Ring): number {
 
 const objects: Record<string, object> = {};
 for (const [layerId, { coordinates }] of Object.entries(layers)) {
-  const geometries = coordinates.map((rings) => ({ type: 'Polygon', arcs: rings.map(addArc) }));
+  const geometries = coordinates.map((rings) => ({
+    type: 'Polygon',
+    arcs: rings.map((ring) => [addArc(ring)]),
+  }));
   objects[layerId] = { type: 'GeometryCollection', geometries };
 }
 

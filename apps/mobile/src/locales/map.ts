@@ -4,6 +4,7 @@ export const map = defineTexts({
   en: {
     countedSpecies: '{{count, number}}× {{name}}',
     cluster: '{{count, number}} sightings, including {{name}}',
+    andMore: 'and {{count, number}} more',
     sameSpot: 'At this spot',
     yourPosition: 'Your position',
     locate: 'Go to my position',
@@ -37,6 +38,7 @@ export const map = defineTexts({
   nl: {
     countedSpecies: '{{count, number}}× {{name}}',
     cluster: '{{count, number}} waarnemingen, waaronder {{name}}',
+    andMore: 'en nog {{count, number}}',
     sameSpot: 'Op deze plek',
     yourPosition: 'Jouw positie',
     locate: 'Naar mijn positie',

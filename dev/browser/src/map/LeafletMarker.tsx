@@ -1,5 +1,5 @@
 import { divIcon, marker as createMarker, type Map as Leaflet } from 'leaflet';
-import { memo, useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
+import { memo, useEffect, useLayoutEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
 import type { MapMarker } from '@/platform/map';
 
@@ -37,13 +37,12 @@ export const LeafletMarker = memo(function LeafletMarker({
   }, [layer, lat, lng, zIndex]);
 
   // Unlike the DOM's click event, Leaflet's does not fire at the end of a drag.
-  const handleClick = useEffectEvent(() => onPress?.());
   useEffect(() => {
-    layer.on('click', () => handleClick());
+    layer.on('click', () => onPress?.());
     return () => {
       layer.off('click');
     };
-  }, [layer]);
+  }, [layer, onPress]);
 
   return createPortal(
     <div

@@ -61,8 +61,7 @@ export function ClusteredMap<Item extends MapSighting>({
       viewport,
       controlsHeight,
       describeSighting,
-      formatClusterLabel: (count, { speciesName, markLabels }) =>
-        [t('cluster', { count, name: speciesName }), ...markLabels].join(', '),
+      t,
       onPress: handlePinPress,
     });
   }, [clusterIndex, visibleBounds, width, controlsHeight, describeSighting, fitBounds, onSelect, t]);

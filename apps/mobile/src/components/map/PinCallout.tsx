@@ -13,13 +13,13 @@ export function PinCallout({ text }: { text: CalloutText }) {
       <Text type="bird" style={styles.title} {...SINGLE_LINE}>
         {text.title}
       </Text>
-      {text.placeName !== '' && (
+      {text.subtitle !== '' && (
         <Text type="caption" style={styles.detail} {...SINGLE_LINE}>
-          {text.placeName}
+          {text.subtitle}
         </Text>
       )}
       <Text type="caption" color="quiet" style={styles.detail} {...SINGLE_LINE}>
-        {text.ageAndSource}
+        {text.caption}
       </Text>
     </View>
   );

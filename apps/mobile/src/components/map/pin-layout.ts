@@ -2,16 +2,16 @@ import { hasOverlap, type Point, type Rect, type Size } from '@/lib/map-geometry
 
 export interface CalloutText {
   title: string;
-  placeName: string;
-  ageAndSource: string;
+  /** An empty string omits the line. */
+  subtitle: string;
+  caption: string;
 }
 
 export interface PinPlacement {
   id: string;
   /** The pin's tip, from the viewport's top-left corner. */
   point: Point;
-  /** Null for a cluster, which has no callout. */
-  calloutWidth: number | null;
+  calloutWidth: number;
 }
 
 export const PIN_DIAMETER = 60;
@@ -23,15 +23,15 @@ export const MAX_OPEN_CALLOUTS = 5;
 /** The centre of a cluster's count badge: `x` to the right of the pin's tip and `y` above it. */
 export const BADGE_OFFSET: Point = { x: 23, y: 57 };
 
-const CALLOUT_WIDTH = { min: 96, max: 181, padding: 24 };
+const CALLOUT_WIDTH = { min: 96, max: 181, padding: 34 };
 const CALLOUT_SHADOW_MARGIN = 6;
-const CHARACTER_WIDTH = { title: 7.9, detail: 6 };
+const CHARACTER_WIDTH = { title: 7.9, detail: 5.6 };
 
 /** Estimated from the text, because a marker's size must be known before it is laid out. */
-export function estimateCalloutWidth({ title, placeName, ageAndSource }: CalloutText): number {
+export function estimateCalloutWidth({ title, subtitle, caption }: CalloutText): number {
   const textWidth = Math.max(
     title.length * CHARACTER_WIDTH.title,
-    Math.max(placeName.length, ageAndSource.length) * CHARACTER_WIDTH.detail,
+    Math.max(subtitle.length, caption.length) * CHARACTER_WIDTH.detail,
   );
   const width = Math.ceil(textWidth) + CALLOUT_WIDTH.padding;
   return Math.min(CALLOUT_WIDTH.max, Math.max(CALLOUT_WIDTH.min, width));
@@ -72,7 +72,6 @@ export function selectOpenCallouts(pins: readonly PinPlacement[], area: Size): S
   const openIds = new Set<string>();
   const obstacles = pins.map(({ id, point }) => ({ id, rect: getPinRect(point) }));
   for (const { id, point, calloutWidth } of pins) {
-    if (calloutWidth === null) continue;
     const rect = getCalloutRect(point, calloutWidth);
     const isBlocked = obstacles.some((obstacle) => obstacle.id !== id && hasOverlap(obstacle.rect, rect));
     if (isBlocked || !isInsideArea(rect, area)) continue;

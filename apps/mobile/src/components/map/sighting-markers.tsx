@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { projectToViewport, type Viewport } from '@/lib/map-geometry';
 import type { MapMarker } from '@/platform/map';
 import type { Cluster } from './clustering';
@@ -19,28 +20,44 @@ interface MarkerOptions<Item> {
   /** The height at the bottom of the viewport in which no callout opens. */
   controlsHeight: number;
   describeSighting: (sighting: Item) => SightingDescription;
-  formatClusterLabel: (itemCount: number, description: SightingDescription) => string;
+  t: TFunction<'map'>;
   onPress: (cluster: Cluster<Item>) => void;
 }
 
 function getMarkerBox(itemCount: number, callout: CalloutText | undefined) {
-  if (itemCount > 1) return { ...getClusterMarkerSize(itemCount), zIndex: MARKER_Z_INDEX.cluster };
   if (callout) return { ...getCalloutMarkerSize(callout), zIndex: MARKER_Z_INDEX.callout };
+  if (itemCount > 1) return { ...getClusterMarkerSize(itemCount), zIndex: MARKER_Z_INDEX.cluster };
   return { ...PIN_SIZE, zIndex: MARKER_Z_INDEX.pin };
+}
+
+function getPinTexts(
+  description: SightingDescription,
+  itemCount: number,
+  t: TFunction<'map'>,
+): { label: string; calloutText: CalloutText } {
+  const { label, title, speciesName, placeName, ageAndSource, markLabels } = description;
+  if (itemCount === 1) return { label, calloutText: { title, subtitle: placeName, caption: ageAndSource } };
+  return {
+    label: [t('cluster', { count: itemCount, name: speciesName }), ...markLabels].join(', '),
+    calloutText: { title: speciesName, subtitle: '', caption: t('andMore', { count: itemCount - 1 }) },
+  };
 }
 
 /** Creates one marker per cluster, and opens the callouts that fit. */
 export function createSightingMarkers<Item extends MapSighting>(
   clusters: readonly Cluster<Item>[],
-  { viewport, controlsHeight, describeSighting, formatClusterLabel, onPress }: MarkerOptions<Item>,
+  { viewport, controlsHeight, describeSighting, t, onPress }: MarkerOptions<Item>,
 ): MapMarker[] {
   const pins = clusters.map((cluster) => {
     const description = describeSighting(cluster.topItem);
+    const { label, calloutText } = getPinTexts(description, cluster.itemCount, t);
     return {
       // Unlike clusterId, this id survives a zoom or a refetch, so the marker stays mounted.
       id: cluster.topItem.id,
       point: projectToViewport(cluster.position, viewport),
-      calloutWidth: cluster.itemCount === 1 ? estimateCalloutWidth(description) : null,
+      calloutWidth: estimateCalloutWidth(calloutText),
+      calloutText,
+      label,
       cluster,
       description,
     };
@@ -50,13 +67,13 @@ export function createSightingMarkers<Item extends MapSighting>(
     height: viewport.height - controlsHeight,
   });
 
-  return pins.map(({ id, cluster, description }) => {
+  return pins.map(({ id, cluster, description, label, calloutText }) => {
     const { topItem, position, itemCount } = cluster;
-    const callout = openIds.has(id) ? description : undefined;
+    const callout = openIds.has(id) ? calloutText : undefined;
     return {
       id,
       position,
-      label: itemCount > 1 ? formatClusterLabel(itemCount, description) : description.label,
+      label,
       anchor: 'bottom',
       ...getMarkerBox(itemCount, callout),
       onPress: () => onPress(cluster),

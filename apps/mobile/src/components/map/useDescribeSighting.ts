@@ -6,10 +6,13 @@ import { useFormat } from '@/hooks/useFormat';
 import { useLifeList } from '@/hooks/useLists';
 import { useWishedIds } from '@/hooks/useWishes';
 import type { MapSighting } from './map-sighting';
-import type { CalloutText } from './pin-layout';
 
-export interface SightingDescription extends CalloutText {
+export interface SightingDescription {
   speciesName: string;
+  /** The count, where known, and `speciesName`. */
+  title: string;
+  placeName: string;
+  ageAndSource: string;
   isWished: boolean;
   /** False while the life list is unknown. */
   isNeverSeen: boolean;

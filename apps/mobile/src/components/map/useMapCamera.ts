@@ -8,15 +8,15 @@ export interface MapCamera extends MapHandle {
   targetBounds: Bounds;
 }
 
-/** Fits a map to `targetBounds` whenever their values change. In between, the user's pan and zoom are kept. */
-export function useMapCamera(targetBounds: Bounds): MapCamera {
+/** Fits a map to `targetBounds` when their values or `refitKey` change. In between, the user's pan is kept. */
+export function useMapCamera(targetBounds: Bounds, refitKey?: unknown): MapCamera {
   const [map, attachMap] = useState<MapHandle | null>(null);
   const fitBounds = useCallback((bounds: Bounds) => map?.fitBounds(bounds), [map]);
 
   const { south, north, west, east } = targetBounds;
   useEffect(() => {
     fitBounds({ south, north, west, east });
-  }, [fitBounds, south, north, west, east]);
+  }, [fitBounds, south, north, west, east, refitKey]);
 
   return { attachMap, targetBounds, fitBounds };
 }

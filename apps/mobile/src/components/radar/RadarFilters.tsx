@@ -16,7 +16,6 @@ export function RadarFilters({ settings }: { settings: RadarSettings }) {
           <Chip
             key={chip}
             floating
-            icon={chip === 'wish' ? 'star' : undefined}
             label={t(`chips.${chip}`)}
             selected={isChipSelected(filter, chip)}
             onPress={() => settings.toggleChip(chip)}

@@ -2,7 +2,6 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ADD_BUTTON_SIZE } from '@/components/log/AddSightingButton';
 import { Banner, Button, Column, EmptyState, QueryFallback, Segments } from '@/components/ui';
 import { space } from '@/theme';
 import { sortRadarItems, type RadarOrder } from './radar-rules';
@@ -88,7 +87,7 @@ export function RadarList({ settings, data }: RadarListProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: space.grid, paddingBottom: ADD_BUTTON_SIZE + 2 * space.gutter },
+  content: { paddingHorizontal: space.grid, paddingBottom: space.gutter },
   header: { paddingBottom: space.grid },
   gap: { height: space.gap },
 });

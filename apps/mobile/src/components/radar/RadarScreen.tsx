@@ -1,4 +1,4 @@
-import { boundsAround, NETHERLANDS, type Bounds, type LatLng } from '@kievit/domain';
+import type { LatLng } from '@kievit/domain';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,39 +13,29 @@ import { ConnectionBanner, EmptyBanner, LocationBanner } from './RadarBanners';
 import { RadarFilters } from './RadarFilters';
 import { RadarMap } from './RadarMap';
 import { RadarSheet } from './RadarSheet';
-import { useRadarData, type RadarData } from './useRadarData';
-import { useRadarSettings, type RadarSettings } from './useRadarSettings';
-import { useStableFix } from './useStableFix';
+import { getRangeBounds, useRadarBounds } from './useRadarBounds';
+import { useRadarData } from './useRadarData';
+import { useRadarSettings } from './useRadarSettings';
 
-/** The camera follows the phone only after this distance, so that a walk does not undo a pan or zoom. */
-const CAMERA_FOLLOW_KM = 3;
-const RANGE_MARGIN_FACTOR = 1.06;
 /** The gap above the sheet in which the map draws its logo or legal notice. */
 const ATTRIBUTION_HEIGHT = 30;
 /** Estimates that hold until the first layout. */
 const INITIAL_HEIGHT = { toolbar: 112, sheetPeek: 68 };
-
-function getRangeBounds(center: LatLng, radiusKm: number): Bounds {
-  return boundsAround(center, radiusKm * RANGE_MARGIN_FACTOR);
-}
-
-function useCameraBounds({ mode, place, radiusKm }: RadarSettings, { result }: RadarData): Bounds {
-  const fix = useStableFix(CAMERA_FOLLOW_KM);
-  const cachedCenter = result?.request.mode === 'nearby' ? result.request : null;
-  const center = place ?? fix ?? cachedCenter;
-  return mode === 'nearby' && center ? getRangeBounds(center, radiusKm) : NETHERLANDS;
-}
 
 export function RadarScreen() {
   useWatchPosition();
   const insets = useSafeAreaInsets();
   const settings = useRadarSettings();
   const data = useRadarData(settings);
-  const camera = useMapCamera(useCameraBounds(settings, data));
   const [isListOpen, setIsListOpen] = useState(false);
   const [isPlaceSheetOpen, setIsPlaceSheetOpen] = useState(false);
-  const [toolbarHeight, setToolbarHeight] = useState(insets.top + INITIAL_HEIGHT.toolbar);
+  const [toolbar, setToolbar] = useState({
+    height: insets.top + INITIAL_HEIGHT.toolbar,
+    hasPermissionBanner: false,
+  });
   const [peekHeight, setPeekHeight] = useState(INITIAL_HEIGHT.sheetPeek);
+  // The permission banner comes and goes with a camera move, which is repeated for the new padding.
+  const camera = useMapCamera(useRadarBounds(settings, data), toolbar.hasPermissionBanner);
   const controlsBottom = peekHeight + ATTRIBUTION_HEIGHT;
 
   function openPlaceSheet() {
@@ -70,7 +60,7 @@ export function RadarScreen() {
           settings={settings}
           items={data.result?.items}
           camera={camera}
-          padding={{ top: toolbarHeight, bottom: peekHeight }}
+          padding={{ top: toolbar.height, bottom: peekHeight }}
           controlsHeight={ATTRIBUTION_HEIGHT + ADD_BUTTON_SIZE}
         />
         <MapControls
@@ -79,11 +69,13 @@ export function RadarScreen() {
           onToggleNationwide={handleToggleNationwide}
           onLocate={handleLocate}
         />
+        {!isListOpen && <AddSightingButton style={[styles.addButton, { bottom: controlsBottom }]} />}
       </View>
       <View
         style={[styles.toolbar, { paddingTop: insets.top + 8 }]}
         onLayout={({ nativeEvent: { layout } }) => {
-          if (layout.height > 0) setToolbarHeight(layout.height);
+          if (layout.height > 0)
+            setToolbar({ height: layout.height, hasPermissionBanner: !settings.canShowNearby });
         }}
       >
         <PlaceBar
@@ -104,7 +96,6 @@ export function RadarScreen() {
         peekHeight={peekHeight}
         onPeekHeightChange={setPeekHeight}
       />
-      <AddSightingButton style={[styles.addButton, { bottom: isListOpen ? space.gutter : controlsBottom }]} />
       <PlaceSheet
         isOpen={isPlaceSheetOpen}
         onClose={() => setIsPlaceSheetOpen(false)}

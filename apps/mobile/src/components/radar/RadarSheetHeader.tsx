@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { AddSightingButton } from '@/components/log/AddSightingButton';
 import { Button, Row, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
-import { colors, space } from '@/theme';
+import { colors, space, TOUCH_TARGET } from '@/theme';
 import type { RadarData } from './useRadarData';
 import type { RadarSettings } from './useRadarSettings';
 
@@ -67,12 +68,15 @@ export function RadarSheetHeader({ settings, data, isOpen, onToggle, onLayout }:
         label={isOpen ? t('list.close') : t('list.open')}
         onPress={onToggle}
       />
+      {/* The open sheet covers the floating add button. */}
+      {isOpen && <AddSightingButton style={styles.addButton} />}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { paddingLeft: space.margin, paddingRight: space.gutter, paddingTop: 1, paddingBottom: 10 },
+  header: { paddingLeft: space.margin, paddingRight: space.grid, paddingTop: 1, paddingBottom: 10 },
   summary: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
   title: { flexShrink: 1 },
+  addButton: { width: TOUCH_TARGET, height: TOUCH_TARGET },
 });
