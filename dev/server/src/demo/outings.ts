@@ -27,6 +27,8 @@ const RARITY_NOTES = [
 const FLOCKING = new Set(['wildfowl', 'waders', 'gulls', 'swallows']);
 const WILD_SPECIES = BUNDLED_SPECIES.filter((species) => !isEscape(species));
 const SCARCE_SPECIES = WILD_SPECIES.filter(({ rarity }) => rarity >= 3);
+/** One long-staying vagrant fills many checklists, so monthlyPct overstates how often rarity 5 is found. */
+const VAGRANT_WEIGHT = 0.08;
 
 function flockSize({ group, rarity }: SpeciesFacts, chance: Chance): number {
   if (rarity >= 3) return rarity === 3 && chance.happens(0.25) ? 2 : 1;
@@ -53,7 +55,12 @@ export function outingOf(birder: Birder, day: string, keen: boolean) {
   const tries = chance.happens(0.15) ? chance.between(18, 34) : chance.between(0, 7);
   const seen = new Set(Array.from({ length: tries }, () => chance.weighted(WILD_SPECIES, likelihood)));
   if (chance.happens(keen ? 0.8 : 0.25) || seen.size === 0) {
-    seen.add(chance.weighted(SCARCE_SPECIES, (species) => likelihood(species) ** 0.8));
+    seen.add(
+      chance.weighted(
+        SCARCE_SPECIES,
+        (species) => likelihood(species) ** 0.8 * (species.rarity === 5 ? VAGRANT_WEIGHT : 1),
+      ),
+    );
   }
 
   let time = startOfAmsterdamDay(day).getTime() + (8.5 + chance.next() * 4.5) * HOUR_MS;
