@@ -5,7 +5,6 @@ import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { AccountPurgeService, PURGE_BATCH_SIZE } from '../src/account/account-purge.service.ts';
 import { Events } from '../src/core/events.ts';
 import { sql } from '../src/database/database.ts';
-import { SightingEntity } from '../src/sightings/sighting.entity.ts';
 import { UserEntity } from '../src/users/user.entity.ts';
 import { FakeAuthenticator } from './support/fake-authenticator.ts';
 import { befriend, BIRD, jpeg, startTestServer } from './support/index.ts';

@@ -46,7 +46,7 @@ function assertNoAttestationCertificates(attestationObject: string): void {
   const format = attestation.get('fmt');
   const isSelfAttestation = format === 'packed' && !attestation.get('attStmt').get('x5c');
   if (format !== 'none' && !isSelfAttestation) {
-    throw new Error(`Unexpected attestation format "${format}", expected "none"`);
+    throw new Error(`Unexpected attestation format "${format}", expected "none" or self-attestation`);
   }
 }
 

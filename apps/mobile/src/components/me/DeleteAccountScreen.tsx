@@ -75,6 +75,11 @@ export function DeleteAccountScreen() {
           {t('deletion.text')}
         </Text>
       </Column>
+      <Banner
+        icon="share"
+        text={t('deletion.exportText')}
+        action={{ label: t('deletion.exportFirst'), onPress: () => router.push('/export') }}
+      />
       <RowsCard>
         <DeletedDataRow
           icon="notebook"
@@ -88,11 +93,6 @@ export function DeleteAccountScreen() {
         <DeletedDataRow icon="friends" label={t('deletion.social')} />
         <DeletedDataRow icon="person" label={t('deletion.profile')} />
       </RowsCard>
-      <Banner
-        icon="share"
-        text={t('deletion.exportText')}
-        action={{ label: t('deletion.exportFirst'), onPress: () => router.push('/export') }}
-      />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { Card, Column, Icon, Row, Text } from '@/components/ui';
 import { colors, radius } from '@/theme';
 
@@ -11,8 +11,7 @@ function ZoneDiagram() {
   return (
     <View aria-hidden style={styles.diagram}>
       <Svg width={DIAGRAM_SIZE} height={DIAGRAM_SIZE} style={StyleSheet.absoluteFill}>
-        <Rect x={1} y={1} width={58} height={58} rx={10} fill={colors.sky} stroke={colors.skyText} />
-        <Path d="M30 1V59M1 30H59" stroke={colors.skyText} strokeDasharray="3 3" />
+        <Path d="M30 0V60M0 30H60" stroke={colors.skyText} strokeDasharray="3 3" />
       </Svg>
       <View style={styles.home}>
         <Icon name="home" size={20} fill="amber" />
@@ -37,6 +36,13 @@ export function PrivacyZoneCard() {
 }
 
 const styles = StyleSheet.create({
-  diagram: { width: DIAGRAM_SIZE, height: DIAGRAM_SIZE, alignItems: 'center', justifyContent: 'center' },
+  diagram: {
+    width: DIAGRAM_SIZE,
+    height: DIAGRAM_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.thumbnail,
+    backgroundColor: colors.sky,
+  },
   home: { padding: 4, borderRadius: radius.pill, backgroundColor: colors.card },
 });

@@ -18,7 +18,14 @@ export function ProfileHeader() {
         <Text type="section" color="quiet">
           {t('greeting')}
         </Text>
-        <Text type="title" color="azureText" role="heading" numberOfLines={2}>
+        <Text
+          type="title"
+          color="azureText"
+          role="heading"
+          numberOfLines={2}
+          adjustsFontSizeToFit
+          minimumFontScale={0.7}
+        >
           {user.displayName}
         </Text>
         <Text type="caption" color="quiet">

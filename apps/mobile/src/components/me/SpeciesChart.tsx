@@ -74,7 +74,7 @@ export function SpeciesChart({ currentYear }: { currentYear: number }) {
 const styles = StyleSheet.create({
   card: { paddingTop: 4, paddingBottom: 8, borderWidth: 1, borderColor: colors.hairline },
   header: { marginRight: -12 },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: 8 },
   // The loader's height, so that the menu below does not shift when the chart loads.
   content: { minHeight: 140 },
 });

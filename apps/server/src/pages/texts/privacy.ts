@@ -27,7 +27,7 @@ const en: LegalDocument = {
     {
       heading: 'Who sees what',
       statements: [
-        'Everyone on Kievit can find your display name and profile photo. Nobody else on Kievit gets your e-mail address or your home.',
+        'Everyone on Kievit can find your display name and profile photo, and see which friends you have in common. Nobody else on Kievit gets your e-mail address or your home.',
         'A private sighting is for you alone, a friends sighting for your friends, and a public one for everyone on Kievit, with your name. Likes and comments are seen by those who can see the sighting.',
         'Others see very rare birds, and from February to August birds that are easily disturbed at the nest, rounded to a square of 1 km. Public sightings near your home are rounded in the same way for all but your friends.',
         'People in a cup see your name and score. The score counts your private sightings too, without naming them.',
@@ -88,7 +88,7 @@ const nl: LegalDocument = {
     {
       heading: 'Wie wat ziet',
       statements: [
-        'Iedereen op Kievit kan je naam en profielfoto vinden. Niemand anders op Kievit krijgt je e-mailadres of je thuislocatie.',
+        'Iedereen op Kievit kan je naam en profielfoto vinden, en zien welke vrienden jullie delen. Niemand anders op Kievit krijgt je e-mailadres of je thuislocatie.',
         'Een privéwaarneming is alleen voor jou, een waarneming voor vrienden is voor je vrienden, en een openbare is voor iedereen op Kievit, met je naam erbij. Likes en reacties zijn zichtbaar voor wie de waarneming kan zien.',
         'Anderen zien zeer zeldzame vogels, en van februari tot en met augustus vogels die bij het nest snel verstoord raken, afgerond op een kilometerhok. Openbare waarnemingen dicht bij je huis worden net zo afgerond voor iedereen behalve je vrienden.',
         'Wie meedoet aan een cup ziet je naam en score. De score telt ook je privéwaarnemingen, zonder ze te noemen.',
