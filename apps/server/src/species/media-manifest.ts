@@ -28,11 +28,11 @@ export const manifestRowSchema = z
   })
   .refine(({ kind, file }) => (kind === 'sound' ? SOUND_EXTENSION : PICTURE_EXTENSION).test(file), {
     path: ['file'],
-    message: 'The extension is not supported for this kind',
+    error: 'The extension is not supported for this kind',
   })
   .refine(({ licence, nonCommercial }) => nonCommercial === 'yes' || !licence.includes('-NC'), {
     path: ['nonCommercial'],
-    message: 'Must be "yes" for an NC licence',
+    error: 'Must be "yes" for an NC licence',
   });
 export type ManifestRow = z.infer<typeof manifestRowSchema>;
 
