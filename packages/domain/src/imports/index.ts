@@ -7,4 +7,5 @@ export { DATE_ORDERS, type DateOrder } from './parse-dates.ts';
 export { isImportable, isPrivacyFlag, type ParsedRow, type RowFlag } from './parse-row.ts';
 export * from './read-import-file.ts';
 export { formatSightingsCsvRows, SIGHTINGS_CSV_HEADER, type CsvSighting } from './sightings-csv.ts';
+export { createSpeciesMatcher, type SpeciesMatcher } from './species-matcher.ts';
 export * from './suggest-species.ts';

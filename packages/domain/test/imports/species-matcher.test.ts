@@ -44,6 +44,11 @@ describe('suggestSpecies', () => {
     expect(suggestSpecies(['Blauwe rijger'], BUNDLED_SPECIES)[0]?.id).toBe('ardea-cinerea');
   });
 
+  it('ranks a relative above species that only share an adjective', () => {
+    const suggestions = suggestSpecies(['Ardea herodias', 'Amerikaanse Blauwe Reiger'], BUNDLED_SPECIES);
+    expect(suggestions[0]?.id).toBe('ardea-cinerea');
+  });
+
   it('returns nothing for a name that resembles no species', () => {
     expect(suggestSpecies(['Qqqqq', ''], BUNDLED_SPECIES)).toEqual([]);
   });

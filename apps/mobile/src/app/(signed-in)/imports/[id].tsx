@@ -1,0 +1,1 @@
+export { ImportReportScreen as default } from '@/components/imports/ImportReportScreen';

@@ -1,0 +1,1 @@
+export { NewImportScreen as default } from '@/components/imports/NewImportScreen';
