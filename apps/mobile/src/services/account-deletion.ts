@@ -1,3 +1,4 @@
+import { parts } from '@/platform/parts';
 import { useSession } from '@/stores/session';
 import { statusOf } from './api/api-error';
 import { deleteMe } from './api/me';
@@ -9,6 +10,7 @@ async function wipeLocalAccount(accountId: string): Promise<void> {
   useSession.setState({ token: null });
   await wipeOutbox(accountId);
   await wipeAccountStorage(accountId);
+  parts().documents.deleteDownloads();
 }
 
 /** Deletes the signed-in account on the server, then everything that this device stores for `accountId`. */

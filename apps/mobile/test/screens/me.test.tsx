@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import * as Passkeys from 'react-native-passkeys';
+import { documents } from '@/platform/native/documents';
 import { accountKey } from '@/services/storage';
 import { useSession } from '@/stores/session';
 import { fakeServer, refusal, type FakeRoutes } from '../support/fake-server';
@@ -78,6 +79,13 @@ describe('account deletion', () => {
     await screen.findByText(/No connection to Kievit. Check/);
     expect(useSession.getState().token).not.toBeNull();
     expect(await AsyncStorage.getItem(DRAFT_KEY)).not.toBeNull();
+  });
+
+  it('deletes cached export files', async () => {
+    const deleteDownloads = jest.spyOn(documents, 'deleteDownloads');
+    await confirmDeletion({ 'DELETE /me': ANNA });
+    await screen.findByText('Your account has been deleted');
+    expect(deleteDownloads).toHaveBeenCalledTimes(1);
   });
 
   it('wipes local data when a retry gets 401', async () => {
