@@ -1,5 +1,6 @@
 import { LIMITS, type Visibility } from '@kievit/domain';
 import { useRef, useState, type ReactNode } from 'react';
+import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
@@ -8,8 +9,8 @@ import type { LocalSighting } from '@/lib/logbook';
 import { showStorageError } from '@/lib/outbox-messages';
 import {
   getPickedPhoto,
-  sightingDraftSchema,
   type NamedLocation,
+  type SightingDraft,
   type ValidDraft,
 } from '@/lib/sighting-draft';
 import { CountField } from './CountField';
@@ -63,9 +64,9 @@ export function SightingForm(props: SightingFormProps) {
     setIsChangingSpecies(false);
   }
 
-  function revealErrors(): void {
+  function revealErrors(fieldErrors: FieldErrors<SightingDraft> = {}): void {
     setIsSaving(false);
-    if (form.getFieldState('observedAt').invalid) scrollRef.current?.scrollTo({ y: 0 });
+    if (fieldErrors.observedAt) scrollRef.current?.scrollTo({ y: 0 });
     else scrollRef.current?.scrollToEnd();
   }
 
@@ -81,8 +82,7 @@ export function SightingForm(props: SightingFormProps) {
   async function handleSavePress(): Promise<void> {
     Keyboard.dismiss();
     setIsSaving(true);
-    if (await form.trigger()) await saveValidDraft(sightingDraftSchema.parse(form.getValues()));
-    else revealErrors();
+    await form.handleSubmit(saveValidDraft, revealErrors)();
   }
 
   const photoField = (

@@ -1,0 +1,93 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { getCurrentPositionAsync } from 'expo-location';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { useLocation } from '@/services/location';
+import { fakeServer } from '../support/fake-server';
+import { openApp } from '../support/open-app';
+
+jest.mock('expo-image-picker', () => ({
+  PermissionStatus: { DENIED: 'denied' },
+  useCameraPermissions: () => [{ status: 'denied' }, jest.fn()],
+  launchImageLibraryAsync: jest.fn(),
+}));
+
+const photoFiles = {
+  keep: () => Promise.resolve(),
+  uriOf: (path: string) => Promise.resolve(`file:///documents/${path}`),
+  remove: () => Promise.resolve(),
+  formPart: () => Promise.resolve(new Blob()),
+};
+
+const openHeronForm = () =>
+  openApp('/sighting/new?speciesId=ardea-cinerea', {
+    parts: { photoFiles },
+    routes: { 'POST /photos': { id: 'photo-id', width: 800, height: 600 } },
+  });
+
+const pressButton = async (name: string | RegExp) =>
+  fireEvent.press(await screen.findByRole('button', { name }));
+
+const expectPostedSighting = (expected: object) =>
+  waitFor(() =>
+    expect(fakeServer.requests.find(({ route }) => route === 'POST /sightings')?.body).toMatchObject(
+      expected,
+    ),
+  );
+
+async function acceptGalleryMetadata(): Promise<void> {
+  const exif = { DateTimeOriginal: '2024:05:03 08:12:00', GPSLatitude: 53.2012, GPSLongitude: 5.7999 };
+  jest.mocked(launchImageLibraryAsync).mockResolvedValueOnce({
+    canceled: false,
+    assets: [
+      { uri: 'file:///cache/a.jpg', width: 800, height: 600, fileSize: 1000, mimeType: 'image/jpeg', exif },
+    ],
+  });
+  await pressButton('Add a photo');
+  await pressButton('Choose from gallery');
+  await pressButton('Use time and place');
+}
+
+beforeEach(() => useLocation.setState(useLocation.getInitialState()));
+
+it('saves the time and place of a gallery photo after the offer is accepted', async () => {
+  await openHeronForm();
+  await acceptGalleryMetadata();
+  await pressButton('Save');
+  await expectPostedSighting({
+    observedAt: '2024-05-03T06:12:00.000Z',
+    placeName: 'Leeuwarden',
+    photoId: 'photo-id',
+  });
+});
+
+it('keeps a chosen place when the first fix arrives later', async () => {
+  jest.mocked(getCurrentPositionAsync).mockRejectedValueOnce(new Error('No fix'));
+  await openHeronForm();
+  await acceptGalleryMetadata();
+  act(() => useLocation.setState({ fix: { lat: 52.09, lng: 5.12, accuracyM: 5, takenAt: Date.now() } }));
+  await pressButton('Save');
+  await expectPostedSighting({ lat: 53.2012, lng: 5.7999 });
+});
+
+it('offers only the gallery when camera access is denied', async () => {
+  await openHeronForm();
+  await pressButton('Add a photo');
+  expect(await screen.findByText('Choose from gallery')).toBeOnTheScreen();
+  expect(screen.queryByText('Take a photo')).toBeNull();
+});
+
+it('reports a save that cannot be stored and keeps the form', async () => {
+  await openHeronForm();
+  await screen.findByLabelText('Adjust place: Utrecht');
+  fireEvent.changeText(screen.getByLabelText('Note'), 'Fishing in the canal');
+  const setItem = jest.mocked(AsyncStorage.setItem);
+  await setItem.withImplementation(
+    () => Promise.reject(new Error('Storage is full')),
+    async () => {
+      await pressButton('Save');
+      expect(await screen.findByText(/could not be stored on your phone/)).toBeOnTheScreen();
+    },
+  );
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Fishing in the canal');
+});
