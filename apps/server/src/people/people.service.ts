@@ -1,16 +1,22 @@
 import { amsterdamYear, type Lists, type Page, type Sighting, type SightingsQuery } from '@kievit/domain';
 import type { Profile, RelatedPerson, UserSearchQuery } from '@kievit/domain/people';
 import { Injectable } from '@nestjs/common';
-import { maySeePerson, maySeeSighting } from '../access/visibility.ts';
 import { Clock } from '../core/clock.ts';
 import { Database, sql } from '../database/database.ts';
 import { FriendsService } from '../friends/friends.service.ts';
 import { toPage } from '../http/paging.ts';
-import { notFound } from '../http/refusal.ts';
-import { LogbookService } from '../sightings/logbook.service.ts';
+import { isVisibleInLogbook, LogbookService, type Reading } from '../sightings/logbook.service.ts';
 import { readRelatedPeople, readRelatedPerson } from './related-person.view.ts';
 import { isObservedInYear } from './species-count.query.ts';
 import { buildUserSearchQuery, type UserSearchRow } from './user-search.query.ts';
+
+function buildReading(viewerId: string, { id, relationship }: RelatedPerson): Reading {
+  return {
+    viewerId,
+    ownerId: id,
+    isPublicOnly: relationship.status !== 'self' && relationship.status !== 'friend',
+  };
+}
 
 @Injectable()
 export class PeopleService {
@@ -36,7 +42,7 @@ export class PeopleService {
     const now = this.clock.now();
     const year = amsterdamYear(now);
     const person = await readRelatedPerson(this.database, viewerId, ownerId, now);
-    const totals = await this.getTotals(viewerId, ownerId, year);
+    const totals = await this.getTotals(buildReading(viewerId, person), year);
     const isFriend = person.relationship.status === 'friend';
     const preferences = isFriend
       ? await this.friends.readPreferences(this.database, viewerId, ownerId)
@@ -45,26 +51,25 @@ export class PeopleService {
   }
 
   async listSightings(viewerId: string, ownerId: string, query: SightingsQuery): Promise<Page<Sighting>> {
-    await this.assertUserVisible(viewerId, ownerId);
-    return this.logbook.sightings({ ownerId, viewerId }, query);
+    return this.logbook.sightings(await this.authorizeReading(viewerId, ownerId), query);
   }
 
   async getLists(viewerId: string, ownerId: string, year?: number): Promise<Lists> {
-    await this.assertUserVisible(viewerId, ownerId);
-    return this.logbook.lists({ ownerId, viewerId }, year);
+    return this.logbook.lists(await this.authorizeReading(viewerId, ownerId), year);
   }
 
-  private async assertUserVisible(viewerId: string, userId: string): Promise<void> {
-    const rows = await this.database.prepared(
-      sql`SELECT FROM app_user person WHERE person.id = ${userId} AND ${maySeePerson(viewerId, sql`person.id`)}`,
+  /** Throws 404 when `ownerId` does not exist or the viewer may not see that user. */
+  private async authorizeReading(viewerId: string, ownerId: string): Promise<Reading> {
+    return buildReading(
+      viewerId,
+      await readRelatedPerson(this.database, viewerId, ownerId, this.clock.now()),
     );
-    if (rows.length === 0) throw notFound('user');
   }
 
-  private async getTotals(viewerId: string, ownerId: string, year: number): Promise<Profile['totals']> {
+  private async getTotals(reading: Reading, year: number): Promise<Profile['totals']> {
     const speciesRows = await this.database.rows<{ sightingCount: number; isSeenInYear: boolean }>(sql`
       SELECT count(*)::int AS "sightingCount", bool_or(${isObservedInYear(year)}) AS "isSeenInYear"
-      FROM sighting s WHERE s.user_id = ${ownerId} AND ${maySeeSighting(viewerId, 's')}
+      FROM sighting s WHERE s.user_id = ${reading.ownerId} AND ${isVisibleInLogbook(reading)}
       GROUP BY s.species_id`);
     return {
       sightingCount: speciesRows.reduce((sum, { sightingCount }) => sum + sightingCount, 0),

@@ -1,4 +1,5 @@
 import type { NewReport } from '@kievit/domain/people';
+import { maySeeComment } from '../access/reaction-visibility.ts';
 import { maySeePerson, maySeeSighting } from '../access/visibility.ts';
 import { sql, type Sql } from '../database/database.ts';
 import type { ReportEntity } from './report.entity.ts';
@@ -22,7 +23,7 @@ export function buildReportTargetQuery(reporterId: string, { targetKind, targetI
       return sql`
         SELECT c.user_id AS "reportedUserId", c.text AS "targetText"
         FROM comment c JOIN sighting s ON s.id = c.sighting_id
-        WHERE c.id = ${targetId} AND c.hidden_at IS NULL AND ${maySeePerson(reporterId, sql`c.user_id`)}
+        WHERE c.id = ${targetId} AND ${maySeeComment(reporterId, { reaction: 'c', sighting: 's' })}
           AND ${maySeeSighting(reporterId, 's')}`;
   }
 }

@@ -20,6 +20,14 @@ import { selectSightings, toSighting, type SightingRow } from './sighting.view.t
 export interface Reading {
   ownerId: string;
   viewerId: string;
+  /** Set when the viewer is not a friend. It changes no result, but lets queries use sighting_public_by_user. */
+  isPublicOnly?: boolean;
+}
+
+/** Condition that the viewer may see the `sighting` row aliased `s`, which must belong to `ownerId`. */
+export function isVisibleInLogbook({ ownerId, viewerId, isPublicOnly }: Reading): Sql {
+  if (ownerId === viewerId) return sql`true`;
+  return sql`${maySeeSighting(viewerId, 's')} ${isPublicOnly ? sql`AND s.visibility = 'public'` : empty}`;
 }
 
 /** One person's sightings and lists, as far as the viewer may see them. */
@@ -33,7 +41,7 @@ export class LogbookService {
 
   async sightings(reading: Reading, query: SightingsQuery): Promise<Page<Sighting>> {
     const { q } = query;
-    if (!q) return this.page(reading, query, sql`true`);
+    if (!q) return this.readPage(reading, query, sql`true`);
 
     const { search } = await this.catalogue.current();
     const isSpecies = (forgiveTypo: boolean) =>
@@ -43,28 +51,29 @@ export class LogbookService {
       reading.ownerId === reading.viewerId && foldName(q)
         ? sql`strpos(s.search_text, ${foldName(q)}) > 0`
         : sql`false`;
-    const asTyped = await this.page(reading, query, sql`${isSpecies(false)} OR ${isInText}`);
-    return asTyped.items.length > 0 ? asTyped : this.page(reading, query, isSpecies(true));
+    const asTyped = await this.readPage(reading, query, sql`${isSpecies(false)} OR ${isInText}`);
+    return asTyped.items.length > 0 ? asTyped : this.readPage(reading, query, isSpecies(true));
   }
 
   async lists(reading: Reading, year = amsterdamYear(this.clock.now())): Promise<Lists> {
     const [annual, life] = await Promise.all([
-      this.firstSightings(
+      this.listFirstSightings(
         reading,
         sql`AND s.observed_at >= ${startOfAmsterdamYear(year)} AND s.observed_at < ${startOfAmsterdamYear(year + 1)}`,
       ),
-      this.firstSightings(reading, empty),
+      this.listFirstSightings(reading, empty),
     ]);
     return { year, annual, life };
   }
 
-  private async page({ ownerId, viewerId }: Reading, { cursor, speciesId }: SightingsQuery, matches: Sql) {
+  private async readPage(reading: Reading, { cursor, speciesId }: SightingsQuery, matches: Sql) {
+    const { ownerId, viewerId } = reading;
     const newestFirst = sql`ORDER BY s.observed_at DESC, s.id DESC`;
     // Choosing the page before the joins keeps their cost to one page.
     const pageIds = sql`
       SELECT s.id FROM sighting s
       WHERE s.user_id = ${ownerId} AND (${matches}) ${speciesId ? sql`AND s.species_id = ${speciesId}` : empty}
-        AND ${olderThan(cursor, sql`s.observed_at, s.id`)} AND ${this.isShown({ ownerId, viewerId })}
+        AND ${olderThan(cursor, sql`s.observed_at, s.id`)} AND ${isVisibleInLogbook(reading)}
       ${newestFirst} LIMIT ${PAGE_SIZE + 1}`;
     const rows = await this.database.rows<SightingRow>(
       sql`${selectSightings(viewerId, { where: sql`s.id = ANY (ARRAY(${pageIds}))` })} ${newestFirst}`,
@@ -76,7 +85,7 @@ export class LogbookService {
   }
 
   /** One index probe per taxon, so that a list costs the same for 250 sightings as for 250,000. */
-  private async firstSightings(reading: Reading, period: Sql): Promise<ListEntry[]> {
+  private async listFirstSightings(reading: Reading, period: Sql): Promise<ListEntry[]> {
     const rows = await this.database.prepared<{
       speciesId: string;
       firstSeenAt: Date;
@@ -85,13 +94,9 @@ export class LogbookService {
       SELECT sp.id AS "speciesId", first.observed_at AS "firstSeenAt", first.id AS "sightingId"
       FROM species sp CROSS JOIN LATERAL (
         SELECT s.id, s.observed_at FROM sighting s
-        WHERE s.user_id = ${reading.ownerId} AND s.species_id = sp.id ${period} AND ${this.isShown(reading)}
+        WHERE s.user_id = ${reading.ownerId} AND s.species_id = sp.id ${period} AND ${isVisibleInLogbook(reading)}
         ORDER BY s.observed_at LIMIT 1) first
       ORDER BY first.observed_at DESC, sp.taxon_order`);
     return rows.map((row) => ({ ...row, firstSeenAt: row.firstSeenAt.toISOString() }));
-  }
-
-  private isShown({ ownerId, viewerId }: Reading): Sql {
-    return ownerId === viewerId ? sql`true` : maySeeSighting(viewerId, 's');
   }
 }

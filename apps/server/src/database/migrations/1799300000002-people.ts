@@ -4,8 +4,11 @@ export class People1799300000002 extends SqlMigration {
   readonly sql = `
     -- User search: the B-tree serves prefix matches and ordering, the trigram index serves substring matches.
     CREATE EXTENSION IF NOT EXISTS pg_trgm;
-    CREATE INDEX app_user_by_name ON app_user (search_name COLLATE "C", id);
+    CREATE INDEX app_user_by_name ON app_user (search_name COLLATE "C", id) INCLUDE (display_name);
     CREATE INDEX app_user_by_name_trigram ON app_user USING gin (search_name gin_trgm_ops);
+
+    -- A profile as seen by someone who is not a friend.
+    CREATE INDEX sighting_public_by_user ON sighting (user_id, species_id, observed_at) WHERE visibility = 'public';
 
     -- A row exists only while the two users are friends. Without a row, both preferences are false.
     CREATE TABLE friend_preference (
