@@ -239,8 +239,8 @@ export const people = defineTexts({
     comparison: {
       groups: { onlyThem: 'Alleen de ander', both: 'Allebei', onlyYou: 'Alleen jij' },
       wishHint: 'Geef een vogel een ster om te horen wanneer hij gezien wordt.',
-      seenByThem: 'Door de ander gezien op {{date}}',
-      seenByYou: 'Door jou gezien op {{date}}',
+      seenByThem: 'Door de ander: {{date}}',
+      seenByYou: 'Door jou: {{date}}',
       empty: {
         onlyThem: { title: 'Je mist niets', text: 'Je hebt elke vogel op deze lijst zelf ook gezien.' },
         both: { title: 'Nog geen vogel gemeen', text: 'Tijd om samen op pad te gaan.' },

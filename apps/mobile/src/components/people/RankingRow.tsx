@@ -34,7 +34,7 @@ export function RankingRow({ friend, maxSpeciesCount }: { friend: RankedFriend; 
       <Avatar person={friend} />
       <Column grow gap={6}>
         <Row gap={5}>
-          <Text type="strong" numberOfLines={1} style={styles.name}>
+          <Text type="strong" numberOfLines={2} style={styles.name}>
             {name}
           </Text>
           {friend.muted && <Icon name="bellOff" size={15} color="quiet" />}

@@ -82,7 +82,7 @@ function SearchResults({ searchText }: { searchText: string }) {
   });
   const noMatch = (
     <EmptyState bird="owls" title={t('search.noMatchTitle')} text={t('search.noMatchText')}>
-      <Button icon="qr" label={t('invite.title')} onPress={openInvite} />
+      <Button small icon="qr" label={t('invite.title')} onPress={openInvite} />
     </EmptyState>
   );
   return <PeopleList query={query} empty={query.isPlaceholderData ? <Loader /> : noMatch} />;

@@ -5,13 +5,13 @@ import { useRelationshipMutation } from '@/components/people/useRelationshipMuta
 import { IconButton, ListRow, RowsCard, Sheet } from '@/components/ui';
 import { blockUser } from '@/services/api/safety';
 import { ask } from '@/stores/overlays';
-import { ReportSheet } from './ReportSheet';
+import { ReportForm } from './ReportForm';
 
 /** Opens a sheet for reporting or blocking `person`. */
 export function PersonOptionsButton({ person, onBlocked }: { person: Person; onBlocked: () => void }) {
   const { t } = useTranslation(['safety', 'people']);
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const [isReportOpen, setIsReportOpen] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isReporting, setIsReporting] = useState(false);
   const name = person.displayName;
   const blockMutation = useRelationshipMutation(async () => {
     await blockUser(person.id);
@@ -19,8 +19,17 @@ export function PersonOptionsButton({ person, onBlocked }: { person: Person; onB
     return t('block.done', { name });
   });
 
+  function openSheet() {
+    setIsReporting(false);
+    setIsSheetOpen(true);
+  }
+
+  function closeSheet() {
+    setIsSheetOpen(false);
+  }
+
   async function confirmBlock() {
-    setIsMenuOpen(false);
+    closeSheet();
     const isConfirmed = await ask({
       title: t('block.title', { name }),
       text: t('block.text'),
@@ -37,28 +46,28 @@ export function PersonOptionsButton({ person, onBlocked }: { person: Person; onB
         icon="more"
         label={t('people:profile.options')}
         disabled={blockMutation.isPending}
-        onPress={() => setIsMenuOpen(true)}
+        onPress={openSheet}
       />
-      <Sheet isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} title={name}>
-        <RowsCard>
-          <ListRow
-            icon="flag"
-            label={t('report.action')}
-            detail={t('report.detail')}
-            onPress={() => setIsReportOpen(true)}
-          />
-          <ListRow
-            destructive
-            icon="block"
-            label={t('block.action')}
-            detail={t('block.detail')}
-            onPress={confirmBlock}
-          />
-        </RowsCard>
-        <ReportSheet
-          subject={isReportOpen ? { kind: 'person', id: person.id } : null}
-          onClose={() => setIsReportOpen(false)}
-        />
+      <Sheet isOpen={isSheetOpen} onClose={closeSheet} title={isReporting ? t('report.titles.person') : name}>
+        {isReporting ? (
+          <ReportForm subject={{ kind: 'person', id: person.id }} onSent={closeSheet} />
+        ) : (
+          <RowsCard>
+            <ListRow
+              icon="flag"
+              label={t('report.action')}
+              detail={t('report.detail')}
+              onPress={() => setIsReporting(true)}
+            />
+            <ListRow
+              destructive
+              icon="block"
+              label={t('block.action')}
+              detail={t('block.detail')}
+              onPress={confirmBlock}
+            />
+          </RowsCard>
+        )}
       </Sheet>
     </>
   );

@@ -4,19 +4,18 @@ import {
   REPORT_REASONS,
   reportFieldsSchema,
   type ReportFields,
+  type ReportReason,
   type ReportTargetKind,
 } from '@kievit/domain/people';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Button, Field, Labelled, ListRow, RowsCard } from '@/components/ui';
+import { Button, Field, Labelled, ListRow, RowsCard, Text } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
 import { errorText } from '@/lib/error-text';
 import { sendReport } from '@/services/api/safety';
 import { showToast } from '@/stores/overlays';
-import { colors, radius } from '@/theme';
 
 export interface ReportSubject {
   kind: ReportTargetKind;
@@ -35,6 +34,7 @@ export function ReportForm({ subject, onSent }: { subject: ReportSubject; onSent
   });
   const reason = useController({ control, name: 'reason' });
   const details = useController({ control, name: 'details' });
+  const [isChoosingReason, setIsChoosingReason] = useState(drafts.get(draftKey)?.reason === undefined);
 
   useEffect(
     () => subscribe({ formState: { values: true }, callback: ({ values }) => drafts.set(draftKey, values) }),
@@ -54,44 +54,51 @@ export function ReportForm({ subject, onSent }: { subject: ReportSubject; onSent
     meta: { showsOwnError: true },
   });
 
-  return (
-    <>
-      <Labelled label={t('report.question')} error={reason.fieldState.error && t('report.reasonRequired')}>
-        <RowsCard role="radiogroup" aria-label={t('report.question')}>
+  function selectReason(selectedReason: ReportReason) {
+    reason.field.onChange(selectedReason);
+    setIsChoosingReason(false);
+  }
+
+  // Two steps keep the sheet short enough for the text field and the send button to stay above the keyboard.
+  if (isChoosingReason) {
+    return (
+      <Labelled label={t('report.question')} hint={t('report.anonymous')}>
+        <RowsCard>
           {REPORT_REASONS.map((option) => (
             <ListRow
               key={option}
-              role="radio"
-              aria-checked={option === reason.field.value}
               label={t(`report.reasons.${option}`)}
-              end={<View style={[styles.radio, option === reason.field.value && styles.checkedRadio]} />}
-              onPress={() => reason.field.onChange(option)}
-              style={styles.option}
+              onPress={() => selectReason(option)}
             />
           ))}
         </RowsCard>
       </Labelled>
+    );
+  }
+  return (
+    <>
+      <RowsCard>
+        <ListRow
+          icon="flag"
+          label={t(`report.reasons.${reason.field.value}`)}
+          accessibilityHint={t('report.changeReason')}
+          end={
+            <Text type="label" color="azureText">
+              {t('report.changeReason')}
+            </Text>
+          }
+          onPress={() => setIsChoosingReason(true)}
+        />
+      </RowsCard>
       <Field
         multiline
         label={t('report.details')}
-        hint={t('report.anonymous')}
         error={details.fieldState.error && t('report.detailsInvalid')}
         maxLength={REPORT_LIMITS.detailsLength}
         value={details.field.value ?? ''}
         onChangeText={details.field.onChange}
       />
-      <Button
-        icon="flag"
-        label={t('report.send')}
-        busy={isPending}
-        onPress={handleSubmit((fields) => mutate(fields))}
-      />
+      <Button label={t('report.send')} busy={isPending} onPress={handleSubmit((fields) => mutate(fields))} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  option: { minHeight: 46 },
-  radio: { width: 22, height: 22, borderWidth: 2, borderColor: colors.outline, borderRadius: radius.pill },
-  checkedRadio: { borderWidth: 7, borderColor: colors.azureText },
-});

@@ -1,10 +1,9 @@
-import { RARE_FROM, type ListEntry } from '@kievit/domain';
+import type { ListEntry } from '@kievit/domain';
 import { compareLists } from '@kievit/domain/people';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { RarityBadge } from '@/components/species/RarityBadge';
 import { SpeciesRow } from '@/components/species/SpeciesRow';
 import { WishButton } from '@/components/species/WishButton';
 import { EmptyState, Text } from '@/components/ui';
@@ -26,7 +25,6 @@ function ComparisonRow({ entry, group }: { entry: ListEntry; group: ComparisonGr
     <SpeciesRow
       species={species}
       detail={t(group === 'onlyYou' ? 'comparison.seenByYou' : 'comparison.seenByThem', { date })}
-      end={species.rarity >= RARE_FROM.nearby && <RarityBadge species={species} />}
       action={group === 'onlyThem' && <WishButton species={species} />}
       style={styles.row}
     />
@@ -47,6 +45,7 @@ export function ComparisonTab({ profile, header, scope, onScopeChange }: ListsTa
 
   return (
     <EntryList
+      userId={profile.id}
       query={ownLists ? theirQuery : ownQuery}
       entries={entries}
       renderItem={({ item }) => <ComparisonRow entry={item} group={group} />}

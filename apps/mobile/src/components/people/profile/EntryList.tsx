@@ -5,8 +5,10 @@ import { StyleSheet } from 'react-native';
 import { MASONRY_PADDING } from '@/components/log/SightingCard';
 import { Column, QueryFallback, StaleBanner, type QueryStatus } from '@/components/ui';
 import { space } from '@/theme';
+import { useProfileRefresh } from './useProfileRefresh';
 
 interface EntryListProps {
+  userId: string;
   query: QueryStatus;
   /** undefined until `query` has data. */
   entries: ListEntry[] | undefined;
@@ -17,7 +19,8 @@ interface EntryListProps {
 }
 
 /** A virtualised species list below the profile header, with loading, offline and error states. */
-export function EntryList({ query, entries, renderItem, header, controls, empty }: EntryListProps) {
+export function EntryList({ userId, query, entries, renderItem, header, controls, empty }: EntryListProps) {
+  const refreshProps = useProfileRefresh(userId);
   return (
     <FlashList
       data={entries}
@@ -35,6 +38,7 @@ export function EntryList({ query, entries, renderItem, header, controls, empty 
       ListEmptyComponent={entries ? empty : <QueryFallback query={query} />}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.list}
+      {...refreshProps}
     />
   );
 }

@@ -21,6 +21,7 @@ export function ListsTab({ profile, header, scope, onScopeChange }: ListsTabProp
   const entryCount = entries?.length ?? 0;
   return (
     <EntryList
+      userId={profile.id}
       query={query}
       entries={entries}
       renderItem={({ item, index }) => <ListEntryRow entry={item} ordinal={entryCount - index} />}

@@ -8,6 +8,7 @@ import { Card, EmptyState, PagedList, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { colors, space } from '@/theme';
 import { buildProfileSightingsQuery } from './profile-queries';
+import { useProfileRefresh } from './useProfileRefresh';
 
 const TOTAL_TILE = 'total';
 
@@ -39,6 +40,7 @@ export function NoSharedSightings({ profile }: { profile: Profile }) {
 
 export function SightingsTab({ profile, header }: { profile: Profile; header: ReactElement }) {
   const query = useInfiniteQuery(buildProfileSightingsQuery(profile.id));
+  const refreshProps = useProfileRefresh(profile.id);
   const sightings = query.data;
   const tiles = useMemo(() => (sightings?.length ? ([TOTAL_TILE, ...sightings] as const) : []), [sightings]);
   return (
@@ -59,6 +61,7 @@ export function SightingsTab({ profile, header }: { profile: Profile; header: Re
       header={header}
       empty={<NoSharedSightings profile={profile} />}
       contentContainerStyle={styles.list}
+      {...refreshProps}
     />
   );
 }
