@@ -24,6 +24,7 @@ export interface ResourceIds {
   speciesId: string;
   photoId: string;
   commentId: string;
+  cupId: string;
 }
 
 export interface PrivacyRoute {
@@ -49,6 +50,10 @@ export const READ_ROUTES = [
     '/users/:ownerId/sightings',
     '/users/:ownerId/sightings?speciesId=:speciesId',
     '/users/:ownerId/lists',
+    '/cups/:cupId/members/:ownerId',
+  ]),
+  ...defineReadRoutes({ ...FRIENDS_ONLY, public: ['friend', 'pending', 'stranger', 'exFriend'] }, [
+    '/cups/:cupId/missing-species',
   ]),
   ...defineReadRoutes({ ...BY_VISIBILITY, public: ['owner', 'friend'] }, ['/friends/ranking']),
   ...defineReadRoutes(FRIENDS_ONLY, [
@@ -76,6 +81,7 @@ export const READ_ROUTES = [
     '/me/sightings',
     '/me/lists',
     '/me/stats',
+    '/me/export.csv',
     '/users/:ownerId/sightings?q=willow',
   ]),
   ...defineReadRoutes(NOBODY, [
@@ -127,7 +133,7 @@ export const EXEMPT_PATH_PATTERNS = [
   /^\/(\.well-known|media)\//,
   /\/drawing\.svg$/,
   // These read only the caller's own rows.
-  /^\/(imports|me\/export|me\/passkeys)/,
-  // A cup score counts private sightings by design; the cup tests cover it.
-  /^\/cups/,
+  /^\/(imports|me\/export\.zip|me\/passkeys)/,
+  // These return scores and ranks, which count private sightings by design.
+  /^\/cups(\/\{id\})?$/,
 ];
