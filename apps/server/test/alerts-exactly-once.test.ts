@@ -7,7 +7,16 @@ import { createRecipient, listDueEntries, listInbox } from './support/notificati
 
 /** Shared by all server instances, as a real gateway would be. */
 const pushSender = new PushBox();
-const { startAnother, stop } = await startTestServer({ LOG_LEVEL: 'silent' }, { pushSender });
+const { startAnother, stop, database, jobsDone } = await startTestServer(
+  { LOG_LEVEL: 'silent' },
+  { pushSender },
+);
+// Cron jobs are discarded so that results do not depend on whether a test crosses the start of a minute.
+await database.manager.query(`
+  CREATE FUNCTION discard_job() RETURNS trigger LANGUAGE plpgsql AS $$ BEGIN RETURN NULL; END $$;
+  CREATE TRIGGER discard_cron_job BEFORE INSERT ON graphile_worker._private_jobs
+    FOR EACH ROW WHEN (NEW.payload -> '_cron' IS NOT NULL) EXECUTE FUNCTION discard_job()`);
+await jobsDone();
 await stop();
 
 let server: Awaited<ReturnType<typeof startAnother>>;
@@ -29,17 +38,14 @@ async function logSimultaneously(clients: ApiClient[]): Promise<void> {
 /** Makes the database drop new jobs named `taskName`, which is how the job of a killed process is lost. */
 async function discardJobs(taskName: string): Promise<() => Promise<unknown>> {
   const { manager } = server.database;
+  const [task] = await manager.query<[{ id: number }]>(
+    'SELECT id FROM graphile_worker._private_tasks WHERE identifier = $1',
+    [taskName],
+  );
   await manager.query(`
-    CREATE FUNCTION discard_job() RETURNS trigger LANGUAGE plpgsql AS $$ BEGIN
-      IF NEW.task_id IN (
-        SELECT id FROM graphile_worker._private_tasks WHERE identifier IN ('${taskName}', 'process-alert-backlog'))
-      THEN RETURN NULL; END IF;
-      RETURN NEW;
-    END $$;
-    CREATE TRIGGER discard_job BEFORE INSERT ON graphile_worker._private_jobs
-      FOR EACH ROW EXECUTE FUNCTION discard_job()`);
-  await server.jobsDone();
-  return () => manager.query('DROP FUNCTION discard_job CASCADE');
+    CREATE TRIGGER discard_task_job BEFORE INSERT ON graphile_worker._private_jobs
+      FOR EACH ROW WHEN (NEW.task_id = ${task.id}) EXECUTE FUNCTION discard_job()`);
+  return () => manager.query('DROP TRIGGER discard_task_job ON graphile_worker._private_jobs');
 }
 
 it('sends one push for 20 simultaneous reports', async () => {

@@ -48,12 +48,14 @@ export function RareNearbySetting({ settings, saveSettings }: NotificationSettin
           <Text type="caption" color="quiet">
             {t('radius')}
           </Text>
-          <Row wrap gap={4} role="radiogroup" aria-label={t('radius')}>
+          <Row wrap gap={6} role="radiogroup" aria-label={t('radius')}>
             {RADAR_RADII_KM.map((radiusKm) => (
               <Chip
                 key={radiusKm}
                 role="radio"
-                label={t('radiusOption', { radiusKm })}
+                label={String(radiusKm)}
+                aria-label={t('radiusOption', { radiusKm })}
+                style={styles.radiusOption}
                 selected={radiusKm === radarRadiusKm}
                 onPress={() => saveSettings({ radarRadiusKm: radiusKm })}
               />
@@ -73,5 +75,6 @@ export function RareNearbySetting({ settings, saveSettings }: NotificationSettin
 }
 
 const styles = StyleSheet.create({
+  radiusOption: { flexGrow: 1 },
   area: { gap: 4, marginBottom: 12, padding: 12, paddingTop: 2, borderRadius: radius.dialogButton },
 });

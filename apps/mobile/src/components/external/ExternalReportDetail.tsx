@@ -13,7 +13,7 @@ import { Card, Column, IconButton, Row, Tag, Text } from '@/components/ui';
 import { useSpecies } from '@/hooks/useCatalogue';
 import { useFormat } from '@/hooks/useFormat';
 import { useLifeList } from '@/hooks/useLists';
-import { radius, space } from '@/theme';
+import { colors, radius, space } from '@/theme';
 
 const PICTURE_SIZE = 380;
 
@@ -40,7 +40,9 @@ export function ExternalReportDetail({ report }: { report: ExternalReport }) {
 
   return (
     <View>
-      <SpeciesPicture species={species} size={PICTURE_SIZE} style={styles.picture} />
+      <View style={styles.frame}>
+        <SpeciesPicture species={species} size={PICTURE_SIZE} style={styles.picture} />
+      </View>
       <Column gap={space.grid} style={styles.cards}>
         <TitleCard title={name} actions={actions}>
           <Column gap={10} style={styles.summary}>
@@ -75,12 +77,16 @@ export function ExternalReportDetail({ report }: { report: ExternalReport }) {
 }
 
 const styles = StyleSheet.create({
-  picture: {
-    width: 'auto',
-    height: 250,
+  // Tinted like a sighting's picture, because a white plate would merge with the card that overlaps it.
+  frame: {
+    height: 260,
     marginHorizontal: space.grid - space.gutter,
+    overflow: 'hidden',
     borderRadius: radius.photo,
+    isolation: 'isolate',
+    backgroundColor: colors.cream,
   },
+  picture: { width: '100%', height: '100%', paddingBottom: space.gutter, mixBlendMode: 'multiply' },
   cards: { paddingHorizontal: space.margin - space.gutter },
   summary: { marginTop: -4, paddingHorizontal: space.card, paddingBottom: space.card },
   facts: { gap: 14 },

@@ -57,12 +57,11 @@ export function InboxRow({ entry }: { entry: InboxEntry }) {
     >
       <EntryPicture entry={entry} />
       <Column grow gap={4}>
-        <Row wrap>
+        <Row wrap style={styles.heading}>
           <Tag label={label} {...KIND_TAGS[entry.kind]} />
           <Text type="caption" color="quiet">
             {age}
           </Text>
-          {!entry.isRead && <View style={styles.unreadDot} />}
         </Row>
         <Text type="strong">{title}</Text>
         <Text type="secondary" color="quiet" numberOfLines={2}>
@@ -70,6 +69,7 @@ export function InboxRow({ entry }: { entry: InboxEntry }) {
         </Text>
       </Column>
       <Icon name="forward" size={16} color="quiet" />
+      {!entry.isRead && <View style={styles.unreadDot} />}
     </Touchable>
   );
 }
@@ -84,8 +84,17 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.hairline,
   },
+  heading: { rowGap: 2 },
   unreadRow: { backgroundColor: colors.haze },
-  unreadDot: { width: 8, height: 8, borderRadius: radius.pill, backgroundColor: colors.heartText },
+  unreadDot: {
+    position: 'absolute',
+    top: 20,
+    right: space.gutter + 4,
+    width: 8,
+    height: 8,
+    borderRadius: radius.pill,
+    backgroundColor: colors.heartText,
+  },
   species: { borderWidth: 1, borderColor: colors.hairline },
   cornerAvatar: { position: 'absolute', right: -6, bottom: -6, borderWidth: 2, borderColor: colors.card },
   trophy: {

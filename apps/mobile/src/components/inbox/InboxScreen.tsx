@@ -20,7 +20,7 @@ export function InboxScreen() {
       title={t('title')}
       action={
         <IconButton
-          icon="filter"
+          icon="settings"
           label={t('settings')}
           onPress={() => router.push('/settings/notifications')}
         />
