@@ -1,12 +1,14 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { createApp } from '@/create-app';
+import { restampBrowserFixes } from './src/browser-location';
 import { BROWSER_PARTS } from './src/parts';
 import { Preview } from './src/Preview';
 import { installSimulatedLocation } from './src/simulated-location';
 
 const App = createApp(BROWSER_PARTS);
 
+restampBrowserFixes();
 const isInPreviewFrame = window.self !== window.top;
 if (isInPreviewFrame) installSimulatedLocation();
 

@@ -6,13 +6,14 @@ import {
   type Bounds,
   type LatLng,
 } from '@kievit/domain';
-import { nearestPlace, searchPlaces } from '@kievit/domain/catalogue';
+import { searchPlaces } from '@kievit/domain/catalogue';
 import { useDeferredValue, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Column, Icon, SearchField, Sheet, Text } from '@/components/ui';
 import { useWatchPosition } from '@/hooks/useWatchPosition';
 import { getBoundsCenter } from '@/lib/map-geometry';
+import { nameLocation, type NamedLocation } from '@/lib/sighting-draft';
 import type { MapHandle } from '@/platform/map';
 import { parts } from '@/platform/parts';
 import { useLocation } from '@/services/location';
@@ -20,12 +21,10 @@ import { space } from '@/theme';
 import { LocateButton } from './LocateButton';
 import { PlaceList } from './PlaceList';
 
-export type PickedLocation = LatLng & { placeName: string | null };
-
 interface LocationPickerProps {
   /** Read when the sheet opens. With null, the picker starts at the latest fix or shows the whole country. */
   initialPosition: LatLng | null;
-  onPick: (location: PickedLocation) => void;
+  onPick: (location: NamedLocation) => void;
 }
 
 const VIEW_RADIUS_KM = 1.2;
@@ -37,14 +36,10 @@ const PIN_ICON_SIZE = 48;
 /** The distance from the pin icon's centre to its tip. */
 const PIN_TIP_OFFSET = 19;
 
-function createLocation({ lat, lng }: LatLng): PickedLocation {
-  return { lat, lng, placeName: nearestPlace({ lat, lng })?.name ?? null };
-}
-
 function PickerFooter({
   location,
   onPick,
-}: { location: PickedLocation | null } & Pick<LocationPickerProps, 'onPick'>) {
+}: { location: NamedLocation | null } & Pick<LocationPickerProps, 'onPick'>) {
   const { t } = useTranslation('map');
   const fallbackName = location && isInNetherlands(location) ? t('picker.unnamed') : t('picker.abroad');
   return (
@@ -74,14 +69,14 @@ function LocationPicker({ initialPosition, onPick }: LocationPickerProps) {
   const mapRef = useRef<MapHandle>(null);
   // Read once, so that a late fix never moves the pin.
   const [startPosition] = useState(() => initialPosition ?? useLocation.getState().fix);
-  const [location, setLocation] = useState(() => startPosition && createLocation(startPosition));
+  const [location, setLocation] = useState(() => startPosition && nameLocation(startPosition));
   const [isZoomedOut, setIsZoomedOut] = useState(false);
   const [searchText, setSearchText] = useState('');
   const query = useDeferredValue(searchText.trim());
   const places = useMemo(() => (query ? searchPlaces(query) : null), [query]);
   useWatchPosition();
 
-  function movePin(target: PickedLocation) {
+  function movePin(target: NamedLocation) {
     setLocation(target);
     setIsZoomedOut(false);
     setSearchText('');
@@ -94,7 +89,7 @@ function LocationPicker({ initialPosition, onPick }: LocationPickerProps) {
     const isTooWide = widthKm > MAX_VIEW_WIDTH_KM;
     const hasMoved = !location || distanceKm(location, center) > widthKm * MIN_MOVE_SHARE;
     setIsZoomedOut(isTooWide);
-    if (hasMoved && !isTooWide) setLocation(createLocation(center));
+    if (hasMoved && !isTooWide) setLocation(nameLocation(center));
   }
 
   return (
@@ -113,7 +108,7 @@ function LocationPicker({ initialPosition, onPick }: LocationPickerProps) {
           <View style={[StyleSheet.absoluteFill, styles.pin]}>
             <Icon name="pin" size={PIN_ICON_SIZE} color="card" fill="azureText" />
           </View>
-          <LocateButton onLocate={(position) => movePin(createLocation(position))} style={styles.locate} />
+          <LocateButton onLocate={(position) => movePin(nameLocation(position))} style={styles.locate} />
         </View>
         <PickerFooter location={isZoomedOut ? null : location} onPick={onPick} />
         {places && (

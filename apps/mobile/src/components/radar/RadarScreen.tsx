@@ -19,6 +19,7 @@ import { useRadarSettings } from './useRadarSettings';
 
 /** The gap above the sheet in which the map draws its logo or legal notice. */
 const ATTRIBUTION_HEIGHT = 30;
+const ADD_BUTTON_TOAST_OFFSET = 56;
 /** Estimates that hold until the first layout. */
 const INITIAL_HEIGHT = { toolbar: 112, sheetPeek: 68 };
 
@@ -69,7 +70,12 @@ export function RadarScreen() {
           onToggleNationwide={handleToggleNationwide}
           onLocate={handleLocate}
         />
-        {!isListOpen && <AddSightingButton style={[styles.addButton, { bottom: controlsBottom }]} />}
+        {!isListOpen && (
+          <AddSightingButton
+            toastOffset={ADD_BUTTON_TOAST_OFFSET}
+            style={[styles.addButton, { bottom: controlsBottom }]}
+          />
+        )}
       </View>
       <View
         style={[styles.toolbar, { paddingTop: insets.top + 8 }]}

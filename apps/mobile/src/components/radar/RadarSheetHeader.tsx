@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { AddSightingButton } from '@/components/log/AddSightingButton';
-import { Button, Row, Text } from '@/components/ui';
+import { Button, IconButton, Row, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
+import { openSightingForm } from '@/lib/open-sighting-form';
 import { colors, space, TOUCH_TARGET } from '@/theme';
 import type { RadarData } from './useRadarData';
 import type { RadarSettings } from './useRadarSettings';
@@ -19,7 +19,7 @@ interface RadarSheetHeaderProps {
 const TAP_SLOP = 8;
 
 export function RadarSheetHeader({ settings, data, isOpen, onToggle, onLayout }: RadarSheetHeaderProps) {
-  const { t } = useTranslation(['radar', 'common']);
+  const { t } = useTranslation(['radar', 'common', 'log']);
   const format = useFormat();
   const { mode, radiusKm, place, locationStatus } = settings;
   const { query, result, isFallback, isAwaitingCenter } = data;
@@ -69,7 +69,15 @@ export function RadarSheetHeader({ settings, data, isOpen, onToggle, onLayout }:
         onPress={onToggle}
       />
       {/* The open sheet covers the floating add button. */}
-      {isOpen && <AddSightingButton style={styles.addButton} />}
+      {isOpen && (
+        <IconButton
+          icon="plus"
+          look="sky"
+          size={TOUCH_TARGET}
+          label={t('log:add')}
+          onPress={() => openSightingForm()}
+        />
+      )}
     </Row>
   );
 }
@@ -78,5 +86,4 @@ const styles = StyleSheet.create({
   header: { paddingLeft: space.margin, paddingRight: space.grid, paddingTop: 1, paddingBottom: 10 },
   summary: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
   title: { flexShrink: 1 },
-  addButton: { width: TOUCH_TARGET, height: TOUCH_TARGET },
 });
