@@ -182,8 +182,8 @@ export const sighting = defineTexts({
       updated: 'Wijzigingen opgeslagen',
       deleted: 'Waarneming verwijderd',
       offline: 'Wordt verstuurd zodra je weer online bent.',
-      newForLife: 'Nieuw op je levenslijst! Soort nummer {{number}}.',
-      newForYear: 'Je eerste van {{year}}! Jaarsoort nummer {{number}}.',
+      newForLife: 'Nieuw op je levenslijst! Soort\u00a0nr.\u00a0{{number}}.',
+      newForYear: 'Je eerste van {{year}}! Jaarsoort\u00a0nr.\u00a0{{number}}.',
     },
     detail: {
       title: 'Waarneming',

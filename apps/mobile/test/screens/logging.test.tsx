@@ -1,7 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { getCurrentPositionAsync } from 'expo-location';
+import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { openIdentify } from '@/lib/open-identify';
+import { continueInSightingForm } from '@/lib/open-sighting-form';
 import { useLocation } from '@/services/location';
 import { fakeServer } from '../support/fake-server';
 import { openApp } from '../support/open-app';
@@ -11,6 +14,13 @@ jest.mock('expo-image-picker', () => ({
   useCameraPermissions: () => [{ status: 'denied' }, jest.fn()],
   launchImageLibraryAsync: jest.fn(),
 }));
+
+jest.mock('@/lib/open-identify');
+
+const IDENTIFY_RESULT = {
+  speciesId: 'ardea-purpurea',
+  photo: { uri: 'file:///cache/b.jpg', width: 800, height: 600 },
+};
 
 const photoFiles = {
   keep: () => Promise.resolve(),
@@ -90,4 +100,27 @@ it('reports a save that cannot be stored and keeps the form', async () => {
     },
   );
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Fishing in the canal');
+});
+
+it('merges the result of Identify into the form that opened it', async () => {
+  // Any route above the form serves as the Identify screen.
+  jest.mocked(openIdentify).mockImplementation(() => router.push('/sighting/other'));
+  await openHeronForm();
+  fireEvent.changeText(await screen.findByLabelText('Note'), 'Fishing in the canal');
+  await pressButton('Identify from photo');
+  act(() => continueInSightingForm(IDENTIFY_RESULT));
+  await pressButton('Save');
+  await expectPostedSighting({
+    speciesId: 'ardea-purpurea',
+    photoId: 'photo-id',
+    note: 'Fishing in the canal',
+  });
+});
+
+it('opens a new form with the result of Identify when no form is waiting', async () => {
+  await openApp('/log');
+  await screen.findByRole('tab', { name: 'Sightings' });
+  act(() => continueInSightingForm(IDENTIFY_RESULT));
+  expect(await screen.findByLabelText('Change species: Purple Heron')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Change photo')).toBeOnTheScreen();
 });

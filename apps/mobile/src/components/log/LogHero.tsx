@@ -9,7 +9,7 @@ import { space } from '@/theme';
 import { AddSightingButton } from './AddSightingButton';
 
 /** Without the status bar. A small phone gets less, to leave room for the first sightings. */
-export const HERO_HEIGHT = 230;
+export const useHeroHeight = () => Math.min(230, useWindowDimensions().height * 0.28);
 
 const DAY_PARTS = ['night', 'morning', 'afternoon', 'evening'] as const;
 const getDayPart = () => DAY_PARTS[Math.floor(toAmsterdam(Date.now()).hour / 6)] ?? 'morning';
@@ -17,15 +17,11 @@ const getDayPart = () => DAY_PARTS[Math.floor(toAmsterdam(Date.now()).hour / 6)]
 export function LogHero({ hasAddButton }: { hasAddButton: boolean }) {
   const { t } = useTranslation('log');
   const format = useFormat();
-  const { height } = useWindowDimensions();
+  const minHeight = useHeroHeight();
   const { displayName } = useMe();
   const { lists } = useLists();
   return (
-    <Column
-      justify="space-between"
-      gap={8}
-      style={[styles.hero, { minHeight: Math.min(HERO_HEIGHT, height * 0.28) }]}
-    >
+    <Column justify="space-between" gap={8} style={[styles.hero, { minHeight }]}>
       <Column accessible role="heading">
         <Text type="section" color="quiet">
           {t(`greeting.${getDayPart()}`)}

@@ -9,7 +9,7 @@ import { space } from '@/theme';
 import { AddSightingButton } from './AddSightingButton';
 import { FailedEntriesBanner } from './FailedEntriesBanner';
 import { LogBackdrop } from './LogBackdrop';
-import { HERO_HEIGHT, LogHero } from './LogHero';
+import { LogHero, useHeroHeight } from './LogHero';
 import { SightingsSegment } from './SightingsSegment';
 import { SpeciesListSegment } from './SpeciesListSegment';
 
@@ -19,6 +19,7 @@ type Segment = (typeof SEGMENTS)[number];
 export function LogScreen() {
   const { t } = useTranslation('log');
   const { top } = useSafeAreaInsets();
+  const heroHeight = useHeroHeight();
   const scrollOffset = useSharedValue(0);
   const [segment, setSegment] = useState<Segment>('sightings');
   const [isPastHero, setIsPastHero] = useState(false);
@@ -29,7 +30,7 @@ export function LogScreen() {
 
   function updateScrollOffset(offset: number): void {
     scrollOffset.set(offset);
-    setIsPastHero(offset > HERO_HEIGHT);
+    setIsPastHero(offset > heroHeight);
   }
 
   function selectSegment(newSegment: Segment): void {
@@ -71,7 +72,7 @@ export function LogScreen() {
           <SpeciesListSegment key={segment} kind={segment} {...segmentProps} />
         )}
       </KeyboardAvoidingView>
-      {(isPastHero || !hasHero) && <AddSightingButton style={styles.floatingButton} />}
+      {(isPastHero || !hasHero) && <AddSightingButton toastOffset={128} style={styles.floatingButton} />}
     </View>
   );
 }

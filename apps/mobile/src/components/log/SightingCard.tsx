@@ -56,7 +56,13 @@ export const SightingCard = memo(function SightingCard({ sighting }: { sighting:
           </Row>
         </View>
         <Column gap={1} style={styles.caption}>
-          <Text type="bird" numberOfLines={2}>
+          {/* A long Dutch compound shrinks instead of breaking inside the word. */}
+          <Text
+            type="bird"
+            numberOfLines={name.includes(' ') ? 2 : 1}
+            adjustsFontSizeToFit
+            minimumFontScale={0.7}
+          >
             {name}
           </Text>
           {placeName !== null && (

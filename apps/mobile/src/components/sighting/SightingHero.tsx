@@ -11,7 +11,7 @@ import { IconButton, Row, Text, Touchable } from '@/components/ui';
 import type { LocalSighting } from '@/lib/logbook';
 import { goBack } from '@/lib/navigation';
 import { photoSource } from '@/services/api/photos';
-import { colors, radius, shadows, space } from '@/theme';
+import { colors, radius, shadows, space, TOUCH_TARGET } from '@/theme';
 
 const PICTURE_SIZE = 380;
 
@@ -27,10 +27,7 @@ export function SightingHero({ sighting, speciesName, isOwn }: SightingHeroProps
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const { photo, localPhotoUri, observer } = sighting;
   // Only a panorama or a very tall picture is cropped; the viewer shows all of it.
-  const frameStyle = [
-    styles.frame,
-    { aspectRatio: photo ? clamp(photo.width / photo.height, 0.56, 2) : 1.15 },
-  ];
+  const frameStyle = [styles.frame, { aspectRatio: photo ? clamp(photo.width / photo.height, 0.56, 2) : 1 }];
   const picture = (
     <SightingPicture
       sighting={sighting}
@@ -79,7 +76,7 @@ const styles = StyleSheet.create({
   picture: { position: 'absolute', width: '100%', height: '100%' },
   // A white plate would merge with the white card that overlaps it.
   tintedFrame: { isolation: 'isolate', backgroundColor: colors.cream },
-  plate: { mixBlendMode: 'multiply', paddingBottom: space.gutter },
+  plate: { mixBlendMode: 'multiply', paddingTop: TOUCH_TARGET, paddingBottom: space.margin },
   controls: { position: 'absolute', top: 12, left: 12, right: 14, zIndex: 1, pointerEvents: 'box-none' },
   observer: {
     flexDirection: 'row',

@@ -1,12 +1,13 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { Column, Row, Text } from '@/components/ui';
+import { Row, Text } from '@/components/ui';
 import { colors, radius, space } from '@/theme';
 
 /** How far the two tabs reach over the picture above the card. */
 const OVERLAP = 25;
 const SLOPE_WIDTH = 24;
+const TITLE_PADDING = 17;
 
 interface TitleCardProps {
   title: string;
@@ -19,20 +20,21 @@ export function TitleCard({ title, actions, children }: PropsWithChildren<TitleC
   return (
     <View style={styles.card}>
       <View style={styles.background} />
-      <Row gap={0} align="flex-start">
+      <Row gap={0} align="stretch" style={styles.tabs}>
         <View style={styles.titleTab}>
           <Text type="birdLarge" role="heading">
             {title}
           </Text>
         </View>
-        <Column grow />
-        <View aria-hidden>
-          <Svg width={SLOPE_WIDTH} height={OVERLAP + 1}>
-            <Path d="M0 26V25C15 25 7 0 24 0V26Z" fill={colors.card} />
-          </Svg>
-        </View>
-        <Row gap={2} style={styles.actionTab}>
-          {actions}
+        <Row gap={0} align="flex-start" style={styles.rightTab}>
+          <View aria-hidden>
+            <Svg width={SLOPE_WIDTH} height={OVERLAP + 1}>
+              <Path d="M0 26V25C15 25 7 0 24 0V26Z" fill={colors.card} />
+            </Svg>
+          </View>
+          <Row gap={2} style={styles.actionTab}>
+            {actions}
+          </Row>
         </Row>
       </Row>
       {children}
@@ -48,14 +50,17 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
     bottom: 0,
-    borderBottomLeftRadius: radius.card,
-    borderBottomRightRadius: radius.card,
+    borderRadius: radius.card,
     backgroundColor: colors.card,
   },
+  // A title that does not fit beside the buttons moves below them, instead of breaking inside a word.
+  tabs: { flexWrap: 'wrap-reverse' },
+  rightTab: { marginLeft: 'auto', marginBottom: -TITLE_PADDING },
   titleTab: {
     flexShrink: 1,
     paddingHorizontal: space.card,
-    paddingTop: 17,
+    paddingTop: TITLE_PADDING,
+    paddingBottom: 7,
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
     backgroundColor: colors.card,
