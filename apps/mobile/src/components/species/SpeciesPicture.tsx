@@ -46,7 +46,7 @@ export const SpeciesPicture = memo(function SpeciesPicture({
   }
   const url = guidePictureUrl(path, size);
   return (
-    <View aria-hidden style={[frame, !photo && { padding: getPlateInset(frame, size) }]}>
+    <View aria-hidden style={[!photo && { padding: getPlateInset(frame, size) }, frame]}>
       {photo && <BlurredBackdrop url={url} blurRadius={6} onLoadEnd={onLoadEnd} />}
       <Image
         source={url}
