@@ -17,6 +17,10 @@ const isStorable = (text: string) => !text.includes('\0') && !/[\ud800-\udfff]/u
 export const textSchema = (max: number, min = 0) =>
   z.string().trim().min(min).max(max).refine(isStorable, 'Contains a character that is not text');
 
+/** A name that other users see. Rejects control characters and bidirectional overrides. */
+export const createNameSchema = ({ min, max }: { min: number; max: number }) =>
+  textSchema(max, min).regex(/^[^\p{Cc}\u202a-\u202e\u2066-\u2069]*$/u, 'Must be one line of plain text');
+
 export const searchTextSchema = textSchema(LIMITS.searchLength);
 
 /** A number in a query string. Unlike plain coercion, it does not read an empty value as zero. */

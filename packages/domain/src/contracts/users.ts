@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../rules/limits.ts';
 import {
+  createNameSchema,
   idSchema,
   instantSchema,
   languageSchema,
@@ -15,10 +16,7 @@ export const radarRadiusSchema = z.literal(RADAR_RADII_KM);
 export type RadarRadiusKm = z.infer<typeof radarRadiusSchema>;
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
-export const displayNameSchema = textSchema(LIMITS.displayName.max, LIMITS.displayName.min).regex(
-  /^[^\p{Cc}\u202a-\u202e\u2066-\u2069]*$/u,
-  'Must be one line of plain text',
-);
+export const displayNameSchema = createNameSchema(LIMITS.displayName);
 const timeOfDaySchema = z.iso.time({ precision: -1 });
 
 /** All that one user ever learns of another's account. */

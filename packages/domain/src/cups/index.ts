@@ -1,0 +1,3 @@
+export * from './contracts.ts';
+export * from './period.ts';
+export * from './standing.ts';
