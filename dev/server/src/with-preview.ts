@@ -1,4 +1,5 @@
 /** `npm run dev` */
+import { startContentFetch } from './background-fetch.ts';
 import { startExpo } from './expo.ts';
 import { startForDevelopment } from './start.ts';
 import { freePort, onInterrupt, runCommand } from './startup.ts';
@@ -6,8 +7,9 @@ import { freePort, onInterrupt, runCommand } from './startup.ts';
 await runCommand(async () => {
   const appPort = await freePort(Number(process.env.APP_PORT ?? 8081), 'APP_PORT');
   const appUrl = `http://localhost:${appPort}`;
-  const { app, url } = await startForDevelopment({ PUBLIC_URL: appUrl, ...process.env });
+  const { app, url, settings } = await startForDevelopment({ PUBLIC_URL: appUrl, ...process.env });
   onInterrupt(() => app.close());
+  startContentFetch(process.env, settings);
   console.log(`App:         ${appUrl} (the first page takes a moment to bundle)`);
   startExpo('dev/browser', ['--web', '--localhost', '--port', String(appPort)], {
     EXPO_PUBLIC_API_URL: url,
