@@ -13,18 +13,16 @@ export const askToDiscard = () =>
     destructive: true,
   });
 
-/** Asks before a form with unsaved changes closes. Call the returned function once it has been saved. */
-export function useConfirmLeaving(hasChanges: boolean): () => void {
+/** Calls `confirmDiscard` before a screen with unsaved changes closes. Call the returned function after a save. */
+export function useConfirmLeaving(hasChanges: boolean, confirmDiscard = askToDiscard): () => void {
   const navigation = useNavigation();
   const isSaved = useRef(false);
   usePreventRemove(hasChanges, ({ data }) => {
-    const leave = () => {
-      navigation.dispatch(data.action);
-    };
-    if (isSaved.current) leave();
+    const closeScreen = () => navigation.dispatch(data.action);
+    if (isSaved.current) closeScreen();
     else
-      void askToDiscard().then((confirmed) => {
-        if (confirmed) leave();
+      void confirmDiscard().then((isConfirmed) => {
+        if (isConfirmed) closeScreen();
       });
   });
   return () => {
