@@ -65,11 +65,23 @@ test('a failed comment keeps its text, also after a restart', async ({ feed: { p
   );
   await openComments(page);
   await submitComment(page, 'Is it still there?');
-  await expect(page.getByText('Your comment was not sent')).toBeVisible();
+  await expect(page.getByRole('alert')).toContainText('No connection to Kievit.');
 
   await page.reload();
   await openComments(page);
   await expect(page.getByRole('dialog')).toContainText(/Not sent.*Is it still there\?/);
+});
+
+test('a comment that fails after the sheet closed raises a toast', async ({ feed: { page } }) => {
+  await openComments(page);
+  await expect(page.getByText('No comments yet')).toBeVisible();
+  await page.route('**/comments', async (route) => {
+    await page.getByRole('dialog').waitFor({ state: 'detached' });
+    await route.abort();
+  });
+  await submitComment(page, 'Lovely');
+  await button(page, 'Close').click();
+  await expect(page.getByText('Your comment was not sent')).toBeVisible();
 });
 
 test('a retry after a lost response posts the comment once', async ({

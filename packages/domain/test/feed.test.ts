@@ -11,7 +11,6 @@ import {
   MAX_GROUPS_PER_FRIEND_DAY,
   sortBestFirst,
   summarizeOuting,
-  type BatchCursor,
   type FeedItem,
   type FetchFeedPage,
 } from '../src/feed/index.ts';
@@ -184,10 +183,7 @@ describe('fetchFeedBatch', () => {
     };
   }
 
-  async function fetchAllBatches(
-    feed: FeedItem[],
-    cursor: BatchCursor = FIRST_BATCH_CURSOR,
-  ): Promise<FeedItem[][]> {
+  async function fetchAllBatches(feed: FeedItem[], cursor = FIRST_BATCH_CURSOR): Promise<FeedItem[][]> {
     const { items, next } = await fetchFeedBatch(createFakeFetch(feed), cursor);
     return next ? [items, ...(await fetchAllBatches(feed, next))] : [items];
   }

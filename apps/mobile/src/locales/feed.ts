@@ -42,7 +42,7 @@ export const feed = defineTexts({
     empty: {
       noFriends: {
         title: 'Birding is better together',
-        text: 'Add friends, and what they see shows up here.',
+        text: 'Add a few friends, and the birds that they see show up here.',
       },
       all: { title: 'All quiet out there', text: 'As soon as a friend shares a sighting, it shows up here.' },
       highlights: {

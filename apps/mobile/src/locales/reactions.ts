@@ -6,7 +6,6 @@ export const reactions = defineTexts({
     likes: {
       title: 'Likes',
       open: 'Who liked {{species}}: {{total}}',
-      count_zero: 'No likes yet',
       count_one: '{{count, number}} like',
       count_other: '{{count, number}} likes',
       empty: { title: 'No likes yet', text: 'Tap the heart to be the first.' },
@@ -36,7 +35,6 @@ export const reactions = defineTexts({
     likes: {
       title: 'Likes',
       open: 'Wie {{species}} leuk vindt: {{total}}',
-      count_zero: 'Nog geen likes',
       count_one: '{{count, number}} like',
       count_other: '{{count, number}} likes',
       empty: { title: 'Nog geen likes', text: 'Tik op het hartje en wees de eerste.' },

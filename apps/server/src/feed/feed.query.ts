@@ -1,24 +1,36 @@
 import type { FeedFilter, FeedItem, FeedQuery, ReactionCounts } from '@kievit/domain/feed';
 import { empty, raw, sql, type Sql } from '../database/database.ts';
-import { olderThan } from '../http/paging.ts';
+import { decodeCursor, timeAndIdKey } from '../http/paging.ts';
 import { buildReactionCountColumns } from '../reactions/reactions.query.ts';
 import { selectSightings } from '../sightings/sighting.view.ts';
-import { FEED_SIGHTINGS, isWished, selectFollowedIds } from './feed-sources.ts';
+import {
+  FEED_SIGHTINGS,
+  isWished,
+  OBSERVED_UTC_COLUMN,
+  selectFollowedIds,
+  toUtcTimestamp,
+} from './feed-sources.ts';
 import { selectFirstKind } from './first-sighting.ts';
 
 export type FeedColumns = ReactionCounts & Pick<FeedItem, 'first'>;
 
-/** Each source has its own index on (user_id, observed_at, id), so a scan never skips rows. */
+const SAMPLE_FRIEND_COUNT = raw('4');
+
+/** Each source has its own index on (user_id, observed_utc, id), so a scan never skips rows. */
 const SOURCE_BY_FILTER: Record<FeedFilter, Sql> = {
   all: FEED_SIGHTINGS,
   photo: sql`${FEED_SIGHTINGS} AND photo_id IS NOT NULL`,
-  highlights: sql`SELECT id, user_id, observed_at FROM feed_highlight`,
+  highlights: sql`SELECT id, user_id, ${OBSERVED_UTC_COLUMN} FROM feed_highlight`,
 };
 
 /** `rowCount` is inlined: with a LIMIT parameter PostgreSQL would plan every execution again. */
-const takeNewest = (rowCount: number) => raw(`ORDER BY observed_at DESC, id DESC LIMIT ${rowCount}`);
+const takeNewest = (rowCount: number) => raw(`ORDER BY observed_utc DESC, id DESC LIMIT ${rowCount}`);
 
-const SAMPLE_FRIEND_COUNT = raw('4');
+function buildCursorCondition(cursor: string | undefined): Sql {
+  if (!cursor) return sql`true`;
+  const [observedAt, id] = decodeCursor(cursor, timeAndIdKey);
+  return sql`(observed_utc, id) < (${toUtcTimestamp(observedAt)}, ${id}::uuid)`;
+}
 
 /**
  * Selects `query.limit + 1` rows by a k-way merge whose cost is independent of history and page depth:
@@ -30,22 +42,22 @@ const SAMPLE_FRIEND_COUNT = raw('4');
  */
 export function buildFeedQuery(viewerId: string, query: FeedQuery): Sql {
   const rowCount = query.limit + 1;
-  const since = sql`${query.since ? new Date(query.since) : '-infinity'}::timestamptz`;
-  const isAfterCursor = olderThan(query.cursor, sql`observed_at, id`);
+  const since = query.since ? toUtcTimestamp(query.since) : sql`'-infinity'::timestamp`;
+  const isAfterCursor = buildCursorCondition(query.cursor);
 
   const scanFriend = (lowerBound: Sql, limit: number) => sql`LATERAL (
-    SELECT id, observed_at FROM (${SOURCE_BY_FILTER[query.filter]}) candidate
-    WHERE candidate.user_id = friend.user_id AND observed_at >= ${lowerBound} AND ${isAfterCursor}
+    SELECT id, observed_utc FROM (${SOURCE_BY_FILTER[query.filter]}) candidate
+    WHERE candidate.user_id = friend.user_id AND observed_utc >= ${lowerBound} AND ${isAfterCursor}
     ${takeNewest(limit)})`;
   // Once `table` holds a full page, no row older than its oldest can be on the page.
   const selectLowerBound = (table: string) => sql`(
-    SELECT CASE WHEN count(*) = ${rowCount} THEN min(observed_at) ELSE ${since} END FROM ${raw(table)})`;
+    SELECT CASE WHEN count(*) = ${rowCount} THEN min(observed_utc) ELSE ${since} END FROM ${raw(table)})`;
 
   const unionWishBirds = sql`
     UNION
-    SELECT id, observed_at FROM (${FEED_SIGHTINGS}) candidate
+    SELECT id, observed_utc FROM (${FEED_SIGHTINGS}) candidate
     WHERE user_id = ANY (ARRAY(SELECT user_id FROM followed)) AND ${isWished(viewerId, sql`species_id`)}
-      AND observed_at >= ${selectLowerBound('merged')} AND ${isAfterCursor}`;
+      AND observed_utc >= ${selectLowerBound('merged')} AND ${isAfterCursor}`;
 
   return sql`
     WITH followed (user_id) AS (${selectFollowedIds(viewerId, query.friendIds)}),

@@ -1,11 +1,11 @@
 import type { FeedItem } from '@kievit/domain/feed';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { LikeButton } from '@/components/reactions/LikeButton';
 import type { OpenReactionSheet } from '@/components/reactions/useReactionSheet';
 import { Button, Icon, Row, Text, Touchable } from '@/components/ui';
 import { openSightingForm } from '@/lib/open-sighting-form';
-import { space, TOUCH_TARGET } from '@/theme';
+import { space } from '@/theme';
 import { useSightingTexts } from './useSightingTexts';
 
 export function FeedCardActions({ item, onOpenSheet }: { item: FeedItem; onOpenSheet: OpenReactionSheet }) {
@@ -16,17 +16,15 @@ export function FeedCardActions({ item, onOpenSheet }: { item: FeedItem; onOpenS
   return (
     <Row wrap gap={0} style={styles.actions}>
       <LikeButton sighting={item} counts={item} />
-      <View style={styles.likeCountSlot}>
-        {likeCount > 0 && (
-          <Touchable
-            label={t('reactions:likes.open', { species, total: likeCount })}
-            onPress={() => onOpenSheet({ sighting: item, content: 'likes' })}
-            style={styles.counter}
-          >
-            <Text type="label">{t('reactions:likes.count', { count: likeCount })}</Text>
-          </Touchable>
-        )}
-      </View>
+      {likeCount > 0 && (
+        <Touchable
+          label={t('reactions:likes.open', { species, total: likeCount })}
+          onPress={() => onOpenSheet({ sighting: item, content: 'likes' })}
+          style={[styles.counter, styles.likeCount]}
+        >
+          <Text type="label">{t('reactions:likes.count', { count: likeCount })}</Text>
+        </Touchable>
+      )}
       <Touchable
         label={t('reactions:comments.open', { species, total: commentCount })}
         onPress={() => onOpenSheet({ sighting: item, content: 'comments' })}
@@ -49,8 +47,7 @@ export function FeedCardActions({ item, onOpenSheet }: { item: FeedItem; onOpenS
 
 const styles = StyleSheet.create({
   actions: { paddingLeft: 4, paddingRight: space.gap, paddingVertical: 2 },
-  // Reserved while empty, so that a first like does not move the comment button.
-  likeCountSlot: { minWidth: TOUCH_TARGET + space.gutter, paddingRight: space.grid },
-  counter: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  likeCount: { paddingLeft: 0, paddingRight: space.grid },
+  counter: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingLeft: space.grid },
   seenItToo: { marginLeft: 'auto' },
 });

@@ -1,27 +1,42 @@
 import { RARE_FROM } from '@kievit/domain';
 import type { FeedItem } from '@kievit/domain/feed';
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RarityBadge } from '@/components/species/RarityBadge';
+import { useRarityLabel } from '@/components/species/RarityBadge';
 import { Row, Tag } from '@/components/ui';
 import { useSpecies } from '@/hooks/useCatalogue';
 import { useLifeList } from '@/hooks/useLists';
 import { useWishedIds } from '@/hooks/useWishes';
+import { rarityFill } from '@/theme';
 
-export function FeedMarks({ item: { speciesId, first } }: { item: FeedItem }) {
+export type FeedMark = ComponentProps<typeof Tag>;
+
+export function useFeedMarks({ speciesId, first }: FeedItem): FeedMark[] {
   const { t } = useTranslation(['feed', 'species']);
   const species = useSpecies(speciesId);
-  const isRare = species.rarity >= RARE_FROM.nearby;
+  const rarityLabel = useRarityLabel(species);
   const isWished = useWishedIds().has(speciesId);
   const isNeverSeen = useLifeList()?.has(speciesId) === false;
-  if (!isRare && !first && !isWished && !isNeverSeen) return null;
 
+  const marks: FeedMark[] = [];
+  if (species.rarity >= RARE_FROM.nearby)
+    marks.push({ label: rarityLabel, fill: rarityFill(species.rarity) });
+  if (first === 'life')
+    marks.push({ label: t('first.life'), icon: 'crown', fill: 'sand', color: 'amberText' });
+  if (first === 'year')
+    marks.push({ label: t('first.year'), icon: 'calendar', fill: 'mint', color: 'success' });
+  if (isWished) marks.push({ label: t('species:wishBird'), icon: 'star', fill: 'cream', color: 'amberText' });
+  if (isNeverSeen) marks.push({ label: t('species:neverSeen'), icon: 'sparkle', color: 'azureText' });
+  return marks;
+}
+
+export function FeedMarks({ marks }: { marks: FeedMark[] }) {
+  if (marks.length === 0) return null;
   return (
     <Row wrap gap={4}>
-      {isRare && <RarityBadge species={species} />}
-      {first === 'life' && <Tag icon="crown" label={t('first.life')} fill="sand" color="amberText" />}
-      {first === 'year' && <Tag icon="calendar" label={t('first.year')} fill="mint" color="success" />}
-      {isWished && <Tag icon="star" label={t('species:wishBird')} fill="cream" color="amberText" />}
-      {isNeverSeen && <Tag icon="sparkle" label={t('species:neverSeen')} color="azureText" />}
+      {marks.map((mark) => (
+        <Tag key={mark.label} {...mark} />
+      ))}
     </Row>
   );
 }

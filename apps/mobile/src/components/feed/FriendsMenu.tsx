@@ -1,10 +1,11 @@
 import { appPaths } from '@kievit/domain';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card, CountBadge, IconTile, Text, Touchable } from '@/components/ui';
 import { useIncomingRequestCount } from '@/hooks/useFriendRequests';
 import { space } from '@/theme';
+import { useIsCompact } from './useIsCompact';
 
 const ENTRIES = [
   { name: 'requests', path: appPaths.friendRequests, icon: 'addPerson', fill: 'sky' },
@@ -12,15 +13,11 @@ const ENTRIES = [
   { name: 'cups', path: '/cups', icon: 'trophy', fill: 'coral' },
 ] as const;
 
-/** Below this window width, divided by the font scale, labels no longer fit beside their icons. */
-const INLINE_LABEL_MIN_WIDTH = 350;
-
 /** The entries share one row, which keeps the first feed card on screen. */
 export function FriendsMenu() {
   const { t } = useTranslation(['feed', 'common']);
   const requestCount = useIncomingRequestCount();
-  const { width, fontScale } = useWindowDimensions();
-  const hasInlineLabels = width / fontScale >= INLINE_LABEL_MIN_WIDTH;
+  const isCompact = useIsCompact();
 
   return (
     <Card fill="cream" style={styles.menu}>
@@ -32,7 +29,7 @@ export function FriendsMenu() {
             key={name}
             label={count > 0 ? t('common:withNew', { label, count }) : label}
             onPress={() => router.push(path)}
-            style={[styles.entry, hasInlineLabels && styles.inlineEntry]}
+            style={[styles.entry, !isCompact && styles.inlineEntry]}
           >
             <View>
               <IconTile icon={icon} fill={fill} />

@@ -6,7 +6,7 @@ import { LikeButton } from '@/components/reactions/LikeButton';
 import { Column, Row, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { colors, radius, space } from '@/theme';
-import { FeedMarks } from './FeedMarks';
+import { FeedMarks, useFeedMarks } from './FeedMarks';
 import { SightingLink } from './SightingLink';
 import { joinDetails, useSightingTexts } from './useSightingTexts';
 
@@ -14,6 +14,7 @@ export function OutingRow({ item, hasPlace }: { item: FeedItem; hasPlace: boolea
   const { t } = useTranslation('reactions');
   const format = useFormat();
   const { speciesName, countText, placeText } = useSightingTexts(item);
+  const marks = useFeedMarks(item);
   const details = joinDetails([
     format.time(item.observedAt),
     hasPlace ? placeText : null,
@@ -24,11 +25,11 @@ export function OutingRow({ item, hasPlace }: { item: FeedItem; hasPlace: boolea
 
   return (
     <Row gap={0} style={styles.row}>
-      <SightingLink sighting={item} style={styles.link}>
+      <SightingLink sighting={item} marks={marks} style={styles.link}>
         <SightingPicture sighting={item} size={64} />
         <Column grow gap={4}>
           <Text type="bird">{speciesName}</Text>
-          <FeedMarks item={item} />
+          <FeedMarks marks={marks} />
           <Text type="secondary" color="quiet">
             {details}
           </Text>

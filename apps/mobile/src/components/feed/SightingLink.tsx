@@ -2,18 +2,28 @@ import { appPaths, type Sighting } from '@kievit/domain';
 import { router } from 'expo-router';
 import { Touchable, type TouchableProps } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
+import type { FeedMark } from './FeedMarks';
 import { joinDetails, useSightingTexts } from './useSightingTexts';
 
-type SightingLinkProps = Pick<TouchableProps, 'style' | 'children'> & { sighting: Sighting };
+type SightingLinkProps = Pick<TouchableProps, 'style' | 'children'> & {
+  sighting: Sighting;
+  marks?: FeedMark[];
+};
 
 /** Opens the detail screen. A screen reader skips the children, so the hint repeats their content. */
-export function SightingLink({ sighting, ...touchable }: SightingLinkProps) {
+export function SightingLink({ sighting, marks = [], ...touchable }: SightingLinkProps) {
   const { accessibilityLabel, countText, placeText } = useSightingTexts(sighting);
   const age = useFormat().age(sighting.observedAt);
   return (
     <Touchable
       label={accessibilityLabel}
-      accessibilityHint={joinDetails([countText, placeText, age, sighting.note])}
+      accessibilityHint={joinDetails([
+        ...marks.map(({ label }) => label),
+        countText,
+        placeText,
+        age,
+        sighting.note,
+      ])}
       onPress={() => router.push(appPaths.sighting(sighting.id))}
       {...touchable}
     />

@@ -3,11 +3,14 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { SightingPicture } from '@/components/photos/SightingPicture';
 import { Column, Icon, Row, Text } from '@/components/ui';
 import { radius, space } from '@/theme';
-import { FeedMarks } from './FeedMarks';
+import { FeedMarks, useFeedMarks } from './FeedMarks';
 import { SightingLink } from './SightingLink';
+import { useIsCompact } from './useIsCompact';
 import { useSightingTexts } from './useSightingTexts';
 
-const THUMBNAIL_SIZE = 112;
+const THUMBNAIL_SIZE = { regular: 112, compact: 84 };
+/** Dutch names are long compounds; in the large type a longer word would break mid-word. */
+const LARGE_TYPE_MAX_WORD_LENGTH = 16;
 const WIDE_PHOTO_HEIGHT_RATIO = 0.62;
 
 interface SightingSummaryProps {
@@ -18,10 +21,13 @@ interface SightingSummaryProps {
 
 export function SightingSummary({ item, hasPlace, hasWidePhoto }: SightingSummaryProps) {
   const { speciesName, countText, placeText } = useSightingTexts(item);
+  const marks = useFeedMarks(item);
   const { width } = useWindowDimensions();
+  const isCompact = useIsCompact();
+  const hasLongWord = speciesName.split(/[ -]/).some((word) => word.length > LARGE_TYPE_MAX_WORD_LENGTH);
 
   return (
-    <SightingLink sighting={item} style={styles.summary}>
+    <SightingLink sighting={item} marks={marks} style={styles.summary}>
       {hasWidePhoto && (
         <SightingPicture
           sighting={item}
@@ -31,11 +37,11 @@ export function SightingSummary({ item, hasPlace, hasWidePhoto }: SightingSummar
       )}
       <Row gap={10} align="flex-start">
         <Column grow gap={6}>
-          <Text type="birdLarge">
+          <Text type={isCompact || hasLongWord ? 'bird' : 'birdLarge'}>
             {speciesName}
             {countText !== null && <Text color="quiet"> {countText}</Text>}
           </Text>
-          <FeedMarks item={item} />
+          <FeedMarks marks={marks} />
           {item.note !== '' && (
             <Text type="note" numberOfLines={2}>
               {item.note}
@@ -50,7 +56,13 @@ export function SightingSummary({ item, hasPlace, hasWidePhoto }: SightingSummar
             </Row>
           )}
         </Column>
-        {!hasWidePhoto && <SightingPicture sighting={item} size={THUMBNAIL_SIZE} style={styles.picture} />}
+        {!hasWidePhoto && (
+          <SightingPicture
+            sighting={item}
+            size={isCompact ? THUMBNAIL_SIZE.compact : THUMBNAIL_SIZE.regular}
+            style={styles.picture}
+          />
+        )}
       </Row>
     </SightingLink>
   );

@@ -1,5 +1,5 @@
 import type { Person } from '@kievit/domain';
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Avatar } from '@/components/people/Avatar';
@@ -27,8 +27,7 @@ export function CommentFrame({
   text,
   actions,
   onAuthorPress,
-  children,
-}: PropsWithChildren<CommentFrameProps>) {
+}: CommentFrameProps) {
   const { t } = useTranslation('reactions');
   return (
     <Card style={styles.card}>
@@ -47,12 +46,9 @@ export function CommentFrame({
         </Touchable>
         {actions}
       </Row>
-      <Column gap={8} align="flex-start" style={styles.body}>
-        <Text selectable style={styles.text}>
-          {text}
-        </Text>
-        {children}
-      </Column>
+      <Text selectable style={styles.body}>
+        {text}
+      </Text>
     </Card>
   );
 }
@@ -62,5 +58,4 @@ const styles = StyleSheet.create({
   author: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: AVATAR_GAP },
   name: { flexShrink: 1 },
   body: { paddingTop: 2, paddingLeft: AVATAR_SIZE + AVATAR_GAP, paddingRight: space.grid },
-  text: { alignSelf: 'stretch' },
 });

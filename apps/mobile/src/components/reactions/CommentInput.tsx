@@ -7,6 +7,7 @@ import { colors, fonts, space } from '@/theme';
 
 interface CommentInputProps {
   value: string;
+  sendErrorText: string | undefined;
   onChangeText: (text: string) => void;
   onSubmit: (text: string) => void;
 }
@@ -14,16 +15,18 @@ interface CommentInputProps {
 const INPUT_HEIGHT = 48;
 
 /** Has no `maxLength`, which would silently truncate pasted text. */
-export function CommentInput({ value, onChangeText, onSubmit }: CommentInputProps) {
+export function CommentInput({ value, sendErrorText, onChangeText, onSubmit }: CommentInputProps) {
   const { t } = useTranslation('reactions');
   const validText = commentTextSchema.safeParse(value).data;
   const { length } = value.trim();
 
   return (
     <Column gap={4} style={styles.dock}>
-      {length > LIMITS.commentLength && (
-        <ErrorLine>{t('comments.tooLong', { length, max: LIMITS.commentLength })}</ErrorLine>
-      )}
+      <ErrorLine>
+        {length > LIMITS.commentLength
+          ? t('comments.tooLong', { length, max: LIMITS.commentLength })
+          : sendErrorText}
+      </ErrorLine>
       <Row align="flex-end">
         <TextInput
           multiline

@@ -5,6 +5,7 @@ import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReportSheet } from '@/components/safety/ReportSheet';
 import { EmptyState, PagedList } from '@/components/ui';
+import { errorText } from '@/lib/error-text';
 import { CommentInput } from './CommentInput';
 import { PostedCommentCard } from './PostedCommentCard';
 import { UnsentCommentCard } from './UnsentCommentCard';
@@ -20,7 +21,7 @@ type CommentRow = Comment | UnsentComment;
 
 export function CommentThread({ sighting, onPersonPress }: CommentThreadProps) {
   const { t } = useTranslation('reactions');
-  const { query, draft, submitComment, sendComment, removeComment } = useComments(sighting.id);
+  const { query, draft, sendError, submitComment, sendComment, removeComment } = useComments(sighting.id);
   const [reportSubject, setReportSubject] = useState<{ kind: 'comment'; id: string } | null>(null);
   const listRef = useRef<FlashListRef<CommentRow>>(null);
 
@@ -36,6 +37,7 @@ export function CommentThread({ sighting, onPersonPress }: CommentThreadProps) {
     requestAnimationFrame(() => listRef.current?.scrollToEnd({ animated: true }));
   }
 
+  const hasUnsentRow = rows.some((row) => !('author' in row));
   const cardProps = { observerId: sighting.userId, onAuthorPress: onPersonPress };
   return (
     <>
@@ -65,7 +67,12 @@ export function CommentThread({ sighting, onPersonPress }: CommentThreadProps) {
           )
         }
       />
-      <CommentInput value={draft.text} onChangeText={draft.setText} onSubmit={handleSubmit} />
+      <CommentInput
+        value={draft.text}
+        sendErrorText={sendError && hasUnsentRow ? errorText(sendError) : undefined}
+        onChangeText={draft.setText}
+        onSubmit={handleSubmit}
+      />
       <ReportSheet subject={reportSubject} onClose={() => setReportSubject(null)} />
     </>
   );

@@ -7,7 +7,7 @@ import { Avatar } from '@/components/people/Avatar';
 import { Icon, Row, Text, Touchable } from '@/components/ui';
 import { useSpecies } from '@/hooks/useCatalogue';
 import { useFormat } from '@/hooks/useFormat';
-import { colors, radius, space } from '@/theme';
+import { colors, space } from '@/theme';
 import { LikeButton } from './LikeButton';
 import { getReactionsQueryOptions } from './reactions-query';
 import { ReactionSheet } from './ReactionSheet';
@@ -24,7 +24,8 @@ const NO_REACTIONS: Reactions = { liked: false, likeCount: 0, commentCount: 0, r
 /** The like and comment row of the detail screen. Renders nothing for a private or unsynced sighting. */
 export function SightingReactions({ sighting, showComments }: SightingReactionsProps) {
   const { t } = useTranslation('reactions');
-  const species = useFormat().species(useSpecies(sighting.speciesId));
+  const format = useFormat();
+  const species = format.species(useSpecies(sighting.speciesId));
   const isShared = sighting.syncState === 'synced' && sighting.visibility !== 'private';
   const { data: reactions } = useQuery({ ...getReactionsQueryOptions(sighting.id), enabled: isShared });
   const { openSheet, sheetProps } = useReactionSheet(
@@ -50,7 +51,7 @@ export function SightingReactions({ sighting, showComments }: SightingReactionsP
             </Row>
           )}
           <Text type="label" style={styles.label}>
-            {reactions ? t('likes.count', { count: counts.likeCount }) : t('likes.title')}
+            {counts.likeCount > 0 ? format.number(counts.likeCount) : t('likes.title')}
           </Text>
         </Touchable>
       </Row>
@@ -72,8 +73,8 @@ export function SightingReactions({ sighting, showComments }: SightingReactionsP
 const AVATAR_OVERLAP = 9;
 
 const styles = StyleSheet.create({
-  bar: { minHeight: 52, borderRadius: radius.card, backgroundColor: colors.card },
-  likes: { flexGrow: 1.4, paddingHorizontal: 4 },
+  bar: { minHeight: 52, borderTopWidth: 1, borderTopColor: colors.hairline },
+  likes: { flexGrow: 1.1, paddingHorizontal: 4 },
   button: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
   comments: {
     justifyContent: 'center',

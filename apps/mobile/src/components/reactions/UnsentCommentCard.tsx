@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Text } from '@/components/ui';
+import { IconButton, Text } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
 import { CommentFrame } from './CommentFrame';
 import { DeleteCommentButton } from './DeleteCommentButton';
@@ -21,7 +21,7 @@ export function UnsentCommentCard({
   onRetry,
   onDelete,
 }: UnsentCommentCardProps) {
-  const { t } = useTranslation(['reactions', 'common']);
+  const { t } = useTranslation('reactions');
   const { id, displayName, avatarId } = useMe();
   const author = { id, avatarId, displayName: displayName ?? '' };
   const isSending = useIsSending(comment.id);
@@ -47,16 +47,12 @@ export function UnsentCommentCard({
           {t('comments.notSent')}
         </Text>
       }
-      actions={<DeleteCommentButton authorName={author.displayName} onConfirm={onDelete} />}
-    >
-      <Button
-        small
-        look="soft"
-        icon="refresh"
-        label={t('common:retry')}
-        aria-label={t('comments.retry')}
-        onPress={onRetry}
-      />
-    </CommentFrame>
+      actions={
+        <>
+          <IconButton icon="refresh" look="sky" size={34} label={t('comments.retry')} onPress={onRetry} />
+          <DeleteCommentButton authorName={author.displayName} onConfirm={onDelete} />
+        </>
+      }
+    />
   );
 }

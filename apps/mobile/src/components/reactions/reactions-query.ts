@@ -1,5 +1,5 @@
 import type { ReactionCounts, Reactions } from '@kievit/domain/feed';
-import { queryOptions } from '@tanstack/react-query';
+import { noop, queryOptions } from '@tanstack/react-query';
 import { updateFeedCounts } from '@/components/feed/feed-query';
 import { fetchReactions } from '@/services/api/reactions';
 import { keptOffline, queryClient } from '@/services/query-client';
@@ -30,5 +30,6 @@ export function setCachedReactions(sightingId: string, changes: ReactionCounts &
 export async function refetchReactions(sightingId: string): Promise<void> {
   const options = getReactionsQueryOptions(sightingId);
   await queryClient.cancelQueries({ queryKey: options.queryKey });
-  await queryClient.prefetchQuery(options);
+  // After a failure, the cached counts remain until the next fetch.
+  await queryClient.query(options).catch(noop);
 }

@@ -69,7 +69,7 @@ export function useComments(sightingId: string) {
     void refetchReactions(sightingId);
   }
 
-  const { mutate: sendComment } = useMutation({
+  const { mutate: sendComment, error: sendError } = useMutation({
     mutationKey: SEND_MUTATION_KEY,
     scope: { id: 'comments' },
     mutationFn: (comment: UnsentComment) => createComment(sightingId, comment),
@@ -78,9 +78,12 @@ export function useComments(sightingId: string) {
       draft.removeUnsent(comment.id);
       refetchCommentsAndCount();
     },
-    // The sheet may be closed by now, so the toast has to say what failed.
-    onError: (error) =>
-      showToast({ text: t('comments.sendFailed'), detail: errorText(error), tone: 'error' }),
+    onError: (error) => {
+      // An open sheet displays `sendError` itself.
+      const isSheetOpen = queryClient.getQueryCache().find({ queryKey, type: 'active' }) !== undefined;
+      if (!isSheetOpen)
+        showToast({ text: t('comments.sendFailed'), detail: errorText(error), tone: 'error' });
+    },
     meta: { showsOwnError: true },
   });
 
@@ -101,5 +104,5 @@ export function useComments(sightingId: string) {
     draft.submitText(comment);
   }
 
-  return { query, draft, submitComment, sendComment, removeComment };
+  return { query, draft, sendError, submitComment, sendComment, removeComment };
 }

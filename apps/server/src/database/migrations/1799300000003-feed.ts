@@ -21,9 +21,13 @@ export class Feed1799300000003 extends SqlMigration {
     CREATE INDEX comment_by_sighting ON comment (sighting_id, created_at, id);
     CREATE INDEX comment_by_user ON comment (user_id);
 
-    CREATE INDEX sighting_in_feed ON sighting (user_id, observed_at, id) INCLUDE (species_id)
+    -- The time key is an expression so that no other index matches the feed's range conditions. On the bare
+    -- column, the planner can underestimate sighting_by_user_species and read a friend's whole history.
+    CREATE INDEX sighting_in_feed
+      ON sighting (user_id, (observed_at AT TIME ZONE 'UTC'), id) INCLUDE (observed_at, species_id)
       WHERE source = 'app' AND visibility <> 'private' AND hidden_at IS NULL;
-    CREATE INDEX sighting_in_photo_feed ON sighting (user_id, observed_at, id)
+    CREATE INDEX sighting_in_photo_feed
+      ON sighting (user_id, (observed_at AT TIME ZONE 'UTC'), id) INCLUDE (observed_at)
       WHERE source = 'app' AND visibility <> 'private' AND hidden_at IS NULL AND photo_id IS NOT NULL;
 
     -- Feed sightings that are a lifer or have rarity >= 3. Both depend on other rows, which rules out a
@@ -43,7 +47,8 @@ export class Feed1799300000003 extends SqlMigration {
       observed_at timestamptz(3) NOT NULL,
       species_id text COLLATE "C" NOT NULL
     );
-    CREATE INDEX feed_highlight_by_user ON feed_highlight (user_id, observed_at, id);
+    CREATE INDEX feed_highlight_by_user
+      ON feed_highlight (user_id, (observed_at AT TIME ZONE 'UTC'), id) INCLUDE (observed_at);
     CREATE INDEX feed_highlight_by_species ON feed_highlight (species_id, user_id);
 
     -- Every lookup is an id array or a correlated subquery, so that the cached plan uses indexes
