@@ -76,7 +76,7 @@ export class Feed1799300000003 extends SqlMigration {
               AND s.visibility <> 'private' AND s.hidden_at IS NULL
             ORDER BY s.observed_at, s.created_at, s.id LIMIT 1))
         INTO old_lifer_ids, new_lifer_ids
-        FROM (SELECT DISTINCT user_id, species_id FROM changed) pair
+        FROM (SELECT DISTINCT user_id, species_id FROM changed WHERE visibility <> 'private' AND hidden_at IS NULL) pair
         WHERE pair.species_id <> ALL (rare_species_ids);
 
         DELETE FROM feed_highlight WHERE id = ANY (old_lifer_ids);
