@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Page, Sighting } from '@kievit/domain';
+import { addDays, amsterdamDay, type Page, type Sighting } from '@kievit/domain';
 import { BUNDLED_SPECIES } from '@kievit/domain/catalogue';
 import { buildImportRequest, readImportFile, type ImportBatch } from '@kievit/domain/imports';
 import { parse } from 'csv-parse/sync';
@@ -146,6 +146,18 @@ describe('ZIP export', () => {
     const photoFiles = app.get(PhotoFiles);
     await photoFiles.remove(photoFiles.pathOf(anna.id, id));
     expect((await downloadArchive(anna)).readJson('photos.json')).toMatchObject([{ id }]);
+  });
+
+  it("contains the caller's cups with their score", async () => {
+    const anna = await api.signUp();
+    const today = amsterdamDay(clock.now());
+    const cup = { name: 'Winter cup', type: 'mostSpecies', startDate: today, endDate: addDays(today, 7) };
+    await anna.post('/cups', { ...cup, inviteeIds: [] });
+    await anna.log();
+    const { readJson } = await downloadArchive(anna);
+    expect(readJson('cups.json')).toMatchObject([
+      { ...cup, score: 1, pointsBySpecies: { [BIRD.greyHeron]: 1 } },
+    ]);
   });
 
   it('contains rows that await mapping', async () => {

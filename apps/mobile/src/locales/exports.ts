@@ -28,7 +28,7 @@ export const exports = defineTexts({
   nl: {
     title: 'Exporteren',
     hero: {
-      title: 'Jouw vogels zijn van jou',
+      title: 'Alles blijft van jou',
       text: 'Maak een kopie wanneer je wilt, en bewaar of verstuur die vanaf je telefoon.',
     },
     csv: {

@@ -9,7 +9,7 @@ export const importsNl: typeof importsEn = {
   sources: {
     recordingSiteA: {
       name: 'Waarneming.nl',
-      hint: 'De CSV-export van je waarnemingen op de website. Ook ObsIdentify bewaart ze daar.',
+      hint: 'De CSV-export van de website, ook voor ObsIdentify.',
       steps: [
         'Log in op Waarneming.nl of Observation.org en open je eigen waarnemingen.',
         'Exporteer ze als CSV. Je soortenlijst kan ook.',
@@ -87,7 +87,7 @@ export const importsNl: typeof importsEn = {
     title: 'Controleer je import',
     otherSource: 'Dit is een bestand van {{source}}, dus zo is het ook gelezen.',
     offline: 'Je bent offline. Nakijken kan nu al, maar voor het importeren heb je verbinding nodig.',
-    sightings: 'Waarnemingen',
+    sightings: 'Te importeren',
     species: 'Soorten',
     firstRows: 'Eerste {{count}} rijen',
     allRows: 'Alle rijen',

@@ -106,11 +106,14 @@ export const EXPORT_SECTIONS: ExportSection[] = [
   },
   {
     fileName: 'cups.json',
-    tables: ['cup', 'cup_member'],
+    tables: ['cup', 'cup_member', 'cup_species'],
     readPages: createSinglePageReader(
       (userId) => sql`
         SELECT c.id, c.name, c.type, c.start_date::text AS "startDate", c.end_date::text AS "endDate",
-          c.owner_id IS NOT DISTINCT FROM m.user_id AS "isOwner", m.status AS "memberStatus"
+          c.owner_id IS NOT DISTINCT FROM m.user_id AS "isOwner", m.status AS "memberStatus",
+          m.joined_at AS "joinedAt", m.score,
+          (SELECT coalesce(json_object_agg(species_id, points), '{}') FROM cup_species
+            WHERE cup_id = m.cup_id AND user_id = m.user_id) AS "pointsBySpecies"
         FROM cup_member m JOIN cup c ON c.id = m.cup_id WHERE m.user_id = ${userId} ORDER BY c.start_date`,
     ),
   },
@@ -162,6 +165,7 @@ export const EXPORT_SECTIONS: ExportSection[] = [
 export const EXCLUDED_TABLES = {
   radar_item: 'A cache of public sightings, derived from sighting',
   feed_highlight: 'An index of feed sightings, derived from sighting',
+  logbook_total: 'Counts per month and year, derived from sighting',
   external_report: 'Describes only radar items from the external feed, which have no user',
   passkey_challenge: 'A single-use authentication nonce',
 };

@@ -21,9 +21,11 @@ const buildSightingPageQuery = (userId: string, keysetCondition: Sql) => sql`
     sp.name_en AS "nameEn", s.observed_at AS "observedAt", s.lat, s.lng, s.cell, s.place_name AS "placeName",
     s.count, s.note, s.photo_id AS "photoId", s.visibility, s.source, s.import_batch_id AS "importBatchId",
     s.created_at AS "createdAt", s.updated_at AS "updatedAt", s.hidden_at AS "hiddenAt"
-  FROM sighting s JOIN species sp ON sp.id = s.species_id
-  WHERE s.user_id = ${userId} ${keysetCondition}
-  ORDER BY s.observed_at, s.id LIMIT ${SIGHTING_PAGE_SIZE}`;
+  FROM (
+    SELECT * FROM sighting s WHERE s.user_id = ${userId} ${keysetCondition}
+    ORDER BY s.observed_at, s.id LIMIT ${SIGHTING_PAGE_SIZE}) s
+  JOIN species sp ON sp.id = s.species_id
+  ORDER BY s.observed_at, s.id`;
 
 /** Yields the user's own sightings, oldest first. */
 export async function* readSightingPages(

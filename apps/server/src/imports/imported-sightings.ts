@@ -8,7 +8,7 @@ import type { ImportBatchEntity } from './import-batch.entity.ts';
 export type MatchedRow = ImportRow & Occurrence;
 
 /** Bounds the size of one statement and the time for which building it blocks the event loop. */
-const INSERT_CHUNK_SIZE = 2500;
+const INSERT_CHUNK_SIZE = 10_000;
 
 export const createMatchedRow = (row: ImportRow, speciesId: string): MatchedRow => ({
   observedAtMs: Date.parse(row.observedAt),
@@ -40,31 +40,38 @@ async function findNewSpeciesIds(tx: Transaction, userId: string, rows: MatchedR
   return newSpecies.map(({ id }) => id);
 }
 
-function createSightingRecord({ speciesId, observedAtMs, lat, lng, count, visibility, ...row }: MatchedRow) {
-  const placeName = row.placeName === '' ? null : (row.placeName ?? null);
-  const note = row.note ?? '';
-  return {
-    speciesId,
-    observedAtMs,
-    count,
-    visibility: visibility === 'private' ? 'private' : 'friends',
-    placeName,
-    note,
-    searchText: searchTextOf({ placeName, note }),
-    ...(lat !== null && lng !== null && storedPosition({ lat, lng })),
-  };
+function compareBySpecies(a: MatchedRow, b: MatchedRow): number {
+  if (a.speciesId === b.speciesId) return 0;
+  return a.speciesId < b.speciesId ? -1 : 1;
 }
 
+/** Passes one array per column, since a statement takes at most 65,535 parameters. */
 async function insertChunk(tx: Transaction, batch: ImportBatchEntity, rows: MatchedRow[], now: Date) {
+  const texts = rows.map(({ placeName, note }) => ({ placeName: placeName ?? null, note: note ?? '' }));
+  const positions = rows.map(({ lat, lng }) =>
+    lat === null || lng === null ? null : storedPosition({ lat, lng }),
+  );
   await tx.rows(sql`
     INSERT INTO sighting (id, user_id, import_batch_id, source, created_at, updated_at, species_id, observed_at,
       count, visibility, place_name, note, search_text, lat, lng, cell, cell_lat, cell_lng)
-    SELECT gen_random_uuid(), ${batch.userId}, ${batch.id}, 'import', ${now}, ${now}, "speciesId",
-      to_timestamp("observedAtMs" / 1000),
-      count, visibility, "placeName", note, "searchText", lat, lng, cell, "cellLat", "cellLng"
-    FROM json_to_recordset(${JSON.stringify(rows.map(createSightingRecord))}::json) AS r(
-      "speciesId" text, "observedAtMs" float8, count smallint, visibility text, "placeName" text, note text,
-      "searchText" text, lat float8, lng float8, cell integer, "cellLat" float8, "cellLng" float8)`);
+    SELECT gen_random_uuid(), ${batch.userId}, ${batch.id}, 'import', ${now}, ${now}, species_id,
+      to_timestamp(observed_at_ms / 1000),
+      count, visibility, nullif(place_name, ''), note, search_text, lat, lng, cell, cell_lat, cell_lng
+    FROM unnest(
+      ${rows.map(({ speciesId }) => speciesId)}::text[],
+      ${rows.map(({ observedAtMs }) => observedAtMs)}::float8[],
+      ${rows.map(({ count }) => count)}::smallint[],
+      ${rows.map(({ visibility }) => (visibility === 'private' ? 'private' : 'friends'))}::text[],
+      ${texts.map(({ placeName }) => placeName)}::text[],
+      ${texts.map(({ note }) => note)}::text[],
+      ${texts.map(searchTextOf)}::text[],
+      ${positions.map((position) => position?.lat)}::float8[],
+      ${positions.map((position) => position?.lng)}::float8[],
+      ${positions.map((position) => position?.cell)}::integer[],
+      ${positions.map((position) => position?.cellLat)}::float8[],
+      ${positions.map((position) => position?.cellLng)}::float8[]
+    ) AS r(species_id, observed_at_ms, count, visibility, place_name, note, search_text,
+      lat, lng, cell, cell_lat, cell_lng)`);
 }
 
 /** Inserts the rows that are not duplicates as sightings of `batch`, with `now` as their `createdAt`. */
@@ -76,6 +83,8 @@ export async function insertUniqueSightings(
 ): Promise<{ insertedCount: number; newSpeciesIds: string[] }> {
   const uniqueRows = removeDuplicates(rows, await findDuplicateCandidates(tx, batch.userId, rows));
   const newSpeciesIds = await findNewSpeciesIds(tx, batch.userId, uniqueRows);
+  // Statement triggers on sighting rescan each species in a chunk. Sorting puts a species in few chunks.
+  uniqueRows.sort(compareBySpecies);
   for (let offset = 0; offset < uniqueRows.length; offset += INSERT_CHUNK_SIZE) {
     await insertChunk(tx, batch, uniqueRows.slice(offset, offset + INSERT_CHUNK_SIZE), now);
   }

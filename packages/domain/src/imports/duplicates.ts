@@ -27,6 +27,12 @@ const getDayKey = ({ speciesId, observedAtMs }: Occurrence) => `${speciesId}|${a
 const hasExactPosition = <Item extends Occurrence>(occurrence: Item): occurrence is Item & LatLng =>
   occurrence.lat !== null && occurrence.lng !== null && !occurrence.isPositionEstimated;
 
+function appendToGroup<Item>(groups: Map<string, Item[]>, key: string, item: Item): void {
+  const group = groups.get(key);
+  if (group) group.push(item);
+  else groups.set(key, [item]);
+}
+
 /** Earth-centred Cartesian coordinates in voxels. Unlike degrees, they are uniform at the poles and at 180°. */
 function toVoxelSpace({ lat, lng }: LatLng) {
   const radius = EARTH_RADIUS_KM / VOXEL_SIZE_KM;
@@ -41,35 +47,46 @@ function toVoxelSpace({ lat, lng }: LatLng) {
 const getNearestIndexes = (coordinate: number) => [Math.round(coordinate) - 1, Math.round(coordinate)];
 
 /** A spatial hash, so that a lookup takes constant time when thousands of rows share a species and minute. */
-class OccurrenceIndex {
-  private readonly minuteKeys = new Set<string>();
+class PositionIndex {
   private readonly positionsByVoxel = new Map<string, LatLng[]>();
 
-  addOccurrence(occurrence: Occurrence & LatLng): void {
-    const minuteKey = getMinuteKey(occurrence);
-    const { x, y, z } = toVoxelSpace(occurrence);
-    const voxelKey = [minuteKey, Math.floor(x), Math.floor(y), Math.floor(z)].join('|');
-    const positions = this.positionsByVoxel.get(voxelKey);
-    if (positions) positions.push(occurrence);
-    else this.positionsByVoxel.set(voxelKey, [occurrence]);
-    this.minuteKeys.add(minuteKey);
+  addPosition(position: LatLng): void {
+    const { x, y, z } = toVoxelSpace(position);
+    appendToGroup(this.positionsByVoxel, `${Math.floor(x)},${Math.floor(y)},${Math.floor(z)}`, position);
   }
 
-  hasDuplicate(occurrence: Occurrence & LatLng): boolean {
-    const minuteKey = getMinuteKey(occurrence);
-    if (!this.minuteKeys.has(minuteKey)) return false;
-    const { x, y, z } = toVoxelSpace(occurrence);
-    const isWithinRadius = (position: LatLng) => distanceKm(position, occurrence) <= DUPLICATE_RADIUS_KM;
+  hasPositionNear(position: LatLng): boolean {
+    const { x, y, z } = toVoxelSpace(position);
+    const isWithinRadius = (other: LatLng) => distanceKm(other, position) <= DUPLICATE_RADIUS_KM;
     for (const xIndex of getNearestIndexes(x)) {
       for (const yIndex of getNearestIndexes(y)) {
         for (const zIndex of getNearestIndexes(z)) {
-          const positions = this.positionsByVoxel.get([minuteKey, xIndex, yIndex, zIndex].join('|'));
-          if (positions?.some(isWithinRadius)) return true;
+          if (this.positionsByVoxel.get(`${xIndex},${yIndex},${zIndex}`)?.some(isWithinRadius)) return true;
         }
       }
     }
     return false;
   }
+}
+
+function groupByMinute<Item extends Occurrence>(occurrences: Item[]): Map<string, Item[]> {
+  const groups = new Map<string, Item[]>();
+  for (const occurrence of occurrences) appendToGroup(groups, getMinuteKey(occurrence), occurrence);
+  return groups;
+}
+
+/** `rows` and `storedPositions` all have the same species and minute. */
+function removeNearbyRows<Row extends LatLng>(rows: Row[], storedPositions: LatLng[] = []): Row[] {
+  if (rows.length === 1 && storedPositions.length === 0) return rows;
+  const index = new PositionIndex();
+  for (const position of storedPositions) index.addPosition(position);
+  const uniqueRows: Row[] = [];
+  for (const row of rows) {
+    if (index.hasPositionNear(row)) continue;
+    index.addPosition(row);
+    uniqueRows.push(row);
+  }
+  return uniqueRows;
 }
 
 function getMatchWindow(row: Occurrence): MatchWindow {
@@ -101,15 +118,11 @@ export function removeDuplicates<Row extends Occurrence>(
   rows: readonly Row[],
   storedSightings: readonly Occurrence[],
 ): Row[] {
-  const uniqueRows: Row[] = [];
-  const index = new OccurrenceIndex();
-  for (const sighting of storedSightings.filter(hasExactPosition)) index.addOccurrence(sighting);
   // Exact rows go first, so that one wins over an inexact row of the same day in any file order.
-  for (const row of rows.filter(hasExactPosition)) {
-    if (index.hasDuplicate(row)) continue;
-    index.addOccurrence(row);
-    uniqueRows.push(row);
-  }
+  const storedByMinute = groupByMinute(storedSightings.filter(hasExactPosition));
+  const uniqueRows: Row[] = [...groupByMinute(rows.filter(hasExactPosition))].flatMap(([minuteKey, group]) =>
+    removeNearbyRows(group, storedByMinute.get(minuteKey)),
+  );
 
   const inexactRows = rows.filter((row) => !hasExactPosition(row));
   if (inexactRows.length === 0) return uniqueRows;

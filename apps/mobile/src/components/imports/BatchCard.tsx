@@ -40,7 +40,6 @@ export function BatchCard({ batch }: { batch: ImportBatch }) {
         <Button
           small
           look="soft"
-          icon="undo"
           label={t('history.undo')}
           aria-label={t('history.undoLabel', { name })}
           busy={isUndoing}
