@@ -40,7 +40,7 @@ it('discards a response that was in flight during the sync', async () => {
   vi.mocked(fetchOwnSightings).mockReturnValue(
     new Promise((resolve) => setTimeout(() => resolve(EMPTY_PAGE), 100)),
   );
-  void queryClient.prefetchInfiniteQuery({ ...logQuery, staleTime: 0 });
+  queryClient.infiniteQuery({ ...logQuery, staleTime: 0 }).catch(() => undefined);
   await cacheSyncedSighting(HERON.id, HERON);
   await vi.advanceTimersByTimeAsync(100);
   expect(fetchOwnSightings).toHaveBeenCalledOnce();

@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
   picture: { position: 'absolute', width: '100%', height: '100%' },
   // A white plate would merge with the white card that overlaps it.
   tintedFrame: { isolation: 'isolate', backgroundColor: colors.cream },
-  plate: { mixBlendMode: 'multiply', paddingTop: TOUCH_TARGET, paddingBottom: space.margin },
+  plate: { mixBlendMode: 'multiply', paddingTop: TOUCH_TARGET + space.grid, paddingBottom: space.margin },
   controls: { position: 'absolute', top: 12, left: 12, right: 14, zIndex: 1, pointerEvents: 'box-none' },
   observer: {
     flexDirection: 'row',
