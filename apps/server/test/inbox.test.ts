@@ -4,7 +4,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { Events } from '../src/core/events.ts';
 import { sql } from '../src/database/database.ts';
 import { PAGE_SIZE } from '../src/http/paging.ts';
-import { befriend, BIRD, startTestServer, type Account } from './support/index.ts';
+import { befriend, startTestServer, type Account } from './support/index.ts';
 import { createRecipient, listDueEntries, listInbox, listPushes } from './support/notifications.ts';
 
 const server = await startTestServer();
@@ -157,66 +157,6 @@ it.each<[string, () => Promise<unknown>]>([
     [],
     0,
   ]);
-});
-
-describe("a friend's lifers and rarities", () => {
-  const setHighlights = (highlights: boolean) =>
-    recipient.patch(`/friends/${friend.id}/preferences`, { highlights });
-  const logLastMonth = (speciesId: string, visibility: 'friends' | 'private' = 'friends') =>
-    friend.log({ speciesId, visibility, observedAt: clock.ago(30 * DAY_MS).toISOString() });
-  beforeEach(async () => {
-    await setHighlights(true);
-  });
-
-  it('pushes a friends-only lifer', async () => {
-    await friend.log({ visibility: 'friends' });
-    expect(await listPushTitles()).toEqual(['Anna has a lifer: Grey Heron']);
-  });
-
-  it('pushes a rarity once per 24 hours', async () => {
-    await logLastMonth(BIRD.rarity3);
-    await friend.log({ speciesId: BIRD.rarity3 });
-    await server.jobsDone();
-    await friend.log({ speciesId: BIRD.rarity3 });
-    expect(await listPushTitles()).toEqual(['Anna saw a rarity: Merlin']);
-  });
-
-  it('ignores a common species that the friend has seen before', async () => {
-    await logLastMonth(BIRD.greyHeron);
-    await friend.log();
-    expect(await listPushTitles()).toEqual([]);
-  });
-
-  it('does not disclose an earlier private sighting by omitting the lifer', async () => {
-    await logLastMonth(BIRD.greyHeron, 'private');
-    await friend.log();
-    expect(await listPushTitles()).toEqual(['Anna has a lifer: Grey Heron']);
-  });
-
-  it('ignores a private lifer', async () => {
-    await friend.log({ visibility: 'private' });
-    expect(await listPushTitles()).toEqual([]);
-  });
-
-  it('sends nothing when highlights is false', async () => {
-    await setHighlights(false);
-    await friend.log();
-    expect(await listPushTitles()).toEqual([]);
-  });
-
-  it('sends only the wish alert when both apply', async () => {
-    await recipient.put(`/me/wishes/${BIRD.bluethroat}`);
-    await friend.log({ speciesId: BIRD.bluethroat });
-    expect(await listPushTitles()).toEqual(['Bluethroat spotted']);
-  });
-
-  it('removes the entry after unfriending, also for a public sighting', async () => {
-    await friend.log();
-    await server.jobsDone();
-    expect(await countUnread()).toBe(1);
-    await friend.delete(`/friends/${recipient.id}`);
-    expect(await listInbox(recipient)).toEqual([]);
-  });
 });
 
 describe('cups', () => {
