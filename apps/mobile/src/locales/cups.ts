@@ -1,3 +1,5 @@
+import { cupsEn } from './cups.en';
+import { cupsNl } from './cups.nl';
 import { defineTexts } from './define-texts';
 
-export const cups = defineTexts({ en: {}, nl: {} });
+export const cups = defineTexts({ en: cupsEn, nl: cupsNl });

@@ -1,0 +1,1 @@
+export { CupScreen as default } from '@/components/cups/detail/CupScreen';

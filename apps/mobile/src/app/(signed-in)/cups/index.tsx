@@ -1,0 +1,1 @@
+export { CupsScreen as default } from '@/components/cups/CupsScreen';

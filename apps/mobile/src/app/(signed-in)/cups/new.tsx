@@ -1,0 +1,1 @@
+export { NewCupScreen as default } from '@/components/cups/form/NewCupScreen';

@@ -1,0 +1,71 @@
+import type { CupSummary } from '@kievit/domain/cups';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button, Column, EmptyState, PagedList, Row, Screen, SectionHeading, Text } from '@/components/ui';
+import { useCurrentMinute } from '@/hooks/useCurrentMinute';
+import { space } from '@/theme';
+import { cupPaths } from './cup-paths';
+import { useCups } from './cup-queries';
+import { CUP_SECTIONS, groupCups, type CupSection } from './cup-sections';
+import { CupCard } from './CupCard';
+
+function CupsHero({ activeCount }: { activeCount: number }) {
+  const { t } = useTranslation('cups');
+  return (
+    <Column gap={2} style={styles.hero}>
+      <Row wrap align="baseline">
+        <Text type="total" color="azureText">
+          {activeCount}
+        </Text>
+        <Text color="quiet">{t('list.activeCount', { count: activeCount })}</Text>
+      </Row>
+      <Text type="note">{t('list.tagline')}</Text>
+    </Column>
+  );
+}
+
+export function CupsScreen() {
+  const { t } = useTranslation('cups');
+  const nowMs = useCurrentMinute();
+  const query = useCups();
+  const cupsBySection = groupCups(query.data ?? []);
+  const rows = CUP_SECTIONS.filter((section) => cupsBySection[section].length > 0).flatMap<
+    CupSection | CupSummary
+  >((section) => [section, ...cupsBySection[section]]);
+
+  function renderRow(row: CupSection | CupSummary) {
+    if (typeof row !== 'string') return <CupCard cup={row} nowMs={nowMs} />;
+    return (
+      <View style={styles.heading}>
+        <SectionHeading title={t(`list.sections.${row}`)} />
+      </View>
+    );
+  }
+
+  return (
+    <Screen
+      list
+      title={t('title')}
+      wash="sand"
+      footer={<Button icon="plus" label={t('newCup')} onPress={() => router.navigate(cupPaths.new)} />}
+    >
+      <PagedList
+        query={query}
+        data={rows}
+        keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
+        getItemType={(row) => typeof row}
+        renderItem={({ item }) => renderRow(item)}
+        header={rows.length > 0 && <CupsHero activeCount={cupsBySection.active.length} />}
+        empty={<EmptyState icon="trophy" title={t('list.emptyTitle')} text={t('list.emptyText')} />}
+        contentContainerStyle={styles.list}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: space.gutter, paddingBottom: space.gutter },
+  hero: { padding: 8 },
+  heading: { paddingHorizontal: 8, paddingTop: 14, paddingBottom: 10 },
+});
