@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
-import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
 import { openApp } from '../support/open-app';
 
@@ -25,6 +25,7 @@ async function pickFile(bytes: Uint8Array): Promise<void> {
   mockReadBytes.mockResolvedValue(bytes);
   await openApp('/imports/new?source=recordingSiteA');
   fireEvent.press(await screen.findByRole('button', { name: 'Choose a file' }));
+  await act(() => jest.advanceTimersByTimeAsync(0));
 }
 
 it("decodes a UTF-8 file with a byte order mark using Expo's TextDecoder", async () => {

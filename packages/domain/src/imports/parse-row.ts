@@ -1,10 +1,10 @@
 import { EARLIEST_YEAR, isInFuture } from '../contracts/sightings.ts';
-import { amsterdamClock, fromAmsterdam, HOUR_MS } from '../rules/amsterdam-time.ts';
+import { amsterdamClock, amsterdamDay, fromAmsterdam, HOUR_MS } from '../rules/amsterdam-time.ts';
 import type { LatLng } from '../rules/geo.ts';
 import { LIMITS } from '../rules/limits.ts';
 import { MAX_LABEL_LENGTH, type ParseFailure, type SkipReason } from './contracts.ts';
 import type { Layout } from './layouts.ts';
-import { parseDate, parseTime, splitDateCell, type DateOptions } from './parse-dates.ts';
+import { parseDate, parseTime, splitDateCell, type CalendarDate, type DateOptions } from './parse-dates.ts';
 import type { CsvRecord } from './parse-table.ts';
 import {
   convertHtmlToText,
@@ -89,9 +89,15 @@ function applyUtcOffset(instant: Date, utcOffsetText: string): Date {
   return amsterdamClock(oneHourLater) === amsterdamClock(instant) ? oneHourLater : instant;
 }
 
-function readObservedAt(cells: Cells, options: DateOptions): FieldResult<string> {
+/** Noon, or `now` for today's date during the morning, when noon would be in the future. */
+function getDefaultInstant(date: CalendarDate, now: Date): Date {
+  const noon = fromAmsterdam({ ...date, ...DEFAULT_TIME });
+  return noon > now && amsterdamDay(noon) === amsterdamDay(now) ? now : noon;
+}
+
+function readObservedAt(cells: Cells, context: RowContext): FieldResult<string> {
   const dateCell = splitDateCell(cells.date);
-  const date = parseDate(dateCell.dateText, options);
+  const date = parseDate(dateCell.dateText, context);
   if (!date) return createFailure('invalidDate', cells.date);
   const timeText = cells.time || dateCell.timeText;
   const time = timeText ? parseTime(timeText) : DEFAULT_TIME;
@@ -99,7 +105,7 @@ function readObservedAt(cells: Cells, options: DateOptions): FieldResult<string>
 
   // A spreadsheet appends midnight to a date that has no time.
   const isTimeMissing = !timeText || (!cells.time && time.hour + time.minute + time.second === 0);
-  const instant = fromAmsterdam({ ...date, ...(isTimeMissing ? DEFAULT_TIME : time) });
+  const instant = isTimeMissing ? getDefaultInstant(date, context.now) : fromAmsterdam({ ...date, ...time });
   if (instant.getUTCFullYear() < EARLIEST_YEAR) return createFailure('invalidDate', cells.date);
   return {
     value: applyUtcOffset(instant, cells.utcOffsetMinutes).toISOString().replace('.000Z', 'Z'),

@@ -18,6 +18,12 @@ describe('cell values', () => {
     expect(await readRow({ date })).toMatchObject({ observedAt: '2021-03-19T07:00:00Z' });
   });
 
+  it('accepts a row dated today without a time when it is read before noon', async () => {
+    const now = new Date('2020-06-15T07:00:00Z');
+    const rows = await readRows(createCsv([{ date: '2020-06-15', time: '' }]), { now });
+    expect(rows).toMatchObject([{ observedAt: '2020-06-15T07:00:00Z', reason: null }]);
+  });
+
   it('resolves a two-digit year to the past', async () => {
     expect(await readRow({ date: '4-Jul-98' })).toMatchObject({ observedAt: '1998-07-04T06:00:00Z' });
   });
