@@ -71,6 +71,21 @@ it('includes a write that started before the end and commits after the first rea
   expect(await pendingCup).toMatchObject({ status: 'finished', ownResult: { score: 4 } });
 });
 
+it('deletes a cup that ends with only invitees', async () => {
+  await anna.post(`/cups/${cupId}/leave`);
+  await bas.post(`/cups/${cupId}/leave`);
+  clock.set(ENDS_AT);
+  expect(await invitee.refusal('GET', `/cups/${cupId}`)).toMatchObject({ status: 404 });
+});
+
+it('deletes a finished cup with the account of its last member', async () => {
+  clock.set(ENDS_AT);
+  await jobs.perform('finish-cups');
+  await anna.delete('/me');
+  await bas.delete('/me');
+  expect(await invitee.refusal('GET', `/cups/${cupId}`)).toMatchObject({ status: 404 });
+});
+
 describe('after the end, before any read or job', () => {
   beforeEach(() => clock.set(ENDS_AT));
 

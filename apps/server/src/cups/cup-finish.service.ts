@@ -59,8 +59,12 @@ export class CupFinishService implements OnApplicationBootstrap {
       });
       if (!cup) return;
 
-      await tx.manager.update(CupEntity, cupId, { finishedAt: this.clock.now() });
       const members = await tx.manager.findBy(CupMemberEntity, { cupId, status: 'joined' });
+      if (members.length === 0) {
+        await tx.manager.delete(CupEntity, cupId);
+        return;
+      }
+      await tx.manager.update(CupEntity, cupId, { finishedAt: this.clock.now() });
       const recipientIds = members.map(({ userId }) => userId);
       await this.events.emit(tx, 'activity', { kind: 'cupFinished', cupId, recipientIds });
     });

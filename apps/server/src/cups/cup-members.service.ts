@@ -94,11 +94,12 @@ export class CupMembersService {
   /** Transfers ownership to the earliest joined member, and deletes a cup that has no members or invitees left. */
   private async removeMember(
     tx: Transaction,
-    { id: cupId, ownerId }: CupEntity,
+    { id: cupId, ownerId, finishedAt }: CupEntity,
     userId: string,
   ): Promise<void> {
     const remainingMembers = await tx.manager.find(CupMemberEntity, {
-      where: { cupId, userId: Not(userId), status: Not('left') },
+      // The invitations of a finished cup have expired.
+      where: { cupId, userId: Not(userId), status: finishedAt ? 'joined' : Not('left') },
       order: { joinedAt: 'ASC', userId: 'ASC' },
     });
     if (remainingMembers.length === 0) {
