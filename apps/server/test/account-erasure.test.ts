@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { amsterdamClock, HOUR_MS } from '@kievit/domain';
 import { expect, it } from 'vitest';
+import { createCup } from '../../../test/support/cups.ts';
 import { hashToken } from '../src/auth/sessions.service.ts';
 import { SignInCodeEntity } from '../src/auth/sign-in-code.entity.ts';
 import { raw, sql } from '../src/database/database.ts';
@@ -125,6 +126,15 @@ async function createSocialData(user: Account): Promise<string[]> {
   return [photo.id, sighting.id, request.id, ...reactionIds];
 }
 
+async function createCupData(user: Account): Promise<string[]> {
+  await createCup(user, { members: [await api.signUp()], invitees: [await api.signUp()] });
+  await createCup(await api.signUp(), { invitees: [user] });
+  const finishedCupId = await createCup(await api.signUp(), { members: [user] });
+  await database.rows(sql`UPDATE cup SET finished_at = now() WHERE id = ${finishedCupId}`);
+  // Only a cup without other members or invitees is deleted with its organiser.
+  return [await createCup(user, { name: MARKER_TEXT })];
+}
+
 /** Uses every feature that stores data. Returns the user and the values by which that data can be found. */
 async function createUserWithAllData() {
   const user = await api.signUp(MARKER_TEXT);
@@ -134,6 +144,7 @@ async function createUserWithAllData() {
     ...(await createAccountData(user)),
     ...(await createLogbookData(user)),
     ...(await createSocialData(user)),
+    ...(await createCupData(user)),
   ];
   await jobsDone();
   return { user, markers };
@@ -147,6 +158,9 @@ it('leaves no value of a deleted user in any table', async () => {
       'app_user',
       'block',
       'comment',
+      'cup',
+      'cup_member',
+      'cup_species',
       'deleted_sighting',
       'friend_preference',
       'friendship',

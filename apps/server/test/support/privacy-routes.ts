@@ -17,6 +17,13 @@ const BY_VISIBILITY: Audience = { ...OWNER_ONLY, friends: ['owner', 'friend'], p
 const FRIENDS_ONLY: Audience = { ...NOBODY, friends: ['friend'], public: ['friend'] };
 const PUBLIC_ONLY: Audience = { ...NOBODY, public: UNBLOCKED_VIEWERS };
 const UNLESS_PRIVATE: Audience = { ...BY_VISIBILITY, private: [] };
+const CUP_MEMBERS = VIEWERS.filter((viewer) => viewer !== 'signedOut');
+const ALL_CUP_MEMBERS: Audience = {
+  private: CUP_MEMBERS,
+  friends: CUP_MEMBERS,
+  public: CUP_MEMBERS,
+  hidden: CUP_MEMBERS,
+};
 
 export interface ResourceIds {
   ownerId: string;
@@ -55,6 +62,8 @@ export const READ_ROUTES = [
   ...defineReadRoutes({ ...FRIENDS_ONLY, public: ['friend', 'pending', 'stranger', 'exFriend'] }, [
     '/cups/:cupId/missing-species',
   ]),
+  // Ranks count private sightings by design.
+  ...defineReadRoutes(ALL_CUP_MEMBERS, ['/cups', '/cups/:cupId']),
   ...defineReadRoutes({ ...BY_VISIBILITY, public: ['owner', 'friend'] }, ['/friends/ranking']),
   ...defineReadRoutes(FRIENDS_ONLY, [
     '/feed',
@@ -134,6 +143,4 @@ export const EXEMPT_PATH_PATTERNS = [
   /\/drawing\.svg$/,
   // These read only the caller's own rows.
   /^\/(imports|me\/export\.zip|me\/passkeys)/,
-  // These return scores and ranks, which count private sightings by design.
-  /^\/cups(\/\{id\})?$/,
 ];
