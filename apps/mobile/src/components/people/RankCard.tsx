@@ -38,7 +38,7 @@ function RankContent({ rank, avatar, name, nameIcon, score, maxScore, unit }: Ra
       {avatar}
       <Column grow gap={6}>
         <Row gap={5}>
-          <Text type="strong" numberOfLines={1} style={styles.name}>
+          <Text type="strong" numberOfLines={2} style={styles.name}>
             {name}
           </Text>
           {nameIcon && <Icon name={nameIcon} size={15} color="quiet" />}
