@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { Banner, ListRow, RowsCard, Sheet, type SheetProps } from '@/components/ui';
 import { usePhotoPicker } from '@/hooks/usePhotoPicker';
 import type { PickedPhoto } from '@/services/pick-photo';
@@ -7,6 +8,12 @@ import type { PickedPhoto } from '@/services/pick-photo';
 type PhotoSourceSheetProps = Pick<SheetProps, 'isOpen' | 'onClose'> & {
   onPicked: (photo: PickedPhoto) => void;
 };
+
+/**
+ * On iOS the picker resolves while it is still animating out. A modal that is dismissed during that animation
+ * stays presented, invisible, and blocks every touch.
+ */
+const PICKER_DISMISSAL_MS = Platform.OS === 'ios' ? 600 : 0;
 
 /** Camera or gallery; the children are further rows. It stays open under the picker, which iOS would close with it. */
 export function PhotoSourceSheet({
@@ -17,8 +24,8 @@ export function PhotoSourceSheet({
 }: PropsWithChildren<PhotoSourceSheetProps>) {
   const { t } = useTranslation('photos');
   const { pick, isCameraDenied } = usePhotoPicker((photo) => {
-    onClose();
     onPicked(photo);
+    setTimeout(onClose, PICKER_DISMISSAL_MS);
   });
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t('title')}>

@@ -8,6 +8,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { scheduleOnRN } from 'react-native-worklets';
 import { fitContainer, Gallery, type VerticalPullOptions } from 'react-native-zoom-toolkit';
 import { Column, IconButton, Row, Tag, Text } from '@/components/ui';
+import { useCloseOnBlur } from '@/hooks/useCloseOnBlur';
 import { colors, space } from '@/theme';
 
 export type ViewerPicture = {
@@ -30,6 +31,8 @@ interface PictureViewerProps {
 
 const MAX_ZOOM = 3.5;
 const DISMISS_DISTANCE = 90;
+/** The release velocity is projected over this time, so that a short flick also reaches `DISMISS_DISTANCE`. */
+const FLING_SECONDS = 0.15;
 
 /** Takes the picture's own aspect ratio, because the gallery derives its pan limits from this size. */
 function FittedPicture({ picture }: { picture: ViewerPicture }) {
@@ -74,14 +77,16 @@ export function PictureViewer({ pictures, initialIndex = 0, onIndexChange, onClo
   const { top, bottom } = useSafeAreaInsets();
   const [index, setIndex] = useState(initialIndex);
   const activePicture = pictures[index];
+  useCloseOnBlur(onClose);
 
   const handleIndexChange = (newIndex: number) => {
     setIndex(newIndex);
     onIndexChange?.(newIndex);
   };
-  const handleVerticalPull = ({ translateY, released }: VerticalPullOptions) => {
+  const handleVerticalPull = ({ translateY, velocityY, released }: VerticalPullOptions) => {
     'worklet';
-    if (released && Math.abs(translateY) > DISMISS_DISTANCE) scheduleOnRN(onClose);
+    const projectedY = translateY + velocityY * FLING_SECONDS;
+    if (released && Math.abs(projectedY) > DISMISS_DISTANCE) scheduleOnRN(onClose);
   };
 
   return (
@@ -94,7 +99,7 @@ export function PictureViewer({ pictures, initialIndex = 0, onIndexChange, onClo
       onRequestClose={onClose}
     >
       <StatusBar style="light" />
-      <GestureHandlerRootView style={styles.backdrop}>
+      <GestureHandlerRootView onAccessibilityEscape={onClose} style={styles.backdrop}>
         <View style={styles.gallery}>
           <Gallery
             data={pictures}

@@ -6,6 +6,7 @@ import { requestPosition } from '@/components/map/LocateButton';
 import { PlaceList } from '@/components/map/PlaceList';
 import { ListRow, SearchField, Sheet, Text } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
+import { useSheetAutoFocus } from '@/hooks/useSheetAutoFocus';
 import { space } from '@/theme';
 import type { RadarPlace } from './useRadarSettings';
 
@@ -59,13 +60,19 @@ function Shortcuts({ onSelect }: PlaceSearchProps) {
 
 function PlaceSearch({ onSelect }: PlaceSearchProps) {
   const { t } = useTranslation('map');
+  const inputRef = useSheetAutoFocus();
   const [searchText, setSearchText] = useState('');
   const query = useDeferredValue(searchText.trim());
   const places = useMemo(() => (query ? searchPlaces(query) : SUGGESTED_PLACES), [query]);
   return (
     <>
       <View style={styles.search}>
-        <SearchField autoFocus label={t('places.search')} value={searchText} onChangeText={setSearchText} />
+        <SearchField
+          ref={inputRef}
+          label={t('places.search')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
       </View>
       <PlaceList
         places={places}

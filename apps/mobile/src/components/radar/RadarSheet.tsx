@@ -1,9 +1,10 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { SheetPanel } from '@/components/ui';
+import { useBackButton } from '@/hooks/useBackButton';
 import { durations } from '@/theme';
 import { RadarList } from './RadarList';
 import { RadarSheetHeader } from './RadarSheetHeader';
@@ -35,16 +36,8 @@ export function RadarSheet({
   // Keeps the list mounted until the sheet has finished sliding down.
   const [wasExposed] = useDebounce(isExposed, durations.sheet);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isOpen || Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onOpenChange(false);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isOpen, onOpenChange]),
-  );
+  const isFocused = useIsFocused();
+  useBackButton(() => onOpenChange(false), isOpen && isFocused);
 
   return (
     <SheetPanel

@@ -5,7 +5,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type PropsWithChildren } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { OverlayHost } from '@/components/ui';
+import { DialogUnderlay, OverlayHost } from '@/components/ui';
 import { watchConnectivity } from '@/services/connectivity';
 import { queryClient } from '@/services/query-client';
 import { restoreSession } from '@/services/session';
@@ -33,7 +33,7 @@ export function AppProviders({ children }: PropsWithChildren) {
       <KeyboardProvider>
         <QueryClientProvider client={queryClient}>
           <StatusBar style="dark" />
-          {children}
+          <DialogUnderlay>{children}</DialogUnderlay>
           <OverlayHost />
         </QueryClientProvider>
       </KeyboardProvider>

@@ -1,10 +1,12 @@
 import { LIMITS, type Visibility } from '@kievit/domain';
+import { useIsFocused } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { Banner, Button, Field, Screen } from '@/components/ui';
+import { useBackButton } from '@/hooks/useBackButton';
 import type { LocalSighting } from '@/lib/logbook';
 import { showStorageError } from '@/lib/outbox-messages';
 import {
@@ -51,6 +53,8 @@ export function SightingForm(props: SightingFormProps) {
   // Stays true after a save, so that a second tap during the closing transition saves nothing.
   const [isSaving, setIsSaving] = useState(false);
   const pickedPhoto = getPickedPhoto(draft);
+  const isFocused = useIsFocused();
+  useBackButton(() => setIsChangingSpecies(false), isChangingSpecies && isFocused);
 
   const identifyPhoto = useIdentifyResult(({ speciesId, photo }) => {
     if (photo) updateDraft({ photo });

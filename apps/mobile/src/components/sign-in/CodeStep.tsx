@@ -4,6 +4,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Field, Row } from '@/components/ui';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useFormat } from '@/hooks/useFormat';
 import { requestCode, verifyCode } from '@/services/api/auth';
 import { startSession } from '@/services/session';
@@ -16,6 +17,7 @@ const resolver = zodResolver(codeVerificationSchema.pick({ code: true }));
 export function CodeStep({ email, onChangeAddress }: { email: string; onChangeAddress: () => void }) {
   const { t } = useTranslation(['signIn', 'common']);
   const { language } = useFormat();
+  useBackButton(onChangeAddress);
   const { control, handleSubmit, reset } = useForm({ resolver, defaultValues: { code: '' } });
   const { field, fieldState } = useController({ control, name: 'code' });
   const verify = useSignInStep(async ({ code }: { code: string }) =>

@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
+import { useBackButton } from '@/hooks/useBackButton';
 import type { Question } from '@/stores/overlays';
 import { colors, radius, space } from '@/theme';
 import { Icon } from '../icons/Icon';
@@ -22,22 +23,24 @@ export function Dialog({
 }: Question & { answer: (confirmed: boolean) => void }) {
   const { t } = useTranslation();
   const entrance = useEntrance();
+  const cancelDialog = () => answer(false);
+  useBackButton(cancelDialog);
 
   useEffect(() => {
     Keyboard.dismiss();
     AccessibilityInfo.announceForAccessibility(title);
-    if (Platform.OS !== 'android') return;
-    const backButton = BackHandler.addEventListener('hardwareBackPress', () => {
-      answer(false);
-      return true;
-    });
-    return () => {
-      backButton.remove();
-    };
-  }, [answer, title]);
+  }, [title]);
 
   return (
-    <View role="alertdialog" aria-modal aria-label={title} style={[StyleSheet.absoluteFill, styles.scrim]}>
+    <View
+      role="alertdialog"
+      aria-modal
+      aria-label={title}
+      // View does not map aria-modal to this iOS prop.
+      accessibilityViewIsModal
+      onAccessibilityEscape={cancelDialog}
+      style={[StyleSheet.absoluteFill, styles.scrim]}
+    >
       <Animated.View style={[styles.dialog, entrance]}>
         <Column align="center" gap={8}>
           <Icon
@@ -57,9 +60,7 @@ export function Dialog({
             small
             look={destructive ? 'main' : 'outline'}
             label={cancel ?? t('cancel')}
-            onPress={() => {
-              answer(false);
-            }}
+            onPress={cancelDialog}
             style={styles.button}
           />
           <Button

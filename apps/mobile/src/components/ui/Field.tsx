@@ -1,6 +1,7 @@
-import { useState, type PropsWithChildren, type Ref } from 'react';
+import { useEffect, useState, type PropsWithChildren, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  AccessibilityInfo,
   StyleSheet,
   TextInput,
   View,
@@ -17,6 +18,9 @@ import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
+/** The limit of body text. iOS would otherwise scale an input by up to 3.6. */
+const MAX_INPUT_FONT_SCALE = 2;
+
 interface FrameProps {
   label: string;
   error?: string;
@@ -24,9 +28,14 @@ interface FrameProps {
 }
 
 export function ErrorLine({ children }: { children?: string }) {
+  // Neither VoiceOver nor TalkBack announces an element with the alert role when it mounts.
+  useEffect(() => {
+    if (children) AccessibilityInfo.announceForAccessibility(children);
+  }, [children]);
+
   if (!children) return null;
   return (
-    <Text type="secondary" color="danger" role="alert" aria-live="polite" style={styles.inset}>
+    <Text type="secondary" color="danger" role="alert" style={styles.inset}>
       {children}
     </Text>
   );
@@ -90,6 +99,7 @@ export function Field({ label, error, hint, style, onBlur, ...input }: InputProp
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.quiet}
+          maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
           onFocus={() => {
             setIsFocused(true);
           }}
@@ -121,6 +131,7 @@ export function SearchField({
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors.quiet}
+        maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -1,4 +1,5 @@
-import { useEffect, useId } from 'react';
+import { useEffect, useId, type PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useOverlays } from '@/stores/overlays';
 import { Dialog } from './Dialog';
 import { ToastView } from './ToastView';
@@ -23,3 +24,20 @@ export function OverlayHost() {
     </>
   );
 }
+
+/** Hides the content behind a dialog from TalkBack, which ignores `accessibilityViewIsModal`. */
+export function DialogUnderlay({ children }: PropsWithChildren) {
+  const isDialogOpen = useOverlays(({ question }) => question !== null);
+  return (
+    <View
+      // Without this, toggling the accessibility prop would flatten the view and reparent its native children.
+      collapsable={false}
+      importantForAccessibility={isDialogOpen ? 'no-hide-descendants' : 'auto'}
+      style={styles.underlay}
+    >
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ underlay: { flex: 1 } });

@@ -1,15 +1,17 @@
-import { useEffect, useState, type PropsWithChildren } from 'react';
+import { createContext, use, useEffect, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCloseOnBlur } from '@/hooks/useCloseOnBlur';
+import { useOverlays } from '@/stores/overlays';
 import { colors, durations, space } from '@/theme';
 import { Icon } from '../icons/Icon';
 import { RowsCard, SectionHeading } from './Card';
 import { IconButton } from './IconButton';
 import { ListRow } from './ListRow';
-import { OverlayHost } from './OverlayHost';
+import { DialogUnderlay, OverlayHost } from './OverlayHost';
 import type { ChoiceProps } from './Segments';
 import { SheetPanel } from './SheetPanel';
 
@@ -22,6 +24,8 @@ export interface SheetProps {
   /** A share of the screen, for content that scrolls by itself. Without it the sheet fits and pads its content. */
   height?: number;
 }
+
+const IsParentSheetOpenContext = createContext(true);
 
 /** Stays true for the length of the slide after closing. */
 function useIsInView(isOpen: boolean): boolean {
@@ -40,12 +44,21 @@ function useIsInView(isOpen: boolean): boolean {
   return isOpen || wasOpen;
 }
 
-/** A modal sheet. iOS shows one modal at a time, so a sheet that another opens goes inside that one. */
-export function Sheet({ isOpen, onClose, title, count, height, children }: PropsWithChildren<SheetProps>) {
+function SheetModal({ isOpen, onClose, title, count, height, children }: PropsWithChildren<SheetProps>) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
-  if (!useIsInView(isOpen)) return null;
+  useCloseOnBlur(onClose, isOpen);
+
+  // The keyboard belongs to an input behind a sheet that opens, or inside one that closes.
+  useEffect(() => Keyboard.dismiss(), [isOpen]);
+
+  /** A Modal receives Android's back button instead of BackHandler, so it also has to cancel a dialog. */
+  function handleBackPress(): void {
+    const { question } = useOverlays.getState();
+    if (question) question.answer(false);
+    else onClose();
+  }
 
   const header = (
     <View style={styles.header}>
@@ -62,36 +75,52 @@ export function Sheet({ isOpen, onClose, title, count, height, children }: Props
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={handleBackPress}
     >
-      <GestureHandlerRootView style={[styles.fill, isOpen && styles.scrim]}>
-        <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.fill}>
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            onPress={onClose}
-            style={[styles.fill, { minHeight: top + space.margin }]}
-          />
-          <SheetPanel
-            isOpen={isOpen}
-            onDragged={(toOpen) => {
-              if (!toOpen) onClose();
-            }}
-            header={header}
-            style={{ flexShrink: 1, paddingBottom: bottom, height: height && height * frame.height }}
-          >
-            {height ? (
-              <View style={styles.fill}>{children}</View>
-            ) : (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-                {children}
-              </ScrollView>
-            )}
-          </SheetPanel>
-        </KeyboardAvoidingView>
+      <GestureHandlerRootView onAccessibilityEscape={onClose} style={[styles.fill, isOpen && styles.scrim]}>
+        <DialogUnderlay>
+          <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.fill}>
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              onPress={onClose}
+              style={[styles.fill, { minHeight: top + space.margin }]}
+            />
+            <SheetPanel
+              isOpen={isOpen}
+              onDragged={(toOpen) => {
+                if (!toOpen) onClose();
+              }}
+              header={header}
+              style={{ flexShrink: 1, paddingBottom: bottom, height: height && height * frame.height }}
+            >
+              {height ? (
+                <View style={styles.fill}>{children}</View>
+              ) : (
+                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                  {children}
+                </ScrollView>
+              )}
+            </SheetPanel>
+          </KeyboardAvoidingView>
+        </DialogUnderlay>
         {isOpen && <OverlayHost />}
       </GestureHandlerRootView>
     </Modal>
+  );
+}
+
+/** A modal sheet. iOS presents one modal per view controller, so a sheet that another opens must be its descendant. */
+export function Sheet(props: PropsWithChildren<SheetProps>) {
+  const isInView = useIsInView(props.isOpen);
+  // A nested sheet unmounts before its parent does. If iOS dismisses both at once, the parent stays presented.
+  const isParentOpen = use(IsParentSheetOpenContext);
+  if (!isInView || !isParentOpen) return null;
+
+  return (
+    <IsParentSheetOpenContext value={props.isOpen}>
+      <SheetModal {...props} />
+    </IsParentSheetOpenContext>
   );
 }
 

@@ -8,13 +8,25 @@ export interface TextProps extends NativeTextProps {
 }
 
 /** Large type grows less with the system's text size than small type does. */
-const largestScale = (type: TypeName) => (typeScale[type].fontSize > 20 ? 1.3 : 2);
+const getMaxFontScale = (type: TypeName) => (typeScale[type].fontSize > 20 ? 1.3 : 2);
+
+const LIVE_REGIONS = { off: 'none', polite: 'polite', assertive: 'assertive' } as const;
 
 export function Text({ type = 'body', color = 'ink', centered, style, ...rest }: TextProps) {
+  const liveMode = rest['aria-live'];
   return (
     <NativeText
-      maxFontSizeMultiplier={largestScale(type)}
-      style={[typeScale[type], { color: colors[color] }, centered && { textAlign: 'center' }, style]}
+      maxFontSizeMultiplier={getMaxFontScale(type)}
+      // Unlike View, Text does not map aria-live to this Android prop.
+      accessibilityLiveRegion={liveMode && LIVE_REGIONS[liveMode]}
+      style={[
+        typeScale[type],
+        { color: colors[color] },
+        centered && { textAlign: 'center' },
+        style,
+        // When pixel rounding makes a fixed lineHeight exceed the frame, iOS shrinks the font to 4 points.
+        rest.adjustsFontSizeToFit && { lineHeight: undefined },
+      ]}
       {...rest}
     />
   );
