@@ -17,5 +17,7 @@ export function usePhotoPicker(onPicked: (photo: PickedPhoto) => void) {
     }
   }
 
-  return { pick, isCameraDenied: camera?.status === PermissionStatus.DENIED };
+  // Android also reports `denied` after a one-time grant has expired, when it would prompt again.
+  const isCameraDenied = camera?.status === PermissionStatus.DENIED && !camera.canAskAgain;
+  return { pick, isCameraDenied };
 }

@@ -1,6 +1,6 @@
 import { MINUTE_MS, type LatLng } from '@kievit/domain';
 import * as Location from 'expo-location';
-import { Linking, Platform } from 'react-native';
+import { Linking } from 'react-native';
 import { create } from 'zustand';
 
 export interface Fix extends LatLng {
@@ -29,7 +29,7 @@ export async function checkLocationPermission(): Promise<boolean> {
 /** Asks the system, or opens its settings once it will no longer ask. */
 export async function askLocationPermission(): Promise<void> {
   const { granted, canAskAgain } = await Location.getForegroundPermissionsAsync();
-  if (!granted && !canAskAgain && Platform.OS !== 'web') return Linking.openSettings();
+  if (!granted && !canAskAgain) return Linking.openSettings();
   useLocation.setState({ permission: (await Location.requestForegroundPermissionsAsync()).status });
 }
 
@@ -54,7 +54,12 @@ export function watchLocation(): () => void {
       if (!granted) return undefined;
       // A watch may stay silent while the phone lies still.
       Location.getCurrentPositionAsync(options).then(report, () => undefined);
-      return Location.watchPositionAsync({ ...options, distanceInterval: 0, timeInterval: 5000 }, report);
+      // Only the request above may show Android's location settings dialog. Declining it would reject the
+      // watch, which then misses both GPS-only fixes and location being switched on later.
+      return Location.watchPositionAsync(
+        { ...options, distanceInterval: 0, timeInterval: 5000, mayShowUserSettingsDialog: false },
+        report,
+      );
     })
     .catch(() => undefined);
   return () => void watching.then((subscription) => subscription?.remove());

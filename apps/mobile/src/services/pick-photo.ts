@@ -13,14 +13,18 @@ export interface PickedPhoto extends PhotoMetadata {
 }
 
 /** Downscales a large photo, and converts any other format, since the server cannot read an iPhone's HEIC. */
-async function toUploadable({ uri, width, height, fileSize = Infinity, mimeType }: ImagePickerAsset) {
+async function convertForUpload({ uri, width, height, fileSize = Infinity, mimeType }: ImagePickerAsset) {
   const isSmall = fileSize <= LIMITS.photoDownscaleBytes && width * height <= LIMITS.photoPixels;
   if (isSmall && mimeType === 'image/jpeg') return { uri, width, height };
-  const editing = ImageManipulator.manipulate(uri);
+  const context = ImageManipulator.manipulate(uri);
   if (Math.max(width, height) > LIMITS.photoEdge) {
-    editing.resize(width >= height ? { width: LIMITS.photoEdge } : { height: LIMITS.photoEdge });
+    context.resize(width >= height ? { width: LIMITS.photoEdge } : { height: LIMITS.photoEdge });
   }
-  const saved = await (await editing.renderAsync()).saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
+  const image = await context.renderAsync();
+  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
+  // Both hold a native bitmap, which would otherwise stay allocated until the next garbage collection.
+  context.release();
+  image.release();
   return { uri: saved.uri, width: saved.width, height: saved.height };
 }
 
@@ -28,5 +32,5 @@ async function toUploadable({ uri, width, height, fileSize = Infinity, mimeType 
 export async function pickPhoto(origin: PhotoOrigin): Promise<PickedPhoto | null> {
   const launch = origin === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
   const asset = (await launch({ mediaTypes: 'images', exif: origin === 'gallery' })).assets?.[0];
-  return asset ? { ...(await toUploadable(asset)), ...readPhotoMetadata(asset.exif ?? {}) } : null;
+  return asset ? { ...(await convertForUpload(asset)), ...readPhotoMetadata(asset.exif ?? {}) } : null;
 }
