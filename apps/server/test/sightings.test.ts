@@ -1,8 +1,10 @@
 import { DAY_MS, MINUTE_MS, type Lists, type Page, type Sighting } from '@kievit/domain';
 import { describe, expect, it } from 'vitest';
+import { createExternalReport } from './support/external-reports.ts';
 import { BIRD, newSighting, startTestServer, type Account } from './support/index.ts';
 
-const { api } = await startTestServer();
+const server = await startTestServer();
+const { api } = server;
 
 const fromNow = (milliseconds: number) => new Date(Date.now() + milliseconds).toISOString();
 const logOf = (account: Account, query = '') => account.get<Page<Sighting>>(`/me/sightings?${query}`);
@@ -32,6 +34,15 @@ describe('saving', () => {
       });
     }
     expect((await logOf(anna)).items).toEqual([]);
+  });
+
+  it('rejects the id of an external report, which the sighting would overwrite on the radar', async () => {
+    const anna = await api.signUp();
+    const id = await createExternalReport(server);
+    expect(await anna.refusal('POST', '/sightings', newSighting({ id }))).toMatchObject({
+      status: 409,
+      code: 'id_taken',
+    });
   });
 
   it("lets nobody change, delete or take over another's sighting", async () => {

@@ -3,13 +3,24 @@ import { Injectable } from '@nestjs/common';
 import { storedPosition } from '../access/precision.ts';
 import { Clock } from '../core/clock.ts';
 import { Events } from '../core/events.ts';
-import { Database, type Transaction } from '../database/database.ts';
+import { Database, sql, type Transaction } from '../database/database.ts';
 import { conflict, invalid, notFound } from '../http/refusal.ts';
 import { PhotosService } from '../photos/photos.service.ts';
 import { SpeciesEntity } from '../species/species.entity.ts';
 import { DeletedSightingEntity } from './deleted-sighting.entity.ts';
 import { searchTextOf, SightingEntity } from './sighting.entity.ts';
 import { readSighting } from './sighting.view.ts';
+
+const createIdTakenError = (id: string) => conflict('id_taken', `Sighting id ${id} is already in use.`);
+
+async function assertIdAvailable(tx: Transaction, userId: string, id: string): Promise<void> {
+  const [idUse] = await tx.prepared<{ isDeleted: boolean; isRadarItem: boolean }>(sql`
+    SELECT EXISTS (SELECT FROM deleted_sighting WHERE user_id = ${userId} AND id = ${id}) AS "isDeleted",
+      EXISTS (SELECT FROM radar_item WHERE id = ${id}) AS "isRadarItem"`);
+  if (idUse?.isDeleted) throw conflict('sighting_deleted', `Sighting ${id} has been deleted.`);
+  // A sighting's radar item has the sighting's id, so it would overwrite an external report with that id.
+  if (idUse?.isRadarItem) throw createIdTakenError(id);
+}
 
 /** Every write is safe to replay, because a phone cannot tell a lost request from a lost reply. */
 @Injectable()
@@ -27,11 +38,9 @@ export class SightingsService {
 
   create(userId: string, { id, ...fields }: NewSighting): Promise<Sighting> {
     return this.write(userId, id, async (tx, existing) => {
-      if (existing && existing.userId !== userId) throw conflict('id_taken', 'This id is in use.');
+      if (existing && existing.userId !== userId) throw createIdTakenError(id);
       if (!existing) {
-        if (await tx.manager.existsBy(DeletedSightingEntity, { userId, id })) {
-          throw conflict('sighting_deleted', 'This sighting has been deleted.');
-        }
+        await assertIdAvailable(tx, userId, id);
         const blank = tx.manager.create(SightingEntity, {
           id,
           userId,
@@ -90,7 +99,12 @@ export class SightingsService {
     return this.database.transaction(async (tx) => {
       await tx.lock(`sighting:${id}`);
       await this.events.emit(tx, 'sightingsChanging', { userId });
-      return work(tx, await tx.manager.findOneBy(SightingEntity, { id }));
+      // An edit writes the whole row, so without the row lock it could undo a concurrent change of hiddenAt.
+      const existing = await tx.manager.findOne(SightingEntity, {
+        where: { id },
+        lock: { mode: 'for_no_key_update' },
+      });
+      return work(tx, existing);
     });
   }
 
