@@ -192,3 +192,8 @@ describe('rounding', () => {
     expect(detail).toMatchObject(roundToGrid(UTRECHT));
   });
 });
+
+it('measures the distance between coordinates that differ by less than 1e-200 degrees', async () => {
+  await anna.log({ lat: 52, lng: 0 });
+  expect((await nearby(bas, 'filter=all', { lat: 52, lng: 1e-300 })).total).toBe(1);
+});

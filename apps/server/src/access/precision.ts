@@ -47,11 +47,15 @@ export function radarSpot(viewer: Viewer, alias: string): Sql {
 
 type SqlPoint = Record<keyof LatLng, Sql | number>;
 
+/** Equals `sin(radians(degrees) / 2) ^ 2`, for which PostgreSQL raises an underflow error at a tiny angle. */
+const buildHaversine = (degrees: Sql) => sql`(1 - cosd(${degrees})) / 2`;
+
 /** The haversine distance, for filtering in the database. */
 export const distanceKmSql = (from: SqlPoint, to: SqlPoint) => sql`(
   ${raw(String(2 * EARTH_RADIUS_KM))} * asin(least(1, sqrt(
-    sin(radians(${to.lat}::float8 - ${from.lat}::float8) / 2) ^ 2 + cos(radians(${from.lat}::float8))
-    * cos(radians(${to.lat}::float8)) * sin(radians(${to.lng}::float8 - ${from.lng}::float8) / 2) ^ 2))))`;
+    ${buildHaversine(sql`${to.lat}::float8 - ${from.lat}::float8`)}
+    + cosd(${from.lat}::float8) * cosd(${to.lat}::float8)
+      * ${buildHaversine(sql`${to.lng}::float8 - ${from.lng}::float8`)}))))`;
 
 const cellNames = new LRUCache<number, string>({
   max: 100_000,
