@@ -4,8 +4,8 @@ import { Column, Entity, PrimaryColumn } from 'typeorm';
 export class PhotoEntity {
   @PrimaryColumn('uuid') id!: string;
   @Column('uuid') userId!: string;
-  /** Of the bytes as uploaded, so that a repeated upload gives the same photo. */
-  @Column('bytea') uploadHash!: Buffer;
+  /** The SHA-256 of the uploaded bytes, which identifies a retried upload. Null once the photo has been attached. */
+  @Column('bytea', { nullable: true }) uploadHash!: Buffer | null;
   /** A folder inside the media folder, with one file per size. */
   @Column('text') path!: string;
   @Column('integer') width!: number;

@@ -33,7 +33,7 @@ export class PhotosService {
     );
   }
 
-  /** The same bytes from the same user give the same photo, which makes a retry harmless. */
+  /** Idempotent for the same `userId` and bytes until the photo is attached. */
   async store(userId: string, upload: Buffer): Promise<Photo> {
     const id = randomUUID();
     const path = this.files.pathOf(userId, id);
@@ -59,8 +59,11 @@ export class PhotosService {
 
   /** Call before attaching a photo: checks that it is the user's own, and keeps it until the commit. */
   async claim(tx: Transaction, userId: string, id: string): Promise<void> {
-    const own = await tx.row(sql`SELECT FROM photo WHERE id = ${id} AND user_id = ${userId} FOR KEY SHARE`);
-    if (!own) throw invalid('unknown_photo', 'photoId is not a photo that you uploaded.');
+    // A later upload of the same bytes becomes a separate photo, with the visibility of its own sighting.
+    const photo = await tx.row(
+      sql`UPDATE photo SET upload_hash = NULL WHERE id = ${id} AND user_id = ${userId} RETURNING id`,
+    );
+    if (!photo) throw invalid('unknown_photo', `photoId ${id} is not a photo that the caller uploaded.`);
   }
 
   /** Call after detaching photos: removes those that nothing else shows. */

@@ -80,7 +80,7 @@ export class AccountsAndSightings1799300000000 extends SqlMigration {
     CREATE TABLE photo (
       id uuid PRIMARY KEY,
       user_id uuid NOT NULL REFERENCES app_user ON DELETE CASCADE,
-      upload_hash bytea NOT NULL,
+      upload_hash bytea,
       path text NOT NULL,
       width integer NOT NULL,
       height integer NOT NULL,
