@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Column, Row, Text, Touchable } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
+import { SpeciesName } from './SpeciesName';
 import { SpeciesPicture } from './SpeciesPicture';
 
 interface SpeciesRowProps {
@@ -37,9 +38,7 @@ export function SpeciesRow({ species, detail, end, action, onPress, style }: Spe
       >
         <SpeciesPicture species={species} size={52} />
         <Column grow gap={2}>
-          <Text type="bird" numberOfLines={2}>
-            {name}
-          </Text>
+          <SpeciesName name={name} numberOfLines={3} />
           <Text type={detail ? 'secondary' : 'scientific'} color="quiet" numberOfLines={detail ? 2 : 1}>
             {detail ?? species.sciName}
           </Text>
