@@ -16,10 +16,10 @@ export const STYLESHEET = `
   .brand { display: flex; align-items: center; gap: 8px; }
   .brand svg { height: 28px; }
   .brand svg:first-child { height: 44px; }
-  main { padding: 24px; border-radius: 20px; background: var(--card); }
+  main { padding: clamp(16px, 5.5vw, 24px); border-radius: 20px; background: var(--card); }
   footer { display: flex; flex-wrap: wrap; justify-content: center; gap: 0 20px; padding: 12px 0 24px; }
   header a, footer a { display: flex; align-items: center; min-height: 44px; font-size: 0.875rem; }
-  h1 { margin: 0 0 12px; font-size: 1.625rem; line-height: 1.25; }
+  h1 { margin: 0 0 12px; font-size: clamp(1.3rem, 6.5vw, 1.625rem); line-height: 1.25; }
   h2 { margin: 28px 0 8px; font-size: 1.125rem; line-height: 1.3; }
   p, ul { margin: 0 0 12px; }
   ul { padding-left: 20px; }
@@ -27,6 +27,10 @@ export const STYLESHEET = `
   li::marker { color: var(--link); }
   a { color: var(--link); }
   :focus-visible { outline: 3px solid var(--link); outline-offset: 2px; }
+  .picture {
+    display: block; width: 100%; height: min(200px, 22vh); margin-bottom: 16px; padding: 8px;
+    border-radius: 15px; object-fit: contain; background: var(--mist);
+  }
   .note { color: var(--quiet); font-size: 0.875rem; }
   .error { margin: 6px 6px 0; color: var(--danger); font-size: 0.875rem; }
   label { display: block; margin: 20px 6px 6px; font-size: 0.875rem; font-weight: 600; }

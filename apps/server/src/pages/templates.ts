@@ -1,5 +1,5 @@
 /** Eta templates. `<%= %>` escapes its value; `<%~ %>` does not, and is used only for constants and partials. */
-import { drawBrandMark, drawWordmark, toSvg } from '@kievit/artwork';
+import { drawBrandMark, drawSpecies, drawWordmark, toSvg } from '@kievit/artwork';
 import type { Language } from '@kievit/domain';
 import { Eta } from 'eta';
 import { STYLESHEET } from './stylesheet.ts';
@@ -8,12 +8,15 @@ import { INVITE_TEXTS } from './texts/invite.ts';
 import { LAYOUT_TEXTS } from './texts/layout.ts';
 import type { LegalDocument } from './texts/legal-document.ts';
 
+const toDataUrl = (svg: string) => `data:image/svg+xml,${encodeURIComponent(svg)}`;
+
 const BRAND_MARK_SVG = toSvg(drawBrandMark());
 const LAYOUT_ASSETS = {
   stylesheet: STYLESHEET,
   logoSvg: BRAND_MARK_SVG + toSvg(drawWordmark()),
-  iconUrl: `data:image/svg+xml,${encodeURIComponent(BRAND_MARK_SVG)}`,
+  iconUrl: toDataUrl(BRAND_MARK_SVG),
 };
+const INVITE_PICTURE_URL = toDataUrl(toSvg(drawSpecies('vanellus-vanellus', 'waders')));
 
 const LAYOUT_TEMPLATE = `<!doctype html>
 <html lang="<%= it.language %>">
@@ -54,6 +57,7 @@ const LEGAL_TEMPLATE = `
   <p class="note"><%= it.version %></p>`;
 
 const INVITE_TEMPLATE = `
+  <img class="picture" src="<%= it.pictureUrl %>" alt="">
   <p><%= it.text %></p>
   <a class="button" href="<%= it.appUrl %>"><%= it.openApp %></a>
   <p class="note"><%= it.installHint %></p>`;
@@ -110,7 +114,11 @@ export function renderLegalPage(
 
 /** `path` is both this page's path and the app's route. */
 export function renderInvitePage(language: Language, path: string): string {
-  const data = { ...INVITE_TEXTS[language].invite, appUrl: `kievit:/${path}` };
+  const data = {
+    ...INVITE_TEXTS[language].invite,
+    appUrl: `kievit:/${path}`,
+    pictureUrl: INVITE_PICTURE_URL,
+  };
   return renderPage(language, path, INVITE_TEMPLATE, data);
 }
 

@@ -65,7 +65,7 @@ const en: LegalDocument = {
 const nl: LegalDocument = {
   title: 'Privacy',
   summary:
-    'Kievit bewaart wat nodig is om je vogellogboek te zijn, en jij kiest per waarneming wie haar ziet. Er zijn geen advertenties en geen trackers, en je gegevens worden nooit verkocht.',
+    'Kievit bewaart wat nodig is voor je vogellogboek, en jij kiest per waarneming wie die ziet. Er zijn geen advertenties en geen trackers, en je gegevens worden nooit verkocht.',
   sections: [
     {
       heading: 'Wat we bewaren',
@@ -80,7 +80,7 @@ const nl: LegalDocument = {
     {
       heading: 'Je locatie en foto’s',
       statements: [
-        'De app leest je locatie alleen als hij open is, en alleen als jij dat toestaat. De radar stuurt haar naar onze server om vogels in de buurt te vinden; we bewaren haar alleen bij een waarneming die je opslaat, of als je thuislocatie.',
+        'De app leest je locatie alleen als hij open is, en alleen als jij dat toestaat. De radar stuurt je locatie naar onze server om vogels in de buurt te vinden; we bewaren die alleen bij een waarneming die je opslaat, of als je thuislocatie.',
         'Foto’s bewaren we zonder verborgen gegevens, zoals plek en camera. Een foto die je alleen gebruikt om een vogel te herkennen, bewaren we niet.',
         'Een importbestand wordt op je telefoon gelezen. Alleen de waarnemingen erin gaan naar ons.',
       ],
@@ -88,7 +88,7 @@ const nl: LegalDocument = {
     {
       heading: 'Wie wat ziet',
       statements: [
-        'Iedereen op Kievit kan je naam en profielfoto vinden, en zien welke vrienden jullie delen. Niemand anders op Kievit krijgt je e-mailadres of je thuislocatie.',
+        'Iedereen op Kievit kan je naam en profielfoto vinden, en jullie gezamenlijke vrienden zien. Niemand anders op Kievit krijgt je e-mailadres of je thuislocatie.',
         'Een privéwaarneming is alleen voor jou, een waarneming voor vrienden is voor je vrienden, en een openbare is voor iedereen op Kievit, met je naam erbij. Likes en reacties zijn zichtbaar voor wie de waarneming kan zien.',
         'Anderen zien zeer zeldzame vogels, en van februari tot en met augustus vogels die bij het nest snel verstoord raken, afgerond op een kilometerhok. Openbare waarnemingen dicht bij je huis worden net zo afgerond voor iedereen behalve je vrienden.',
         'Wie meedoet aan een cup ziet je naam en score. De score telt ook je privéwaarnemingen, zonder ze te noemen.',
