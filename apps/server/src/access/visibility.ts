@@ -14,14 +14,18 @@ export const friendIds = (viewer: Viewer) => sql`
 
 export const isFriend = (viewer: Viewer, personId: Sql) => sql`${personId} IN (${friendIds(viewer)})`;
 
-/** False when either has blocked the other, or the person is hidden by staff or has asked to be deleted. */
+/**
+ * False when either has blocked the other, or the person is hidden by staff or has requested deletion.
+ * The second subquery is separate so that it runs once, also when `viewer` differs per row.
+ */
 export const maySeePerson = (viewer: Viewer, personId: Sql) => sql`(
-  ${personId} = ${viewer} OR ${personId} NOT IN (
-    SELECT blocked_id FROM block WHERE blocker_id = ${viewer}
-    UNION ALL
-    SELECT blocker_id FROM block WHERE blocked_id = ${viewer}
-    UNION ALL
-    SELECT gone.id FROM app_user gone WHERE gone.hidden_at IS NOT NULL OR gone.deletion_requested_at IS NOT NULL))`;
+  ${personId} = ${viewer} OR (
+    ${personId} NOT IN (
+      SELECT blocked_id FROM block WHERE blocker_id = ${viewer}
+      UNION ALL SELECT blocker_id FROM block WHERE blocked_id = ${viewer})
+    AND ${personId} NOT IN (
+      SELECT inactive.id FROM app_user inactive
+      WHERE inactive.hidden_at IS NOT NULL OR inactive.deletion_requested_at IS NOT NULL)))`;
 
 /** `alias` names a row of `sighting` in the query. */
 export function maySeeSighting(viewer: Viewer, alias: string): Sql {

@@ -16,7 +16,7 @@ import {
   selectFriendsOfFriends,
   selectVisibleFriendIds,
 } from '../people/related-person.view.ts';
-import { countAnnualSpecies } from '../people/species-count.query.ts';
+import { selectYearTotals } from '../sightings/logbook-totals.query.ts';
 import { FriendPreferenceEntity } from './friend-preference.entity.ts';
 import { deleteFriendship, findActiveFriendship, lockUserPair } from './user-pair.ts';
 
@@ -43,10 +43,11 @@ export class FriendsService {
   /** Ranks the viewer and their friends by species this year. Ties share a rank. */
   async getRanking(viewerId: string): Promise<FriendRanking> {
     const year = amsterdamYear(this.clock.now());
-    const items = await this.database.rows<RankedFriend>(sql`
+    const items = await this.database.prepared<RankedFriend>(sql`
       WITH member AS MATERIALIZED (
-        SELECT owner.id, ${countAnnualSpecies(viewerId, sql`owner.id`, year)} AS species_count
-        FROM (${selectVisibleFriendIds(viewerId)} UNION ALL SELECT ${viewerId}::uuid) owner)
+        SELECT owner.id, totals."speciesCount" AS species_count
+        FROM (${selectVisibleFriendIds(viewerId)} UNION ALL SELECT ${viewerId}::uuid) owner
+        CROSS JOIN LATERAL (${selectYearTotals({ viewerId, ownerId: sql`owner.id` }, year)}) totals)
       SELECT ${PERSON_COLUMNS}, member.species_count AS "speciesCount",
         rank() OVER (ORDER BY member.species_count DESC)::int AS rank, coalesce(preference.muted, false) AS muted
       FROM member

@@ -21,9 +21,12 @@ export function isInQuietHours(now: Date): Sql {
     ELSE false END)`;
 }
 
-/** Whether the recipient has the notification's kind enabled, and the notification is recent enough to push. */
+/**
+ * Whether the recipient has the notification's kind enabled, and the notification is recent enough to push.
+ * The subquery hides the cutoff from the planner, which would otherwise replan a prepared query on every call.
+ */
 export const isPushEnabled = (now: Date) => sql`(
-  recipient.deletion_requested_at IS NULL AND n.created_at > ${getPushCutoff(now)} AND CASE n.kind
+  recipient.deletion_requested_at IS NULL AND n.created_at > (SELECT ${getPushCutoff(now)}::timestamptz) AND CASE n.kind
     WHEN 'wish' THEN recipient.notify_wish
     WHEN 'rareNearby' THEN recipient.notify_rare_nearby
     ELSE recipient.notify_friends END)`;

@@ -5,9 +5,10 @@ import { Clock } from '../core/clock.ts';
 import { Database, sql } from '../database/database.ts';
 import { FriendsService } from '../friends/friends.service.ts';
 import { toPage } from '../http/paging.ts';
-import { isVisibleInLogbook, LogbookService, type Reading } from '../sightings/logbook.service.ts';
+import type { Reading } from '../sightings/logbook-page.query.ts';
+import { selectLifeTotals, selectYearTotals } from '../sightings/logbook-totals.query.ts';
+import { LogbookService } from '../sightings/logbook.service.ts';
 import { readRelatedPeople, readRelatedPerson } from './related-person.view.ts';
-import { isObservedInYear } from './species-count.query.ts';
 import { buildUserSearchQuery, type UserSearchRow } from './user-search.query.ts';
 
 function buildReading(viewerId: string, { id, relationship }: RelatedPerson): Reading {
@@ -67,14 +68,11 @@ export class PeopleService {
   }
 
   private async getTotals(reading: Reading, year: number): Promise<Profile['totals']> {
-    const speciesRows = await this.database.rows<{ sightingCount: number; isSeenInYear: boolean }>(sql`
-      SELECT count(*)::int AS "sightingCount", bool_or(${isObservedInYear(year)}) AS "isSeenInYear"
-      FROM sighting s WHERE s.user_id = ${reading.ownerId} AND ${isVisibleInLogbook(reading)}
-      GROUP BY s.species_id`);
-    return {
-      sightingCount: speciesRows.reduce((sum, { sightingCount }) => sum + sightingCount, 0),
-      annualSpeciesCount: speciesRows.filter(({ isSeenInYear }) => isSeenInYear).length,
-      lifeSpeciesCount: speciesRows.length,
-    };
+    const [totals] = await this.database.prepared<Profile['totals']>(sql`
+      SELECT life."sightingCount", life."speciesCount" AS "lifeSpeciesCount",
+        annual."speciesCount" AS "annualSpeciesCount"
+      FROM (${selectLifeTotals(reading)}) life, (${selectYearTotals(reading, year)}) annual`);
+    if (!totals) throw new Error('The aggregate query returned no row');
+    return totals;
   }
 }

@@ -19,38 +19,53 @@ export type RadarRow = Omit<RadarItem, 'observedAt' | 'placeName' | 'distanceKm'
 const isInside = (lat: Sql, lng: Sql, { south, north, west, east }: Bounds) =>
   sql`${lat} BETWEEN ${south} AND ${north} AND ${lng} BETWEEN ${west} AND ${east}`;
 
-function isInArea({ mode, lat, lng, radiusKm }: RadarQuery): Sql {
+/** `isInBox` only narrows the index scan. `isInArea` decides, on the position as the viewer gets it. */
+function buildAreaConditions({ mode, lat, lng, radiusKm }: RadarQuery): Record<'isInBox' | 'isInArea', Sql> {
   if (mode === 'nationwide' || lat === undefined || lng === undefined) {
-    return isInside(sql`spot.lat`, sql`spot.lng`, NETHERLANDS);
+    return { isInBox: sql`true`, isInArea: isInside(sql`spot.lat`, sql`spot.lng`, NETHERLANDS) };
   }
-  // The box is only there for the index. The circle decides, on the position as the viewer gets it.
-  return sql`${isInside(sql`r.cell_lat`, sql`r.cell_lng`, boundsAround({ lat, lng }, radiusKm + CELL_REACH_KM))}
-    AND ${distanceKmSql({ lat, lng }, { lat: sql`spot.lat`, lng: sql`spot.lng` })} <= ${radiusKm}`;
+  return {
+    isInBox: isInside(sql`cell_lat`, sql`cell_lng`, boundsAround({ lat, lng }, radiusKm + CELL_REACH_KM)),
+    isInArea: sql`${distanceKmSql({ lat, lng }, { lat: sql`spot.lat`, lng: sql`spot.lng` })} <= ${radiusKm}`,
+  };
 }
 
-/** One query filters, folds per species and cell, counts, ranks, and only then reads the winners in full. */
+/**
+ * Selects the `radar_item` rows in the box that match the filter. Rare birds and each wish bird get an index
+ * scan of their own: with OR or ANY, the planner reads every item in the box.
+ */
+function selectCandidates(viewerId: string, { mode, filter }: RadarQuery, isInBox: Sql): Sql {
+  // A literal, so that a prepared plan can use the partial index on rare birds.
+  const isRare = raw(`rarity >= ${RARE_FROM[mode]}`);
+  const allItems = sql`SELECT * FROM radar_item WHERE ${isInBox}`;
+  const rareItems = sql`${allItems} AND ${isRare}`;
+  const wishedItems = sql`
+    SELECT item.* FROM wish_bird w CROSS JOIN LATERAL (${allItems} AND species_id = w.species_id OFFSET 0) item
+    WHERE w.user_id = ${viewerId}`;
+  return {
+    all: allItems,
+    rare: rareItems,
+    wish: wishedItems,
+    'wish,rare': sql`${rareItems} UNION ALL ${wishedItems} AND NOT ${isRare}`,
+  }[filter ?? DEFAULT_RADAR_FILTER[mode]];
+}
+
+/** Filters, groups by species and cell, counts and ranks, and then reads only the top items in full. */
 export function selectRadar(viewerId: string, query: RadarQuery, since: Date): Sql {
   const isWished = sql`species_id = ANY (ARRAY(SELECT w.species_id FROM wish_bird w WHERE w.user_id = ${viewerId}))`;
-  // A literal, so that a prepared plan can use the partial index on rare birds.
-  const isRare = raw(`r.rarity >= ${RARE_FROM[query.mode]}`);
-  const isWanted = {
-    wish: isWished,
-    rare: isRare,
-    'wish,rare': sql`(${isWished} OR ${isRare})`,
-    all: sql`true`,
-  }[query.filter ?? DEFAULT_RADAR_FILTER[query.mode]];
-  const bestFirst = raw('ORDER BY wished DESC, rarity DESC, newest DESC, id');
+  const { isInBox, isInArea } = buildAreaConditions(query);
+  const orderByRank = raw('ORDER BY wished DESC, rarity DESC, newest DESC, id');
   return sql`
-    WITH folded AS (
+    WITH grouped AS (
       SELECT (array_agg(r.id ORDER BY r.observed_at DESC, r.id))[1] AS id, ${isWished} AS wished,
         max(r.rarity) AS rarity, max(r.observed_at) AS newest,
         count(*)::int AS reports, count(*) OVER ()::int AS total
-      FROM radar_item r CROSS JOIN ${radarSpot(viewerId, 'r')} spot
-      WHERE r.observed_at > ${since} AND ${isWanted} AND ${isInArea(query)} AND ${maySeeRadarItem(viewerId, 'r')}
+      FROM (${selectCandidates(viewerId, query, isInBox)}) r CROSS JOIN ${radarSpot(viewerId, 'r')} spot
+      WHERE r.observed_at > ${since} AND ${isInArea} AND ${maySeeRadarItem(viewerId, 'r')}
       GROUP BY r.cell, r.species_id
-      ${bestFirst} LIMIT ${raw(String(LIMITS.radarItems))})
-    SELECT folded.id, r.species_id AS "speciesId", r.count, spot.*, r.observed_at AS "observedAt", r.origin,
-      r.photo_id AS "photoId", folded.rarity, wished, reports, total
-    FROM folded JOIN radar_item r ON r.id = folded.id CROSS JOIN ${radarSpot(viewerId, 'r')} spot
-    ${bestFirst}`;
+      ${orderByRank} LIMIT ${raw(String(LIMITS.radarItems))})
+    SELECT grouped.id, r.species_id AS "speciesId", r.count, spot.*, r.observed_at AS "observedAt", r.origin,
+      r.photo_id AS "photoId", grouped.rarity, wished, reports, total
+    FROM grouped JOIN radar_item r ON r.id = grouped.id CROSS JOIN ${radarSpot(viewerId, 'r')} spot
+    ${orderByRank}`;
 }

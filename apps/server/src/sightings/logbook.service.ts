@@ -9,26 +9,18 @@ import {
   type SightingsQuery,
 } from '@kievit/domain';
 import { Injectable } from '@nestjs/common';
-import { maySeeSighting } from '../access/visibility.ts';
 import { Clock } from '../core/clock.ts';
 import { Database, empty, sql, type Sql } from '../database/database.ts';
-import { olderThan, PAGE_SIZE, toPage } from '../http/paging.ts';
+import { toPage } from '../http/paging.ts';
 import { CatalogueService } from '../species/catalogue.service.ts';
+import {
+  findPageIds,
+  isVisibleInLogbook,
+  searchPageIds,
+  type PageRequest,
+  type Reading,
+} from './logbook-page.query.ts';
 import { selectSightings, toSighting, type SightingRow } from './sighting.view.ts';
-
-/** Whose logbook is read, and by whom. */
-export interface Reading {
-  ownerId: string;
-  viewerId: string;
-  /** Set when the viewer is not a friend. It changes no result, but lets queries use sighting_public_by_user. */
-  isPublicOnly?: boolean;
-}
-
-/** Condition that the viewer may see the `sighting` row aliased `s`, which must belong to `ownerId`. */
-export function isVisibleInLogbook({ ownerId, viewerId, isPublicOnly }: Reading): Sql {
-  if (ownerId === viewerId) return sql`true`;
-  return sql`${maySeeSighting(viewerId, 's')} ${isPublicOnly ? sql`AND s.visibility = 'public'` : empty}`;
-}
 
 /** One person's sightings and lists, as far as the viewer may see them. */
 @Injectable()
@@ -40,19 +32,19 @@ export class LogbookService {
   ) {}
 
   async sightings(reading: Reading, query: SightingsQuery): Promise<Page<Sighting>> {
-    const { q } = query;
-    if (!q) return this.readPage(reading, query, sql`true`);
-
-    const { search } = await this.catalogue.current();
-    const isSpecies = (forgiveTypo: boolean) =>
-      sql`s.species_id = ANY (${search(q, { forgiveTypo }).map(({ id }) => id)}::text[])`;
-    // Only the owner may search places: for others it would reveal the true name of a rounded spot.
-    const isInText =
-      reading.ownerId === reading.viewerId && foldName(q)
-        ? sql`strpos(s.search_text, ${foldName(q)}) > 0`
-        : sql`false`;
-    const asTyped = await this.readPage(reading, query, sql`${isSpecies(false)} OR ${isInText}`);
-    return asTyped.items.length > 0 ? asTyped : this.readPage(reading, query, isSpecies(true));
+    const request = { ...reading, ...query };
+    const ids = query.q
+      ? await this.searchSightingIds(request, query.q)
+      : await findPageIds(this.database, request);
+    // The subquery hides the length of the array, so that all pages share one cached plan.
+    const isOnPage = sql`s.id = ANY (ARRAY(SELECT unnest(${ids}::uuid[])))`;
+    const rows = await this.database.prepared<SightingRow>(
+      sql`${selectSightings(reading.viewerId, { where: isOnPage })} ORDER BY s.observed_at DESC, s.id DESC`,
+    );
+    return toPage(
+      rows.map((row) => toSighting(row, reading.viewerId)),
+      ({ observedAt, id }) => [observedAt, id],
+    );
   }
 
   async lists(reading: Reading, year = amsterdamYear(this.clock.now())): Promise<Lists> {
@@ -66,25 +58,21 @@ export class LogbookService {
     return { year, annual, life };
   }
 
-  private async readPage(reading: Reading, { cursor, speciesId }: SightingsQuery, matches: Sql) {
-    const { ownerId, viewerId } = reading;
-    const newestFirst = sql`ORDER BY s.observed_at DESC, s.id DESC`;
-    // Choosing the page before the joins keeps their cost to one page.
-    const pageIds = sql`
-      SELECT s.id FROM sighting s
-      WHERE s.user_id = ${ownerId} AND (${matches}) ${speciesId ? sql`AND s.species_id = ${speciesId}` : empty}
-        AND ${olderThan(cursor, sql`s.observed_at, s.id`)} AND ${isVisibleInLogbook(reading)}
-      ${newestFirst} LIMIT ${PAGE_SIZE + 1}`;
-    const rows = await this.database.rows<SightingRow>(
-      sql`${selectSightings(viewerId, { where: sql`s.id = ANY (ARRAY(${pageIds}))` })} ${newestFirst}`,
-    );
-    return toPage(
-      rows.map((row) => toSighting(row, viewerId)),
-      ({ observedAt, id }) => [observedAt, id],
-    );
+  /** Allows a typo in a species name only if `searchText` matches nothing as typed. */
+  private async searchSightingIds(request: PageRequest, searchText: string): Promise<string[]> {
+    const { search } = await this.catalogue.current();
+    const findSpeciesIds = (forgiveTypo: boolean) => search(searchText, { forgiveTypo }).map(({ id }) => id);
+    // Only the owner may search places: for others it would reveal the true name of a rounded position.
+    const foldedText = request.ownerId === request.viewerId ? foldName(searchText) : '';
+    const ids = await searchPageIds(this.database, request, {
+      speciesIds: findSpeciesIds(false),
+      foldedText,
+    });
+    if (ids.length > 0) return ids;
+    return searchPageIds(this.database, request, { speciesIds: findSpeciesIds(true), foldedText: '' });
   }
 
-  /** One index probe per taxon, so that a list costs the same for 250 sightings as for 250,000. */
+  /** One index probe per taxon, so the cost depends on the length of the list and not on the sighting count. */
   private async listFirstSightings(reading: Reading, period: Sql): Promise<ListEntry[]> {
     const rows = await this.database.prepared<{
       speciesId: string;

@@ -7,6 +7,10 @@ export class People1799300000002 extends SqlMigration {
     CREATE INDEX app_user_by_name ON app_user (search_name COLLATE "C", id) INCLUDE (display_name);
     CREATE INDEX app_user_by_name_trigram ON app_user USING gin (search_name gin_trgm_ops);
 
+    -- Log search in one user's places and notes. Every search reads the pending list, so it is kept short.
+    CREATE INDEX sighting_by_text ON sighting USING gin ((ARRAY[user_id]), search_text gin_trgm_ops)
+      WITH (gin_pending_list_limit = 1024);
+
     -- A profile as seen by someone who is not a friend.
     CREATE INDEX sighting_public_by_user ON sighting (user_id, species_id, observed_at) WHERE visibility = 'public';
 

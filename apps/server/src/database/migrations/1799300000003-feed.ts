@@ -71,10 +71,13 @@ export class Feed1799300000003 extends SqlMigration {
           array_agg((
             SELECT h.id FROM feed_highlight h WHERE h.user_id = pair.user_id AND h.species_id = pair.species_id)),
           array_agg((
-            SELECT s.id FROM sighting s
-            WHERE s.user_id = pair.user_id AND s.species_id = pair.species_id
-              AND s.visibility <> 'private' AND s.hidden_at IS NULL
-            ORDER BY s.observed_at, s.created_at, s.id LIMIT 1))
+            -- The inner sort matches the index, so it reads only the earliest instant.
+            SELECT id FROM (
+              SELECT s.id, s.created_at FROM sighting s
+              WHERE s.user_id = pair.user_id AND s.species_id = pair.species_id
+                AND s.visibility <> 'private' AND s.hidden_at IS NULL
+              ORDER BY s.observed_at FETCH FIRST ROW WITH TIES) earliest
+            ORDER BY created_at, id LIMIT 1))
         INTO old_lifer_ids, new_lifer_ids
         FROM (SELECT DISTINCT user_id, species_id FROM changed WHERE visibility <> 'private' AND hidden_at IS NULL) pair
         WHERE pair.species_id <> ALL (rare_species_ids);

@@ -33,6 +33,7 @@ export class Notifications1799300000005 extends SqlMigration {
       WHERE kind = 'cupFinished';
 
     CREATE INDEX notification_by_user ON notification (user_id, created_at, id);
+    CREATE INDEX notification_unread ON notification (user_id, created_at, id) WHERE read_at IS NULL;
     CREATE INDEX notification_pending ON notification (created_at) WHERE push_state = 'pending';
     CREATE INDEX notification_held ON notification (user_id) WHERE push_state = 'held';
     CREATE INDEX notification_by_actor ON notification (actor_id) WHERE actor_id IS NOT NULL;

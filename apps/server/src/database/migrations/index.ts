@@ -7,6 +7,7 @@ import { Notifications1799300000005 } from './1799300000005-notifications.ts';
 import { Passkeys1799300000006 } from './1799300000006-passkeys.ts';
 import { SpeciesMedia1799300000007 } from './1799300000007-species-media.ts';
 import { Imports1799300000008 } from './1799300000008-imports.ts';
+import { LogbookTotals1799300000009 } from './1799300000009-logbook-totals.ts';
 
 /** In order. A released migration never changes: add another. */
 export const MIGRATIONS = [
@@ -19,4 +20,5 @@ export const MIGRATIONS = [
   Passkeys1799300000006,
   SpeciesMedia1799300000007,
   Imports1799300000008,
+  LogbookTotals1799300000009,
 ];
