@@ -1,0 +1,11 @@
+/*
+ * On a phone, an inactive screen keeps its layout and is not drawn. In a browser, the stack hides one with
+ * `display: none`, so FlashList measures rows of height 0 and mounts all of them, and the tab navigator keeps
+ * painting inactive tabs behind the active one. This rule gives both the behaviour of a phone.
+ */
+[aria-hidden='true'][style*='display: none'],
+[style*='z-index: -1'] > [aria-hidden='true'] {
+  display: flex !important;
+  content-visibility: hidden;
+  pointer-events: none;
+}
