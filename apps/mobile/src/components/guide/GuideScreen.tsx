@@ -1,7 +1,7 @@
 import type { SpeciesSummary } from '@kievit/domain';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
-import { useDeferredValue, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,11 +10,11 @@ import {
   Button,
   ChoiceSheet,
   Column,
+  DeferredSearchField,
   EmptyState,
   IconButton,
   QueryFallback,
   Row,
-  SearchField,
   Text,
   Wash,
 } from '@/components/ui';
@@ -30,13 +30,12 @@ export function GuideScreen() {
   const { t } = useTranslation(['guide', 'species']);
   const { top } = useSafeAreaInsets();
   const listRef = useRef<FlashListRef<SpeciesSummary>>(null);
-  const [searchInput, setSearchInput] = useState('');
+  const [searchText, setSearchText] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
   const [sortOrder, setSortOrder] = useState<SortOrder>('frequency');
   const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
   const [isGrid, setIsGrid] = useState(false);
 
-  const searchText = useDeferredValue(searchInput.trim());
   const isSearching = searchText !== '';
   const { results, lifeList, unresolvedQuery, emptyReason } = useGuideResults(searchText, filters, sortOrder);
 
@@ -90,7 +89,7 @@ export function GuideScreen() {
             onPress={() => openIdentify()}
           />
         </Row>
-        <SearchField label={t('species:search')} value={searchInput} onChangeText={setSearchInput} />
+        <DeferredSearchField label={t('species:search')} onSearch={setSearchText} />
       </Column>
       <FlashList
         // FlashList keeps the grid's row heights when numColumns changes, so it is remounted.

@@ -1,11 +1,11 @@
 import { toAmsterdam } from '@kievit/domain';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SpeciesRow } from '@/components/species/SpeciesRow';
 import { NoSuchSpecies } from '@/components/species/SpeciesSearchSheet';
-import { Divider, SearchField, Text } from '@/components/ui';
+import { DeferredSearchField, Divider, Text } from '@/components/ui';
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { useFormat } from '@/hooks/useFormat';
 import type { PickerRow } from '@/lib/species-suggestions';
@@ -26,16 +26,15 @@ export function SpeciesPicker({ header, quickSave, onSelect }: SpeciesPickerProp
   const catalogue = useCatalogue();
   const listRef = useRef<FlashListRef<PickerRow>>(null);
   const [month] = useState(() => toAmsterdam(Date.now()).month);
-  const [inputText, setInputText] = useState('');
-  const searchText = useDeferredValue(inputText.trim());
+  const [searchText, setSearchText] = useState('');
   const suggestions = useSpeciesSuggestions();
   const rows = useMemo(
     () => (searchText ? catalogue.search(searchText).map(({ id }) => ({ speciesId: id })) : suggestions),
     [catalogue, searchText, suggestions],
   );
 
-  function handleChangeText(text: string): void {
-    setInputText(text);
+  function handleSearch(text: string): void {
+    setSearchText(text);
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
@@ -60,7 +59,7 @@ export function SpeciesPicker({ header, quickSave, onSelect }: SpeciesPickerProp
   return (
     <View style={[styles.picker, Boolean(quickSave?.pendingSpeciesId) && styles.locked]}>
       <View style={styles.search}>
-        <SearchField label={t('species:search')} value={inputText} onChangeText={handleChangeText} />
+        <DeferredSearchField label={t('species:search')} onSearch={handleSearch} />
       </View>
       <FlashList
         ref={listRef}

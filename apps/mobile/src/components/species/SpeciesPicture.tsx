@@ -16,7 +16,7 @@ export interface SpeciesPictureProps {
   /** `photo` suits small round pins. Elsewhere a guide photo could pass for the observer's own. */
   prefer?: 'illustration' | 'photo';
   style?: StyleProp<ViewStyle>;
-  /** Called when a plate or photo has loaded or failed. */
+  /** Called when a plate or photo has loaded or failed, and when a drawing is mounted. */
   onLoadEnd?: () => void;
 }
 
@@ -42,7 +42,7 @@ export const SpeciesPicture = memo(function SpeciesPicture({
   const frame = StyleSheet.flatten<ViewStyle>([styles.frame, { width: size, height: size }, style]);
 
   if (!path || failedUrls.includes(path)) {
-    return <SpeciesDrawing species={species} style={frame} />;
+    return <SpeciesDrawing species={species} style={frame} onLoadEnd={onLoadEnd} />;
   }
   const url = guidePictureUrl(path, size);
   return (

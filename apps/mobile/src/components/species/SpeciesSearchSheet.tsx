@@ -1,9 +1,9 @@
 import type { SpeciesSummary } from '@kievit/domain';
 import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Divider, EmptyState, SearchField, Sheet, type SheetProps } from '@/components/ui';
+import { DeferredSearchField, Divider, EmptyState, Sheet, type SheetProps } from '@/components/ui';
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { colors, space } from '@/theme';
 import { SpeciesRow } from './SpeciesRow';
@@ -23,20 +23,19 @@ export function NoSuchSpecies() {
 function SpeciesSearch({ onChoose, suggestions, actionFor }: SpeciesSearchProps) {
   const { t } = useTranslation('species');
   const catalogue = useCatalogue();
-  const [typed, setTyped] = useState('');
-  const query = useDeferredValue(typed.trim());
-  const found = useMemo(
-    () => (!query && suggestions?.length ? suggestions : catalogue.search(query)),
-    [catalogue, query, suggestions],
+  const [searchText, setSearchText] = useState('');
+  const results = useMemo(
+    () => (!searchText && suggestions?.length ? suggestions : catalogue.search(searchText)),
+    [catalogue, searchText, suggestions],
   );
   return (
     <>
       <View style={styles.search}>
-        <SearchField label={t('search')} value={typed} onChangeText={setTyped} />
+        <DeferredSearchField label={t('search')} onSearch={setSearchText} />
       </View>
       <View style={styles.results}>
         <FlashList
-          data={found}
+          data={results}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => (
             <SpeciesRow
