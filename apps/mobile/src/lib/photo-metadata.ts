@@ -1,4 +1,5 @@
 import { fromAmsterdam, latitudeSchema, longitudeSchema, type LatLng } from '@kievit/domain';
+import { z } from 'zod';
 
 export interface PhotoMetadata {
   takenAt?: string;
@@ -7,11 +8,14 @@ export interface PhotoMetadata {
 
 type Exif = Record<string, unknown>;
 
-function takenAtOf({ DateTimeOriginal: stamp, OffsetTimeOriginal: offset }: Exif): string | undefined {
+// Hermes's Date.parse accepts month 13 and hour 28, so it cannot validate a timestamp.
+const localDateTimeSchema = z.iso.datetime({ local: true });
+
+function parseTakenAt({ DateTimeOriginal: stamp, OffsetTimeOriginal: offset }: Exif): string | undefined {
   const match = /^([12]\d{3}):(\d\d):(\d\d) (\d\d):(\d\d):(\d\d)/.exec(String(stamp));
   if (!match) return undefined;
   const local = match[0].replace(/:(\d\d):(\d\d) /, '-$1-$2T');
-  if (Number.isNaN(Date.parse(`${local}Z`))) return undefined;
+  if (!localDateTimeSchema.safeParse(local).success) return undefined;
   if (typeof offset === 'string' && /^[+-][01]\d:[0-5]\d$/.test(offset))
     return new Date(local + offset).toISOString();
   const [year = 0, month = 0, day = 0, hour = 0, minute = 0, second = 0] = match.slice(1).map(Number);
@@ -34,6 +38,6 @@ function positionOf(exif: Exif): LatLng | undefined {
 
 /** When and where a photo was taken, from the EXIF tags as the image picker hands them over. */
 export const readPhotoMetadata = (exif: Exif): PhotoMetadata => ({
-  takenAt: takenAtOf(exif),
+  takenAt: parseTakenAt(exif),
   position: positionOf(exif),
 });
