@@ -12,11 +12,16 @@ const birder = (key: string, displayName: string, outingsPerWeek: number, patch:
 /** A dozen made-up people, each with the sites that they visit most. */
 export const BIRDERS = {
   sanne: birder('sanne', 'Sanne de Vries', 2.5, ['Tienhovense Plassen', 'Amelisweerd', 'Haarrijnse Plas']),
-  joris: birder('joris', 'Joris Bakker', 4, ['Molenpolder', 'Waverhoek', 'Maarsseveense Plassen']),
-  noor: birder('noor', 'Noor El Amrani', 1, ['Amelisweerd', 'De Bilt']),
+  joris: birder('joris', 'Joris Bakker', 4, [
+    'Molenpolder',
+    'Waverhoek',
+    'Maarsseveense Plassen',
+    'De Meern',
+  ]),
+  noor: birder('noor', 'Noor El Amrani', 1, ['Amelisweerd', 'Houten', 'Bosch en Duin']),
   pieter: birder('pieter', 'Pieter Hoekstra', 4, ['Lauwersmeer', 'Ezumakeeg', 'Eemshaven']),
   lotte: birder('lotte', 'Lotte Visser', 2.5, ['De Slufter', 'Vuurtoren Texel']),
-  daan: birder('daan', 'Daan Smit', 3, ['Haarrijnse Plas', 'Steenwaard', 'Zouweboezem']),
+  daan: birder('daan', 'Daan Smit', 3, ['IJsselstein', 'De Meern', 'Houten', 'Steenwaard']),
   zoe: birder('zoe', 'Zoë van den Berg', 2, ['Zuidpier IJmuiden', 'Amsterdamse Waterleidingduinen']),
   bram: birder('bram', 'Bram Jansen', 2, ['Oostvaardersplassen', 'Arkemheen', 'Eempolder']),
   femke: birder('femke', 'Femke Mulder', 2, [
@@ -25,7 +30,7 @@ export const BIRDERS = {
     'Nationaal Park De Hoge Veluwe',
   ]),
   henk: birder('henk', 'Henk Dekker', 3.5, ['Brouwersdam', 'Kwade Hoek', 'Zeedijk Westkapelle']),
-  ines: birder('ines', 'Inès Peeters', 2, ['Groenekan', 'Tienhovense Plassen', 'De Bilt']),
+  ines: birder('ines', 'Inès Peeters', 2, ['Groenekan', 'Bosch en Duin', 'De Bilt']),
   otherBram: birder('bram.j', 'Bram Jansen', 1.5, ['Brabantse Biesbosch', 'Groote Peel']),
 };
 

@@ -8,13 +8,13 @@ import { PhotosService } from '@kievit/server/photos/photos.service';
 import { searchTextOf, SightingEntity } from '@kievit/server/sightings/sighting.entity';
 import type { DevServer } from '../dev-server.ts';
 import type { Birder } from './birders.ts';
-import { outingOf } from './outings.ts';
+import { buildOuting } from './outings.ts';
 import { seededChance } from './random.ts';
 
 const HISTORY_DAYS = 400;
 const PHOTOS_PER_BIRDER = 3;
 
-type DemoSighting = ReturnType<typeof outingOf>[number];
+type DemoSighting = ReturnType<typeof buildOuting>[number];
 
 /** The guide's photos stand in for the birders' own, where the content folder has them. */
 async function attachPhotos({ app, settings }: DevServer, sightings: DemoSighting[]): Promise<void> {
@@ -43,7 +43,7 @@ export async function catchUpSightings(server: DevServer, birder: Birder, now: D
   const today = amsterdamDay(now);
   const outings: DemoSighting[] = [];
   for (let day = amsterdamDay(since); day <= today; day = addDays(day, 1)) {
-    outings.push(...outingOf(birder, day, day >= addDays(today, -7)));
+    outings.push(...buildOuting(birder, day, day >= addDays(today, -7)));
   }
   const sightings = outings.filter(
     ({ id, observedAt }) => observedAt > since && observedAt <= now && !known?.deleted.includes(id),
