@@ -77,7 +77,16 @@ export const WADER_PLANS = {
   shank,
   godwit,
   sandpiper,
-  heron,
+  heron: {
+    ...heron,
+    head: ['wedge', 29.6, 7.4, 5.9, -4],
+    eye: 0.16,
+    bill: ['fine', 2.5, 0.66, 0],
+    back: '35.6,7.4 37.6,14.6 34.4,22.6 33.4,28.8 40,31.6 50,34 61,42 68.5,51 73.5,58',
+    front: '29.4,12.7 30.6,16 26.8,22.6 23.6,32 26.6,44 35.5,54 47,60 60,62.4 70.5,63',
+    wing: [33, 37, 79, 63, 22],
+    legs: ['stride', 49, 60, 26, 1.7],
+  },
   stork,
   lapwing: {
     ...plover,

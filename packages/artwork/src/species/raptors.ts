@@ -45,7 +45,7 @@ export const RAPTORS = {
   'buteo-lagopus':
     'hawk body:ivory neckstreaks:umber belly:sepia mantle:earth dots:ivory thighs:cream tail:white tailtip:sepia cere:yellow legs:cream',
   'buteo-buteo':
-    'hawk body:cream bars:brown bust:brown sash:cream upper:umber chin:cream tail:earth tailbars:sepia tail=0.9 cere:yellow legs:yellow scales:brown',
+    'hawk body:cream bars:brown bust:brown sash:cream mantle:umber chin:cream eyering:buff tail:earth tailbars:sepia tail=0.9 cere:yellow legs:yellow scales:brown',
   'buteo-rufinus':
     'hawk body:buff belly:chestnut necklace:rufous mantle:cinnamon scales:umber tail:apricot cere:yellow legs:yellow legs=1.2',
   'falco-naumanni':

@@ -12,7 +12,7 @@ export const THRUSHES = {
     'thrush body:ivory bust:buff upper:brown spots:umber malar:umber upperbar:buff eyering:cream jaw:ochre tail=0.85 legs:pink',
   'turdus-iliacus':
     'thrush body:ivory flank:brick upper:umber streaks:umber brow:cream moustache:cream jaw:gold tail=0.85 legs:flesh',
-  'turdus-merula': 'thrush body:black bill:gold eyering:gold tail=1.15 cock=22 legs:umber',
+  'turdus-merula': 'thrush body:black coverts:charcoal bill:gold depth=1.15 eyering:gold cock=36 legs:umber',
   'turdus-pilaris':
     'thrush bib:buff breast:ochre upper:steel back:chestnut necklace:black flankstreaks:black lore:black brow:white tail:black bill:gold billtip:sepia tail=1.1',
   'turdus-torquatus':

@@ -14,7 +14,7 @@ export const WILDFOWL = {
     '@branta-bernicla body:sepia flank:white flankbars:none collar:white wing:sepia',
   'branta-bernicla-hrota': '@branta-bernicla body:silver flankbars:taupe wing:earth',
   'branta-ruficollis':
-    'goose body:black stern:white flank:white bust:white neck:rufous chest:rufous head:black hindneck:black cheek:white spot:rufous dimple:white bar:white bill:black bill=0.55 legs:black',
+    'goose body:black stern:white flank:white bust:white neck:brick chest:brick head:black hindneck:black cheek:white ear:brick lore:black dimple:white bar:white bill:black bill=0.55 legs:black',
   'branta-canadensis':
     'goose body:stone side:taupe flankbars:earth stern:white neck:black wing:earth ripples:stone tail:black bill:black legs:black chinstrap:white',
   'branta-leucopsis':
