@@ -16,6 +16,7 @@ function applyLayerStyle(
   layer: BasemapLayer,
   unitsPerPixel: number,
 ): void {
+  context.globalCompositeOperation = layer.isClippedToLand ? 'source-atop' : 'source-over';
   if (layer.fillColor) context.fillStyle = layer.fillColor;
   if (layer.color) context.strokeStyle = layer.color;
   context.lineWidth = (layer.weight ?? 1) * unitsPerPixel;
@@ -32,8 +33,7 @@ function drawTile(context: CanvasRenderingContext2D, basemap: Basemap, { x, y, z
   };
   const weightFactor = WEIGHT_GROWTH_PER_ZOOM ** Math.max(0, zoom - BASE_WEIGHT_ZOOM);
 
-  context.fillStyle = basemap.background;
-  context.fillRect(0, 0, context.canvas.width, context.canvas.height);
+  context.canvas.style.background = basemap.background;
   context.scale(scale * PIXEL_RATIO, scale * PIXEL_RATIO);
   context.translate(-tileRect.x, -tileRect.y);
   context.lineJoin = 'round';

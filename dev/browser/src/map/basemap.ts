@@ -1,7 +1,14 @@
+import { NETHERLANDS } from '@kievit/domain';
 import { PLACES } from '@kievit/domain/catalogue';
 import { API_URL } from '../api-url';
 import outlineData from './data/outline.topo.json';
-import { createDiscShape, createLayerShapes, type LayerTopology, type Shape } from './shapes';
+import {
+  createGridShapes,
+  createLayerShapes,
+  createPatchShape,
+  type LayerTopology,
+  type Shape,
+} from './shapes';
 
 /** A subset of Leaflet's path options. A layer has either `fillColor`, or `color` and `weight`. */
 export interface LayerStyle {
@@ -15,6 +22,8 @@ export interface LayerStyle {
 
 export interface BasemapLayer extends LayerStyle {
   shapes: Shape[];
+  /** Draws only over the layers below, and not over the background. */
+  isClippedToLand?: boolean;
 }
 
 export interface Basemap {
@@ -34,13 +43,15 @@ interface BasemapStyle {
 const OUTLINE_COLORS = {
   water: '#b5d7e8',
   neighbours: '#e9e8e2',
-  land: '#f1f3e4',
+  land: '#eff4df',
   nature: '#d9e9c3',
-  town: '#e6dfd5',
+  town: '#ebe2d6',
+  grid: '#ffffff80',
 };
 const INHABITANTS_PER_KM2 = 6000;
 const MIN_TOWN_RADIUS_KM = 0.25;
 const NATURE_RADIUS_KM = 1;
+const GRID_SPACING_KM = 0.25;
 
 async function fetchBasemapFile<Content>(fileName: string): Promise<Content> {
   const response = await fetch(`${API_URL}/dev/basemap/${fileName}`);
@@ -72,15 +83,15 @@ async function fetchContentBasemap(): Promise<Basemap> {
   };
 }
 
-/** The bundled coast and lakes, with a disc for each town and nature area of the place list. */
+/** The bundled coast and lakes, with a patch for each town and nature area of the place list. */
 function createOutlineBasemap(): Basemap {
   const outline = outlineData as unknown as LayerTopology;
-  const natureDiscs = PLACES.filter(({ kind, municipality }) => kind === 'nature' && municipality !== '').map(
-    (area) => createDiscShape(area, NATURE_RADIUS_KM),
-  );
-  const townDiscs = PLACES.filter(({ kind }) => kind === 'town').map((town) => {
+  const naturePatches = PLACES.filter(
+    ({ kind, municipality }) => kind === 'nature' && municipality !== '',
+  ).map((area) => createPatchShape(area, NATURE_RADIUS_KM));
+  const townPatches = PLACES.filter(({ kind }) => kind === 'town').map((town) => {
     const radiusKm = Math.sqrt(town.population / INHABITANTS_PER_KM2 / Math.PI);
-    return createDiscShape(town, Math.max(MIN_TOWN_RADIUS_KM, radiusKm));
+    return createPatchShape(town, Math.max(MIN_TOWN_RADIUS_KM, radiusKm));
   });
   const layers = [
     {
@@ -89,8 +100,17 @@ function createOutlineBasemap(): Basemap {
       shapes: createLayerShapes(outline, 'neighbours'),
     },
     { id: 'land', fillColor: OUTLINE_COLORS.land, shapes: createLayerShapes(outline, 'land') },
-    { id: 'nature', fillColor: OUTLINE_COLORS.nature, shapes: natureDiscs },
-    { id: 'towns', fillColor: OUTLINE_COLORS.town, shapes: townDiscs },
+    { id: 'towns', fillColor: OUTLINE_COLORS.town, shapes: townPatches, isClippedToLand: true },
+    { id: 'nature', fillColor: OUTLINE_COLORS.nature, shapes: naturePatches, isClippedToLand: true },
+    // Close up the outline has no features, so without the grid a drag would show no movement.
+    {
+      id: 'grid',
+      color: OUTLINE_COLORS.grid,
+      weight: 0.3,
+      minZoom: 12,
+      shapes: createGridShapes(NETHERLANDS, GRID_SPACING_KM),
+      isClippedToLand: true,
+    },
     { id: 'water', fillColor: OUTLINE_COLORS.water, shapes: createLayerShapes(outline, 'water') },
   ];
   return { background: OUTLINE_COLORS.water, getLayers: () => layers };

@@ -1,4 +1,4 @@
-import { boundsAround, type LatLng } from '@kievit/domain';
+import { boundsAround, type Bounds, type LatLng } from '@kievit/domain';
 import type { Geometry, Position } from 'geojson';
 import { feature } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
@@ -45,11 +45,42 @@ export function createLayerShapes(topology: LayerTopology, layerId: string): Sha
   return feature(topology, collection).features.map(({ geometry }) => createShape(geometry));
 }
 
-export function createDiscShape(center: LatLng, radiusKm: number): Shape {
-  const { x, y } = projectPosition(center, SHAPE_ZOOM);
-  const eastEdge = { lat: center.lat, lng: boundsAround(center, radiusKm).east };
-  const radius = projectPosition(eastEdge, SHAPE_ZOOM).x - x;
-  const path = new Path2D();
-  path.arc(x, y, radius, 0, 2 * Math.PI);
-  return { path, boundingBox: { x: x - radius, y: y - radius, width: 2 * radius, height: 2 * radius } };
+const PATCH_VERTEX_COUNT = 72;
+/** The sine waves that vary a patch's radius. `amplitude` is a fraction of the radius. */
+const PATCH_WAVES = [
+  { frequency: 2, amplitude: 0.16 },
+  { frequency: 3, amplitude: 0.11 },
+  { frequency: 5, amplitude: 0.07 },
+  { frequency: 8, amplitude: 0.035 },
+];
+
+/** An irregular patch with a mean radius of `radiusKm`. The outline is schematic and derived from `center`. */
+export function createPatchShape(center: LatLng, radiusKm: number): Shape {
+  const { north, east } = boundsAround(center, radiusKm);
+  const seed = (center.lat + center.lng) * 10_000;
+  const ring = Array.from({ length: PATCH_VERTEX_COUNT }, (_, index) => {
+    const angle = (2 * Math.PI * index) / PATCH_VERTEX_COUNT;
+    const scale = PATCH_WAVES.reduce(
+      (sum, { frequency, amplitude }) => sum + amplitude * Math.sin(frequency * angle + seed / frequency),
+      1,
+    );
+    return [
+      center.lng + (east - center.lng) * scale * Math.cos(angle),
+      center.lat + (north - center.lat) * scale * Math.sin(angle),
+    ];
+  });
+  return createShape({ type: 'Polygon', coordinates: [ring] });
+}
+
+/** Meridians and parallels across `bounds`, about `spacingKm` apart. */
+export function createGridShapes({ south, west, north, east }: Bounds, spacingKm: number): Shape[] {
+  const firstCell = boundsAround({ lat: south, lng: west }, spacingKm);
+  const lines: Position[][] = [];
+  for (let lat = south; lat <= north; lat += firstCell.north - south) {
+    lines.push([west, east].map((lng) => [lng, lat]));
+  }
+  for (let lng = west; lng <= east; lng += firstCell.east - west) {
+    lines.push([south, north].map((lat) => [lng, lat]));
+  }
+  return lines.map((line) => createShape({ type: 'MultiLineString', coordinates: [line] }));
 }
