@@ -71,6 +71,26 @@ describe('createClusterIndex', () => {
     );
   });
 
+  it.each([
+    { gapPoints: 58, expectedPinCount: 1 },
+    { gapPoints: 88, expectedPinCount: 2 },
+  ])(
+    'draws items $gapPoints points apart as $expectedPinCount pins at any zoom',
+    ({ gapPoints, expectedPinCount }) => {
+      fc.assert(
+        fc.property(fc.integer({ min: 1, max: 150 }), (radiusKm) => {
+          const bounds = boundsAround(RADAR_CENTER, radiusKm);
+          const lngGap = ((bounds.east - bounds.west) * gapPoints) / PHONE_WIDTH;
+          const index = createClusterIndex([
+            RADAR_CENTER,
+            { ...RADAR_CENTER, lng: RADAR_CENTER.lng + lngGap },
+          ]);
+          expect(index.getClusters(createViewport(bounds, PHONE_WIDTH))).toHaveLength(expectedPinCount);
+        }),
+      );
+    },
+  );
+
   it('keeps items at one position clustered at the highest zoom level', () => {
     const closeViewport = createViewport(boundsAround(RADAR_CENTER, 0.005), PHONE_WIDTH);
     expect(createClusterIndex([RADAR_CENTER, RADAR_CENTER]).getClusters(closeViewport)).toHaveLength(1);
@@ -79,19 +99,19 @@ describe('createClusterIndex', () => {
 
 describe('selectOpenCallouts', () => {
   const createPin = (x: number, y: number, index = 0) => ({
-    id: String(index),
+    pinId: String(index),
     point: { x, y },
-    calloutWidth: 120,
+    text: { title: '2× Merlin', details: ['Noorderpark', '2 h ago · Community'] },
   });
 
   it('opens no callout over another pin or callout', () => {
     fc.assert(
       fc.property(fc.array(fc.tuple(permille, permille), { maxLength: 30, size: 'max' }), (points) => {
         const pins = points.map(([x, y], index) => createPin(x, y, index));
-        const openIds = selectOpenCallouts(pins, { width: 1000, height: 1000 });
+        const openCallouts = selectOpenCallouts(pins, { width: 1000, height: 1000 });
         const callouts = pins
-          .filter(({ id }) => openIds.has(id))
-          .map(({ point, calloutWidth }) => getCalloutRect(point, calloutWidth));
+          .filter(({ pinId }) => openCallouts.has(pinId))
+          .map(({ point, text }) => getCalloutRect(point, text));
         const obstacles = [...callouts, ...pins.map(({ point }) => getPinRect(point))];
         for (const callout of callouts) {
           expect(obstacles.filter((rect) => rect !== callout && hasOverlap(rect, callout))).toEqual([]);
@@ -102,11 +122,27 @@ describe('selectOpenCallouts', () => {
 
   it('opens the first five when more would fit', () => {
     const pins = Array.from({ length: 7 }, (_, index) => createPin(100 + index * 200, 300, index));
-    expect([...selectOpenCallouts(pins, { width: 2000, height: 400 })]).toEqual(['0', '1', '2', '3', '4']);
+    expect([...selectOpenCallouts(pins, { width: 2000, height: 400 }).keys()]).toEqual([
+      '0',
+      '1',
+      '2',
+      '3',
+      '4',
+    ]);
   });
 
   it('keeps a callout closed when it would cross the edge of the area', () => {
     expect(selectOpenCallouts([createPin(50, 300)], { width: 400, height: 400 }).size).toBe(0);
+  });
+
+  it.each([
+    { y: 300, expectedLineCount: 2 },
+    { y: 115, expectedLineCount: 0 },
+  ])('opens the first candidate that fits above a pin at y $y', ({ y, expectedLineCount }) => {
+    const pin = createPin(200, y);
+    const titleOnlyPin = { ...pin, text: { ...pin.text, details: [] } };
+    const openCallouts = selectOpenCallouts([pin, titleOnlyPin], { width: 400, height: 400 });
+    expect(openCallouts.get('0')?.details).toHaveLength(expectedLineCount);
   });
 });
 

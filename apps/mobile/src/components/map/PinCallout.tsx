@@ -1,26 +1,23 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui';
 import { colors, radius, shadows } from '@/theme';
-import { estimateCalloutWidth, type CalloutText } from './pin-layout';
+import { estimateCalloutSize, type CalloutText } from './pin-layout';
 
 // A marker has a fixed size, so its text cannot scale. The list shows the same text at the system's size.
 const SINGLE_LINE = { numberOfLines: 1, allowFontScaling: false, centered: true };
 
 export function PinCallout({ text }: { text: CalloutText }) {
   return (
-    <View style={[styles.bubble, { maxWidth: estimateCalloutWidth(text) }]}>
+    <View style={[styles.bubble, { maxWidth: estimateCalloutSize(text).width }]}>
       <View style={styles.tail} />
       <Text type="bird" style={styles.title} {...SINGLE_LINE}>
         {text.title}
       </Text>
-      {text.subtitle !== '' && (
-        <Text type="caption" style={styles.detail} {...SINGLE_LINE}>
-          {text.subtitle}
+      {text.details.map((line) => (
+        <Text key={line} type="caption" color="quiet" style={styles.detail} {...SINGLE_LINE}>
+          {line}
         </Text>
-      )}
-      <Text type="caption" color="quiet" style={styles.detail} {...SINGLE_LINE}>
-        {text.caption}
-      </Text>
+      ))}
     </View>
   );
 }

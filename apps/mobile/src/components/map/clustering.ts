@@ -24,7 +24,7 @@ export interface ClusterExpansion<Item> {
   bounds: Bounds | null;
 }
 
-const CLUSTER_RADIUS = 76;
+const CLUSTER_RADIUS = 72;
 /** Items that still overlap at this zoom level (about 55 m apart) stay one cluster at every higher level. */
 const MAX_CLUSTER_ZOOM = 17;
 /** Pins just outside the viewport are included, so that they slide in during a pan. */
@@ -32,10 +32,10 @@ const OVERSCAN_FACTOR = 1.5;
 /** Leaves room for the pins and callouts of the outermost members. */
 const EXPANSION_MARGIN_FACTOR = 1.9;
 
-/** Indexes `items`, which must be ordered by descending priority. */
-export function createClusterIndex<Item extends LatLng>(items: readonly Item[]) {
-  const index = new Supercluster<{ item: Item; rank: number }, { item: Item; rank: number }>({
-    radius: CLUSTER_RADIUS,
+/** The returned index's integer level `n` holds the clusters of the map's zoom level `n + zoomOffset`. */
+function buildSupercluster<Item extends LatLng>(items: readonly Item[], zoomOffset: number) {
+  return new Supercluster<{ item: Item; rank: number }, { item: Item; rank: number }>({
+    radius: CLUSTER_RADIUS / 2 ** zoomOffset,
     extent: TILE_SIZE,
     maxZoom: MAX_CLUSTER_ZOOM,
     reduce: (top, member) => {
@@ -48,12 +48,27 @@ export function createClusterIndex<Item extends LatLng>(items: readonly Item[]) 
       properties: { item, rank },
     })),
   );
+}
+
+/** Indexes `items`, which must be ordered by descending priority. */
+export function createClusterIndex<Item extends LatLng>(items: readonly Item[]) {
+  // Supercluster has integer zoom levels only. Between them pins would overlap, or merge while far apart.
+  const wholeLevelIndex = buildSupercluster(items, 0);
+  const halfLevelIndex = buildSupercluster(items, 0.5);
+
+  function selectIndex({ zoom }: Viewport) {
+    const roundedZoom = Math.min(Math.round(zoom * 2) / 2, MAX_CLUSTER_ZOOM);
+    const level = Math.floor(roundedZoom);
+    const zoomOffset = roundedZoom - level;
+    return { index: zoomOffset === 0 ? wholeLevelIndex : halfLevelIndex, level, zoomOffset };
+  }
 
   /** Returns the clusters in and around `viewport`, by descending priority. */
   function getClusters(viewport: Viewport): Cluster<Item>[] {
     const { west, south, east, north } = scaleBounds(viewport.bounds, OVERSCAN_FACTOR);
+    const { index, level } = selectIndex(viewport);
     return index
-      .getClusters([west, south, east, north], Math.min(Math.round(viewport.zoom), MAX_CLUSTER_ZOOM))
+      .getClusters([west, south, east, north], level)
       .sort((a, b) => a.properties.rank - b.properties.rank)
       .map(({ properties, geometry }) => {
         const topItem = properties.item;
@@ -68,12 +83,14 @@ export function createClusterIndex<Item extends LatLng>(items: readonly Item[]) 
       });
   }
 
+  /** `viewport` must be the one for which `getClusters` returned `clusterId`. */
   function expandCluster(clusterId: number, viewport: Viewport): ClusterExpansion<Item> {
+    const { index, zoomOffset } = selectIndex(viewport);
     const members = index
       .getLeaves(clusterId, Infinity)
       .sort((a, b) => a.properties.rank - b.properties.rank)
       .map(({ properties }) => properties.item);
-    const splitZoom = index.getClusterExpansionZoom(clusterId);
+    const splitZoom = index.getClusterExpansionZoom(clusterId) + zoomOffset;
     if (splitZoom > MAX_CLUSTER_ZOOM) return { items: members, bounds: null };
 
     const { bounds } = viewport;

@@ -4,7 +4,6 @@ import type { MapMarker } from '@/platform/map';
 import type { Cluster } from './clustering';
 import type { MapSighting } from './map-sighting';
 import {
-  estimateCalloutWidth,
   getCalloutMarkerSize,
   getClusterMarkerSize,
   PIN_SIZE,
@@ -36,10 +35,11 @@ function getPinTexts(
   t: TFunction<'map'>,
 ): { label: string; calloutText: CalloutText } {
   const { label, title, speciesName, placeName, ageAndSource, markLabels } = description;
-  if (itemCount === 1) return { label, calloutText: { title, subtitle: placeName, caption: ageAndSource } };
+  if (itemCount === 1)
+    return { label, calloutText: { title, details: [placeName, ageAndSource].filter(Boolean) } };
   return {
     label: [t('cluster', { count: itemCount, name: speciesName }), ...markLabels].join(', '),
-    calloutText: { title: speciesName, subtitle: '', caption: t('andMore', { count: itemCount - 1 }) },
+    calloutText: { title: speciesName, details: [t('andMore', { count: itemCount - 1 })] },
   };
 }
 
@@ -55,21 +55,26 @@ export function createSightingMarkers<Item extends MapSighting>(
       // Unlike clusterId, this id survives a zoom or a refetch, so the marker stays mounted.
       id: cluster.topItem.id,
       point: projectToViewport(cluster.position, viewport),
-      calloutWidth: estimateCalloutWidth(calloutText),
       calloutText,
       label,
       cluster,
       description,
     };
   });
-  const openIds = selectOpenCallouts(pins, {
+  const fullCandidates = pins.map(({ id, point, calloutText }) => ({ pinId: id, point, text: calloutText }));
+  // Where the full callout does not fit, the name alone often does.
+  const titleCandidates = fullCandidates.map((candidate) => ({
+    ...candidate,
+    text: { ...candidate.text, details: [] },
+  }));
+  const openCallouts = selectOpenCallouts([...fullCandidates, ...titleCandidates], {
     width: viewport.width,
     height: viewport.height - controlsHeight,
   });
 
-  return pins.map(({ id, cluster, description, label, calloutText }) => {
+  return pins.map(({ id, cluster, description, label }) => {
     const { topItem, position, itemCount } = cluster;
-    const callout = openIds.has(id) ? calloutText : undefined;
+    const callout = openCallouts.get(id);
     return {
       id,
       position,
