@@ -1,6 +1,6 @@
 import { userSchema } from '@kievit/domain';
 import { Controller, Delete } from '@nestjs/common';
-import { ApiOkResponse } from '@nestjs/swagger';
+import { ApiOkResponse, ApiOperation } from '@nestjs/swagger';
 import { UserId } from '../auth/session.guard.ts';
 import { AccountDeletionService } from './account-deletion.service.ts';
 
@@ -9,6 +9,7 @@ export class AccountController {
   constructor(private readonly deletion: AccountDeletionService) {}
 
   @Delete()
+  @ApiOperation({ summary: 'Delete the account and revoke all its tokens' })
   @ApiOkResponse({ standardSchema: userSchema })
   deleteAccount(@UserId() userId: string) {
     return this.deletion.closeAccount({ id: userId });

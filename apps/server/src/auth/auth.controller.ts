@@ -6,7 +6,7 @@ import {
   type CodeVerification,
 } from '@kievit/domain';
 import { Body, Controller, HttpCode, Post } from '@nestjs/common';
-import { ApiOkResponse } from '@nestjs/swagger';
+import { ApiOkResponse, ApiOperation } from '@nestjs/swagger';
 import { SignInAttempt } from '../http/rate-limit.ts';
 import { CurrentSession, Public } from './session.guard.ts';
 import { SessionsService, type Session } from './sessions.service.ts';
@@ -22,6 +22,7 @@ export class AuthController {
   @Public()
   @SignInAttempt()
   @Post('code/request')
+  @ApiOperation({ summary: 'Mail a sign-in code' })
   @HttpCode(204)
   requestCode(@Body({ schema: codeRequestSchema }) request: CodeRequest) {
     return this.signIn.requestCode(request);
@@ -30,6 +31,7 @@ export class AuthController {
   @Public()
   @SignInAttempt()
   @Post('code/verify')
+  @ApiOperation({ summary: 'Exchange a code for a token, creating the account on first use' })
   @HttpCode(200)
   @ApiOkResponse({ standardSchema: signInSchema })
   verifyCode(@Body({ schema: codeVerificationSchema }) verification: CodeVerification) {
@@ -37,6 +39,7 @@ export class AuthController {
   }
 
   @Post('sign-out')
+  @ApiOperation({ summary: 'Revoke this token and clear the push token' })
   @HttpCode(204)
   signOut(@CurrentSession() session: Session) {
     return this.sessions.end(session);

@@ -1,4 +1,5 @@
 import {
+  applyDecorators,
   createParamDecorator,
   Injectable,
   UnauthorizedException,
@@ -6,13 +7,16 @@ import {
   type ExecutionContext,
 } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
+import { ApiSecurity } from '@nestjs/swagger';
 import type { Request } from 'express';
 import { SessionsService, type Session } from './sessions.service.ts';
 
 export type SessionRequest = Request & { session?: Session };
 
-/** Opens a route or a controller to callers who are not signed in. */
-export const Public = Reflector.createDecorator<undefined, true>({ transform: () => true });
+const IsPublic = Reflector.createDecorator<undefined, true>({ transform: () => true });
+
+/** Exempts a route or a controller from authentication. OpenAPI expresses that as an empty security requirement. */
+export const Public = () => applyDecorators(IsPublic(), ApiSecurity({}));
 
 function sessionOf(context: ExecutionContext): Session {
   const { session } = context.switchToHttp().getRequest<SessionRequest>();
@@ -33,7 +37,7 @@ export class SessionGuard implements CanActivate {
   ) {}
 
   async canActivate(context: ExecutionContext): Promise<boolean> {
-    if (this.reflector.getAllAndOverride<boolean>(Public, [context.getHandler(), context.getClass()]))
+    if (this.reflector.getAllAndOverride<boolean>(IsPublic, [context.getHandler(), context.getClass()]))
       return true;
     const request = context.switchToHttp().getRequest<SessionRequest>();
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];

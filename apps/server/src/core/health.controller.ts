@@ -1,4 +1,6 @@
 import { Controller, Get } from '@nestjs/common';
+import { ApiOkResponse, ApiOperation } from '@nestjs/swagger';
+import { z } from 'zod';
 import { Public } from '../auth/session.guard.ts';
 import { Database, sql } from '../database/database.ts';
 
@@ -8,7 +10,9 @@ export class HealthController {
 
   @Public()
   @Get()
-  async check() {
+  @ApiOperation({ summary: 'Check that the server can reach its database' })
+  @ApiOkResponse({ standardSchema: z.object({ status: z.literal('ok') }) })
+  async checkHealth() {
     await this.database.rows(sql`SELECT 1`);
     return { status: 'ok' };
   }

@@ -1,7 +1,7 @@
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { Controller, Get, Res } from '@nestjs/common';
-import { ApiOkResponse, ApiProduces } from '@nestjs/swagger';
+import { ApiOkResponse, ApiOperation, ApiProduces } from '@nestjs/swagger';
 import type { Response } from 'express';
 import { UserId } from '../auth/session.guard.ts';
 import { ExportsService } from './exports.service.ts';
@@ -23,6 +23,7 @@ export class ExportsController {
   constructor(private readonly exportsService: ExportsService) {}
 
   @Get('export.csv')
+  @ApiOperation({ summary: 'Export own sightings as CSV' })
   @ApiProduces('text/csv')
   @ApiOkResponse({ description: "The caller's sightings, oldest first", schema: BINARY_SCHEMA })
   async downloadCsv(@UserId() userId: string, @Res() response: Response) {
@@ -30,6 +31,7 @@ export class ExportsController {
   }
 
   @Get('export.zip')
+  @ApiOperation({ summary: 'Export the whole account as a ZIP archive' })
   @ApiProduces('application/zip')
   @ApiOkResponse({
     description: 'All data stored about the caller, as JSON and photos',

@@ -8,7 +8,7 @@ import {
   type NewFriendRequest,
 } from '@kievit/domain/people';
 import { Body, Controller, Delete, Get, HttpCode, Post, Query } from '@nestjs/common';
-import { ApiCreatedResponse, ApiOkResponse } from '@nestjs/swagger';
+import { ApiCreatedResponse, ApiOkResponse, ApiOperation } from '@nestjs/swagger';
 import { UserId } from '../auth/session.guard.ts';
 import { IdParam } from '../http/params.ts';
 import { FriendRequestsService } from './friend-requests.service.ts';
@@ -18,6 +18,7 @@ export class FriendRequestsController {
   constructor(private readonly requests: FriendRequestsService) {}
 
   @Get()
+  @ApiOperation({ summary: 'List pending friend requests' })
   @ApiOkResponse({ standardSchema: pageSchema(friendRequestSchema) })
   listRequests(
     @UserId() userId: string,
@@ -27,6 +28,7 @@ export class FriendRequestsController {
   }
 
   @Post()
+  @ApiOperation({ summary: 'Send a friend request, or accept the reverse request if one is pending' })
   @ApiCreatedResponse({ standardSchema: sentFriendRequestSchema })
   sendRequest(
     @UserId() requesterId: string,
@@ -36,18 +38,21 @@ export class FriendRequestsController {
   }
 
   @Post(':id/accept')
+  @ApiOperation({ summary: 'Accept an incoming request' })
   @HttpCode(204)
   acceptRequest(@UserId() userId: string, @IdParam() id: string) {
     return this.requests.acceptRequest(userId, id);
   }
 
   @Post(':id/decline')
+  @ApiOperation({ summary: 'Decline an incoming request; its sender must wait 30 days' })
   @HttpCode(204)
   declineRequest(@UserId() userId: string, @IdParam() id: string) {
     return this.requests.declineRequest(userId, id);
   }
 
   @Delete(':id')
+  @ApiOperation({ summary: 'Cancel an outgoing request' })
   @HttpCode(204)
   cancelRequest(@UserId() userId: string, @IdParam() id: string) {
     return this.requests.cancelRequest(userId, id);

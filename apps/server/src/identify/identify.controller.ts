@@ -1,7 +1,7 @@
 import { errorSchema } from '@kievit/domain';
 import { identificationSchema } from '@kievit/domain/identify';
 import { Controller, HttpCode, HttpStatus, Post } from '@nestjs/common';
-import { ApiOkResponse, ApiServiceUnavailableResponse } from '@nestjs/swagger';
+import { ApiOkResponse, ApiOperation, ApiServiceUnavailableResponse } from '@nestjs/swagger';
 import { UserId } from '../auth/session.guard.ts';
 import { AcceptsPhoto, PhotoBytes } from '../photos/photo-upload.ts';
 import { IdentifyService } from './identify.service.ts';
@@ -11,6 +11,7 @@ export class IdentifyController {
   constructor(private readonly identifyService: IdentifyService) {}
 
   @Post()
+  @ApiOperation({ summary: 'Suggest up to three species for a photo, without storing it' })
   @HttpCode(HttpStatus.OK)
   @AcceptsPhoto()
   @ApiOkResponse({ standardSchema: identificationSchema })

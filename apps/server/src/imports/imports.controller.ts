@@ -11,7 +11,7 @@ import {
   type SkippedRowsQuery,
 } from '@kievit/domain/imports';
 import { Body, Controller, Delete, Get, Post, Query, UseInterceptors } from '@nestjs/common';
-import { ApiCreatedResponse, ApiOkResponse } from '@nestjs/swagger';
+import { ApiCreatedResponse, ApiOkResponse, ApiOperation } from '@nestjs/swagger';
 import { UserId } from '../auth/session.guard.ts';
 import { IdParam } from '../http/params.ts';
 import { ImportBodyInterceptor } from './import-body.interceptor.ts';
@@ -26,6 +26,7 @@ export class ImportsController {
   ) {}
 
   @Post()
+  @ApiOperation({ summary: 'Import up to 50,000 rows; idempotent on id' })
   @UseInterceptors(ImportBodyInterceptor)
   @ApiCreatedResponse({ standardSchema: importBatchSchema })
   createImport(@UserId() userId: string, @Body({ schema: newImportSchema }) request: NewImport) {
@@ -33,18 +34,21 @@ export class ImportsController {
   }
 
   @Get()
+  @ApiOperation({ summary: 'List own imports, newest first' })
   @ApiOkResponse({ standardSchema: pageSchema(importBatchSchema) })
   listBatches(@UserId() userId: string, @Query({ schema: pageQuerySchema }) query: PageQuery) {
     return this.reports.listBatches(userId, query);
   }
 
   @Get(':id')
+  @ApiOperation({ summary: 'Get the report of an import' })
   @ApiOkResponse({ standardSchema: importReportSchema })
   getReport(@UserId() userId: string, @IdParam() id: string) {
     return this.reports.getReport(userId, id);
   }
 
   @Get(':id/skipped-rows')
+  @ApiOperation({ summary: 'List the rows that were not imported' })
   @ApiOkResponse({ standardSchema: pageSchema(skippedRowSchema) })
   listSkippedRows(
     @UserId() userId: string,
@@ -55,6 +59,7 @@ export class ImportsController {
   }
 
   @Post(':id/mappings')
+  @ApiOperation({ summary: 'Import the rows of an unmatched name as a species' })
   @ApiCreatedResponse({ standardSchema: importBatchSchema })
   mapName(
     @UserId() userId: string,
@@ -65,6 +70,7 @@ export class ImportsController {
   }
 
   @Delete(':id')
+  @ApiOperation({ summary: 'Undo an import within 7 days' })
   @ApiOkResponse({ standardSchema: importBatchSchema })
   undoImport(@UserId() userId: string, @IdParam() id: string) {
     return this.imports.undoImport(userId, id);

@@ -1,6 +1,6 @@
 import { appPaths } from '@kievit/domain';
 import { Controller, Get, Inject } from '@nestjs/common';
-import { ApiOkResponse } from '@nestjs/swagger';
+import { ApiOkResponse, ApiOperation } from '@nestjs/swagger';
 import { Public } from '../auth/session.guard.ts';
 import { notFound } from '../http/refusal.ts';
 import { SETTINGS, type Settings } from '../settings.ts';
@@ -12,7 +12,8 @@ export class AppAssociationController {
   constructor(@Inject(SETTINGS) private readonly settings: Settings) {}
 
   @Get('apple-app-site-association')
-  @ApiOkResponse({ description: 'The associated-domains file for APPLE_APP_ID' })
+  @ApiOperation({ summary: 'Get the iOS association file' })
+  @ApiOkResponse({ description: 'The associated-domains file for APPLE_APP_ID', schema: { type: 'object' } })
   getAppleAssociation() {
     const appId = this.settings.APPLE_APP_ID;
     if (!appId) throw notFound('association file: APPLE_APP_ID is not set');
@@ -24,7 +25,11 @@ export class AppAssociationController {
 
   /** This format has no paths: the intent filter in the app's manifest limits links to /invite/. */
   @Get('assetlinks.json')
-  @ApiOkResponse({ description: 'The Digital Asset Links statement for ANDROID_PACKAGE' })
+  @ApiOperation({ summary: 'Get the Android association file' })
+  @ApiOkResponse({
+    description: 'The Digital Asset Links statement for ANDROID_PACKAGE',
+    schema: { type: 'array', items: { type: 'object' } },
+  })
   getAndroidAssetLinks() {
     const { ANDROID_PACKAGE: packageName, ANDROID_CERT_FINGERPRINTS: fingerprints } = this.settings;
     if (!packageName || fingerprints.length === 0) {

@@ -1,10 +1,11 @@
 import { emailSchema, LANGUAGES, signInCodeSchema, type Language } from '@kievit/domain';
 import { Body, Controller, Get, HttpCode, Post, Res } from '@nestjs/common';
-import { ApiConsumes, ApiProduces, ApiQuery } from '@nestjs/swagger';
+import { ApiConsumes, ApiOperation, ApiQuery } from '@nestjs/swagger';
 import type { Response } from 'express';
 import { z } from 'zod';
 import { AccountDeletionService } from '../account/account-deletion.service.ts';
 import { Public } from '../auth/session.guard.ts';
+import { ApiFileResponse } from '../http/openapi.ts';
 import { SignInAttempt } from '../http/rate-limit.ts';
 import { invalid, Refusal } from '../http/refusal.ts';
 import { PageLanguage } from './page-language.ts';
@@ -34,18 +35,20 @@ function describeFormError(error: unknown, language: Language): { status: number
 @Public()
 @Controller('delete-account')
 @ApiConsumes('application/x-www-form-urlencoded')
-@ApiProduces('text/html')
+@ApiFileResponse('text/html')
 @ApiQuery({ name: 'language', enum: LANGUAGES, required: false })
 export class DeletionPageController {
   constructor(private readonly deletion: AccountDeletionService) {}
 
   @Get()
+  @ApiOperation({ summary: 'Get the account deletion form' })
   getEmailForm(@PageLanguage() language: Language) {
     return renderDeletionEmailForm(language);
   }
 
   @SignInAttempt()
   @Post()
+  @ApiOperation({ summary: 'Mail an account deletion code' })
   @HttpCode(200)
   async submitEmailForm(
     @PageLanguage() language: Language,
@@ -65,6 +68,7 @@ export class DeletionPageController {
 
   @SignInAttempt()
   @Post('confirm')
+  @ApiOperation({ summary: 'Delete an account with its mailed code' })
   @HttpCode(200)
   async submitCodeForm(
     @PageLanguage() language: Language,

@@ -5,7 +5,7 @@ import {
   type PasskeyAssertion,
 } from '@kievit/domain/passkeys';
 import { Body, Controller, HttpCode, Post } from '@nestjs/common';
-import { ApiOkResponse } from '@nestjs/swagger';
+import { ApiOkResponse, ApiOperation } from '@nestjs/swagger';
 import { Public } from '../auth/session.guard.ts';
 import { SignInAttempt } from '../http/rate-limit.ts';
 import { PasskeySignInService } from './passkey-sign-in.service.ts';
@@ -17,6 +17,7 @@ export class PasskeySignInController {
 
   @SignInAttempt()
   @Post('request')
+  @ApiOperation({ summary: 'Create a challenge for signing in with a passkey' })
   @HttpCode(200)
   @ApiOkResponse({ standardSchema: authenticationOptionsSchema })
   startSignIn() {
@@ -25,6 +26,7 @@ export class PasskeySignInController {
 
   @SignInAttempt()
   @Post('verify')
+  @ApiOperation({ summary: 'Exchange a signed challenge for a token' })
   @HttpCode(200)
   @ApiOkResponse({ standardSchema: signInSchema })
   finishSignIn(@Body({ schema: passkeyAssertionSchema }) assertion: PasskeyAssertion) {

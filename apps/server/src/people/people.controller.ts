@@ -14,7 +14,7 @@ import {
   type UserSearchQuery,
 } from '@kievit/domain/people';
 import { Controller, Get, Query } from '@nestjs/common';
-import { ApiOkResponse } from '@nestjs/swagger';
+import { ApiOkResponse, ApiOperation } from '@nestjs/swagger';
 import { UserId } from '../auth/session.guard.ts';
 import { IdParam } from '../http/params.ts';
 import { PeopleService } from './people.service.ts';
@@ -24,18 +24,21 @@ export class PeopleController {
   constructor(private readonly people: PeopleService) {}
 
   @Get()
+  @ApiOperation({ summary: 'Search users by display name' })
   @ApiOkResponse({ standardSchema: pageSchema(relatedPersonSchema) })
   searchUsers(@UserId() viewerId: string, @Query({ schema: userSearchQuerySchema }) query: UserSearchQuery) {
     return this.people.searchUsers(viewerId, query);
   }
 
   @Get(':id')
+  @ApiOperation({ summary: 'Get the profile of a user' })
   @ApiOkResponse({ standardSchema: profileSchema })
   getProfile(@UserId() viewerId: string, @IdParam() id: string) {
     return this.people.getProfile(viewerId, id);
   }
 
   @Get(':id/sightings')
+  @ApiOperation({ summary: 'List the visible sightings of a user, newest first' })
   @ApiOkResponse({ standardSchema: pageSchema(sightingSchema) })
   listSightings(
     @UserId() viewerId: string,
@@ -46,6 +49,7 @@ export class PeopleController {
   }
 
   @Get(':id/lists')
+  @ApiOperation({ summary: 'Get the annual and life lists of a user, from visible sightings' })
   @ApiOkResponse({ standardSchema: listsSchema })
   getLists(
     @UserId() viewerId: string,

@@ -7,7 +7,7 @@ import {
   type NewComment,
 } from '@kievit/domain/feed';
 import { Body, Controller, Delete, Get, HttpCode, Post, Put, Query } from '@nestjs/common';
-import { ApiCreatedResponse, ApiOkResponse } from '@nestjs/swagger';
+import { ApiCreatedResponse, ApiOkResponse, ApiOperation } from '@nestjs/swagger';
 import { UserId } from '../auth/session.guard.ts';
 import { IdParam } from '../http/params.ts';
 import { CommentsService } from './comments.service.ts';
@@ -21,12 +21,14 @@ export class ReactionsController {
   ) {}
 
   @Get('reactions')
+  @ApiOperation({ summary: 'Count the likes and comments of a sighting' })
   @ApiOkResponse({ standardSchema: reactionsSchema })
   getReactions(@UserId() viewerId: string, @IdParam() sightingId: string) {
     return this.likes.getReactions(viewerId, sightingId);
   }
 
   @Get('likes')
+  @ApiOperation({ summary: 'List likes, newest first' })
   @ApiOkResponse({ standardSchema: pageSchema(likeSchema) })
   listLikes(
     @UserId() viewerId: string,
@@ -37,18 +39,21 @@ export class ReactionsController {
   }
 
   @Put('like')
+  @ApiOperation({ summary: 'Like a sighting' })
   @ApiOkResponse({ standardSchema: reactionsSchema })
   addLike(@UserId() userId: string, @IdParam() sightingId: string) {
     return this.likes.addLike(userId, sightingId);
   }
 
   @Delete('like')
+  @ApiOperation({ summary: 'Remove own like' })
   @ApiOkResponse({ standardSchema: reactionsSchema })
   removeLike(@UserId() userId: string, @IdParam() sightingId: string) {
     return this.likes.removeLike(userId, sightingId);
   }
 
   @Get('comments')
+  @ApiOperation({ summary: 'List comments, oldest first' })
   @ApiOkResponse({ standardSchema: pageSchema(commentSchema) })
   listComments(
     @UserId() viewerId: string,
@@ -59,6 +64,7 @@ export class ReactionsController {
   }
 
   @Post('comments')
+  @ApiOperation({ summary: 'Add a comment' })
   @ApiCreatedResponse({ standardSchema: commentSchema })
   createComment(
     @UserId() userId: string,
@@ -69,6 +75,7 @@ export class ReactionsController {
   }
 
   @Delete('comments/:commentId')
+  @ApiOperation({ summary: 'Delete a comment, as its author or the owner of the sighting' })
   @HttpCode(204)
   deleteComment(
     @UserId() userId: string,

@@ -6,7 +6,7 @@ import {
   type SightingChanges,
 } from '@kievit/domain';
 import { Body, Controller, Delete, Get, Patch, Post } from '@nestjs/common';
-import { ApiCreatedResponse, ApiOkResponse } from '@nestjs/swagger';
+import { ApiCreatedResponse, ApiOkResponse, ApiOperation } from '@nestjs/swagger';
 import { UserId } from '../auth/session.guard.ts';
 import { IdParam } from '../http/params.ts';
 import { SightingsService } from './sightings.service.ts';
@@ -16,20 +16,23 @@ export class SightingsController {
   constructor(private readonly sightings: SightingsService) {}
 
   @Post()
+  @ApiOperation({ summary: 'Create a sighting; idempotent on id' })
   @ApiCreatedResponse({ standardSchema: sightingSchema })
-  create(@UserId() userId: string, @Body({ schema: newSightingSchema }) sighting: NewSighting) {
+  createSighting(@UserId() userId: string, @Body({ schema: newSightingSchema }) sighting: NewSighting) {
     return this.sightings.create(userId, sighting);
   }
 
   @Get(':id')
+  @ApiOperation({ summary: 'Get a sighting' })
   @ApiOkResponse({ standardSchema: sightingSchema })
-  get(@UserId() viewerId: string, @IdParam() id: string) {
+  getSighting(@UserId() viewerId: string, @IdParam() id: string) {
     return this.sightings.get(viewerId, id);
   }
 
   @Patch(':id')
+  @ApiOperation({ summary: 'Update an own sighting' })
   @ApiOkResponse({ standardSchema: sightingSchema })
-  update(
+  updateSighting(
     @UserId() userId: string,
     @IdParam() id: string,
     @Body({ schema: sightingChangesSchema }) changes: SightingChanges,
@@ -38,8 +41,9 @@ export class SightingsController {
   }
 
   @Delete(':id')
+  @ApiOperation({ summary: 'Delete an own sighting; its id cannot be created again' })
   @ApiOkResponse({ standardSchema: sightingSchema })
-  delete(@UserId() userId: string, @IdParam() id: string) {
+  deleteSighting(@UserId() userId: string, @IdParam() id: string) {
     return this.sightings.delete(userId, id);
   }
 }

@@ -1,11 +1,12 @@
 import { backdropOf, drawSpecies, toSvg } from '@kievit/artwork';
 import { mediaQuerySchema, type MediaQuery } from '@kievit/domain';
 import { Controller, Get, Param, Query, Res } from '@nestjs/common';
-import { ApiProduces } from '@nestjs/swagger';
+import { ApiOperation } from '@nestjs/swagger';
 import { SkipThrottle } from '@nestjs/throttler';
 import type { Response } from 'express';
 import { z } from 'zod';
 import { Public } from '../auth/session.guard.ts';
+import { ApiFileResponse } from '../http/openapi.ts';
 import { SpeciesIdParam } from '../http/params.ts';
 import { invalid, notFound } from '../http/refusal.ts';
 import { CatalogueService } from './catalogue.service.ts';
@@ -27,7 +28,8 @@ export class MediaController {
   ) {}
 
   @Get('media/:fingerprint/:directory/:name')
-  @ApiProduces('image/*', 'audio/*')
+  @ApiOperation({ summary: 'Download a plate, photo or sound of the guide' })
+  @ApiFileResponse('image/*', 'audio/*')
   async getMedia(
     @SegmentParam('fingerprint') requestedFingerprint: string,
     @SegmentParam('directory') directory: string,
@@ -58,7 +60,8 @@ export class MediaController {
   }
 
   @Get('species/:speciesId/drawing.svg')
-  @ApiProduces('image/svg+xml')
+  @ApiOperation({ summary: 'Download the drawing of a species' })
+  @ApiFileResponse('image/svg+xml')
   async getDrawing(@SpeciesIdParam() speciesId: string, @Res() response: Response) {
     const { id, group } = await this.catalogue.getSpecies(speciesId);
     const svg = toSvg(drawSpecies(id, group), { background: backdropOf(id, group) });

@@ -1,7 +1,7 @@
 import { pageSchema, speciesQuerySchema, speciesSchema, type SpeciesQuery } from '@kievit/domain';
 import { speciesReportsSchema } from '@kievit/domain/guide';
 import { Controller, Get, Query, Res } from '@nestjs/common';
-import { ApiOkResponse } from '@nestjs/swagger';
+import { ApiOkResponse, ApiOperation } from '@nestjs/swagger';
 import type { Response } from 'express';
 import { Public, UserId } from '../auth/session.guard.ts';
 import { SpeciesIdParam } from '../http/params.ts';
@@ -17,6 +17,7 @@ export class SpeciesController {
 
   @Public()
   @Get()
+  @ApiOperation({ summary: 'List the whole catalogue, with an ETag' })
   @ApiOkResponse({ standardSchema: pageSchema(speciesSchema) })
   async listSpecies(
     @Query({ schema: speciesQuerySchema }) { view }: SpeciesQuery,
@@ -29,12 +30,14 @@ export class SpeciesController {
 
   @Public()
   @Get(':speciesId')
+  @ApiOperation({ summary: 'Get a species with its texts and media' })
   @ApiOkResponse({ standardSchema: speciesSchema })
   getSpecies(@SpeciesIdParam() speciesId: string) {
     return this.catalogue.getSpecies(speciesId);
   }
 
   @Get(':speciesId/reports')
+  @ApiOperation({ summary: 'List public reports of a species in the last 7 days' })
   @ApiOkResponse({ standardSchema: speciesReportsSchema })
   async listReports(@UserId() viewerId: string, @SpeciesIdParam() speciesId: string) {
     const species = await this.catalogue.getSpecies(speciesId);

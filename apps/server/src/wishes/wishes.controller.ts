@@ -1,7 +1,7 @@
 import { pageSchema, wishSchema } from '@kievit/domain';
 import { wishReportSchema } from '@kievit/domain/me';
 import { Controller, Delete, Get, HttpCode, Put } from '@nestjs/common';
-import { ApiOkResponse } from '@nestjs/swagger';
+import { ApiOkResponse, ApiOperation } from '@nestjs/swagger';
 import { UserId } from '../auth/session.guard.ts';
 import { SpeciesIdParam } from '../http/params.ts';
 import { WishReportsService } from './wish-reports.service.ts';
@@ -15,26 +15,30 @@ export class WishesController {
   ) {}
 
   @Get()
+  @ApiOperation({ summary: 'List wish birds' })
   @ApiOkResponse({ standardSchema: pageSchema(wishSchema) })
-  list(@UserId() userId: string) {
+  listWishes(@UserId() userId: string) {
     return this.wishes.list(userId);
   }
 
   @Get('reports')
+  @ApiOperation({ summary: 'List the latest report of each wish bird' })
   @ApiOkResponse({ standardSchema: pageSchema(wishReportSchema) })
   listLatestReports(@UserId() userId: string) {
     return this.reports.listLatestReports(userId);
   }
 
   @Put(':speciesId')
+  @ApiOperation({ summary: 'Add a wish bird' })
   @HttpCode(204)
-  add(@UserId() userId: string, @SpeciesIdParam() speciesId: string) {
+  addWish(@UserId() userId: string, @SpeciesIdParam() speciesId: string) {
     return this.wishes.add(userId, speciesId);
   }
 
   @Delete(':speciesId')
+  @ApiOperation({ summary: 'Remove a wish bird' })
   @HttpCode(204)
-  remove(@UserId() userId: string, @SpeciesIdParam() speciesId: string) {
+  removeWish(@UserId() userId: string, @SpeciesIdParam() speciesId: string) {
     return this.wishes.remove(userId, speciesId);
   }
 }
