@@ -7,6 +7,13 @@ import { DataSource, type EntityManager, type QueryRunner } from 'typeorm';
 export { empty, join, raw, type Sql } from 'sql-template-tag';
 export { sql };
 
+const MAX_TRANSACTION_ATTEMPTS = 3;
+const DEADLOCK_DETECTED = '40P01';
+
+/** The SQLSTATE of a failed query. TypeORM and `pg` both store it in `code`. */
+export const getSqlState = (error: unknown) =>
+  error instanceof Error && 'code' in error ? error.code : undefined;
+
 type RunnerWork<Result> = (runner: QueryRunner) => Promise<Result>;
 
 /** TypeORM's entity manager for plain reads and writes, and composable SQL for the rest. */
@@ -60,8 +67,17 @@ export class Database extends Queries {
     this.manager = dataSource.manager;
   }
 
-  transaction<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
-    return this.withRunner((runner) => runner.manager.transaction(() => work(new Transaction(runner))));
+  /** Runs `work` again if PostgreSQL aborts it to resolve a deadlock, so effects outside `tx` must come last. */
+  async transaction<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
+    for (let attempt = 1; ; attempt++) {
+      try {
+        return await this.withRunner((runner) =>
+          runner.manager.transaction(() => work(new Transaction(runner))),
+        );
+      } catch (error) {
+        if (getSqlState(error) !== DEADLOCK_DETECTED || attempt === MAX_TRANSACTION_ATTEMPTS) throw error;
+      }
+    }
   }
 
   protected async withRunner<Result>(work: RunnerWork<Result>): Promise<Result> {

@@ -1,8 +1,8 @@
 import type { ErrorBody } from '@kievit/domain';
 import { Catch, HttpException, Logger, type ArgumentsHost, type ExceptionFilter } from '@nestjs/common';
 import type { Response } from 'express';
-import { QueryFailedError } from 'typeorm';
-import { conflict, Refusal } from './refusal.ts';
+import { getSqlState } from '../database/database.ts';
+import { Refusal } from './refusal.ts';
 
 const CODE_BY_STATUS: Record<number, string> = {
   400: 'invalid',
@@ -12,6 +12,7 @@ const CODE_BY_STATUS: Record<number, string> = {
   429: 'too_often',
 };
 const FOREIGN_KEY_VIOLATION = '23503';
+const UNIQUE_VIOLATION = '23505';
 
 /** Gives every error the shape `{code, message}`, and tells nothing of an unexpected one. */
 @Catch()
@@ -20,12 +21,12 @@ export class ErrorFilter implements ExceptionFilter {
 
   catch(error: unknown, host: ArgumentsHost): void {
     const response = host.switchToHttp().getResponse<Response>();
-    const [status, body] = this.answerTo(error);
+    const [status, body] = this.buildResponse(error);
     if (response.headersSent) response.destroy();
     else response.status(status).type('json').set('Cache-Control', 'no-store').json(body);
   }
 
-  private answerTo(error: unknown): [number, ErrorBody] {
+  private buildResponse(error: unknown): [number, ErrorBody] {
     if (error instanceof Refusal) return [error.getStatus(), error.body];
     if (error instanceof HttpException) {
       return [
@@ -33,9 +34,15 @@ export class ErrorFilter implements ExceptionFilter {
         { code: CODE_BY_STATUS[error.getStatus()] ?? 'refused', message: error.message },
       ];
     }
-    // Services check what they refer to, so this means that it was deleted between check and write.
-    if (error instanceof QueryFailedError && 'code' in error && error.code === FOREIGN_KEY_VIOLATION) {
-      return this.answerTo(conflict('just_removed', 'Something that this refers to has just been removed.'));
+    // Services check references and ids first, so these violations mean that a concurrent request came between.
+    if (getSqlState(error) === FOREIGN_KEY_VIOLATION) {
+      return [409, { code: 'just_removed', message: 'A concurrent request deleted a referenced resource.' }];
+    }
+    if (getSqlState(error) === UNIQUE_VIOLATION) {
+      return [
+        409,
+        { code: 'id_taken', message: 'A concurrent request created a resource with the same id.' },
+      ];
     }
     this.logger.error(error);
     return [500, { code: 'server_error', message: 'Something went wrong on the server. Try again.' }];
