@@ -35,9 +35,11 @@ export async function spawnDevServer(env: NodeJS.ProcessEnv) {
     port,
     pid: child.pid,
     output: () => output,
+    /** Resolves with the exit code, which is null if the process did not handle `signal`. */
     async stop(signal: NodeJS.Signals = 'SIGTERM') {
       child.kill(signal);
       await exited;
+      return child.exitCode;
     },
   };
 }

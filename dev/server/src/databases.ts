@@ -51,5 +51,12 @@ export async function createScratchDatabase(purpose: string) {
   return {
     url: withName(serverUrl, name),
     drop: () => execute(serverUrl, `DROP DATABASE ${name} WITH (FORCE)`),
+    terminateConnections: () =>
+      execute(
+        serverUrl,
+        `SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = '${name}' AND backend_type = 'client backend'`,
+      ),
+    setConnectionsAllowed: (isAllowed: boolean) =>
+      execute(serverUrl, `ALTER DATABASE ${name} ALLOW_CONNECTIONS ${String(isAllowed)}`),
   };
 }

@@ -1,3 +1,4 @@
+import { logUnhandledRejections } from '@kievit/server/core/logging';
 import { createDatabaseIfAbsent, databaseUrlFrom } from './databases.ts';
 import { DEMO_LOGINS } from './demo/birders.ts';
 import { keepDemoRecent } from './demo/index.ts';
@@ -33,6 +34,7 @@ export async function startForDevelopment(env: NodeJS.ProcessEnv, host = '127.0.
     .getHttpAdapter()
     .getInstance()
     .get('/dev/logins', (_request, response) => response.json({ items: logins }));
+  logUnhandledRejections();
   await server.app.init();
   if (logins.length > 0) await keepDemoRecent(server);
   await server.app.listen(port, host);

@@ -1,4 +1,4 @@
-import type { LoggerService } from '@nestjs/common';
+import { Logger as NestLogger, type LoggerService } from '@nestjs/common';
 import type { Request } from 'express';
 import { pino, type DestinationStream, type Logger } from 'pino';
 import { pinoHttp } from 'pino-http';
@@ -42,4 +42,13 @@ export function toNestLogger(logger: Logger): LoggerService {
       else logger[level]({ context }, String(message));
     };
   return { log: at('debug'), warn: at('warn'), error: at('error') };
+}
+
+/**
+ * Call from an entry point. graphile-worker does not await the query that releases a finished or failed job, so
+ * a database connection lost at that moment would end the process. The job runs again when its lock expires.
+ */
+export function logUnhandledRejections(): void {
+  const logger = new NestLogger('UnhandledRejection');
+  process.on('unhandledRejection', (error) => logger.error(error));
 }

@@ -1,3 +1,4 @@
+import { logUnhandledRejections } from '../core/logging.ts';
 import type { PushSender } from '../core/push-sender.ts';
 import { createServer } from '../create-server.ts';
 import { createSmtpMailer } from '../mail/smtp-mailer.ts';
@@ -26,6 +27,7 @@ export async function startProductionServer(
     { mailer, pushSender },
     { httpsOptions, trustedProxies: settings.TRUSTED_PROXIES },
   );
+  logUnhandledRejections();
   app.enableShutdownHooks(['SIGTERM', 'SIGINT'], { useProcessExit: true });
   await app.listen(settings.PORT, settings.HOST);
   return app.getUrl();
