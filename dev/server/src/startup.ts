@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
+import { SettingsError } from '@kievit/server/settings';
 
 /** A fault in the developer's set-up, which deserves one line and no stack trace. */
 export class StartupError extends Error {}
@@ -21,7 +22,7 @@ export async function runCommand(command: () => Promise<void>): Promise<void> {
   try {
     await command();
   } catch (error) {
-    console.error(error instanceof StartupError ? error.message : error);
+    console.error(error instanceof StartupError || error instanceof SettingsError ? error.message : error);
     process.exit(1);
   }
 }

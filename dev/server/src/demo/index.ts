@@ -1,4 +1,5 @@
 import { HOUR_MS } from '@kievit/domain';
+import { Clock } from '@kievit/server/core/clock';
 import { Database } from '@kievit/server/database/database';
 import type { DevServer } from '../dev-server.ts';
 import { seedAccounts } from './accounts.ts';
@@ -10,15 +11,16 @@ import { catchUpSightings } from './sightings.ts';
 
 const STEPS = [seedFriendships, seedReactions, seedCups, seedInbox];
 
-function seedDemo(server: DevServer): Promise<void> {
-  return server.app.get(Database).transaction(async (turn) => {
-    // Dev servers that share a database take turns.
-    await turn.lock('demo');
-    const now = new Date();
+/** Idempotent: it adds only what has happened in the demo since the previous call. */
+export function seedDemo(server: DevServer): Promise<void> {
+  return server.app.get(Database).transaction(async (tx) => {
+    // Serializes dev servers that share a database.
+    await tx.lock('demo');
+    const now = server.app.get(Clock).now();
     const accounts = await seedAccounts(server, now);
     for (const birder of accounts.active) await catchUpSightings(server, birder, now);
     for (const step of STEPS) await step({ server, now, ...accounts });
-    await turn.manager.query('ANALYZE');
+    await tx.manager.query('ANALYZE');
   });
 }
 
