@@ -7,6 +7,7 @@ import { detectDateOrder, splitDateCell, type DateOrder } from './parse-dates.ts
 import { parseRow, type ParsedRow, type RowContext } from './parse-row.ts';
 import { parseTable, type CsvRecord } from './parse-table.ts';
 import { createSpeciesMatcher, type NamedSpecies } from './species-matcher.ts';
+import { yieldToEventLoop } from './yield-to-event-loop.ts';
 
 export interface ReadOptions {
   /** The source that the user selected. A header that identifies another source overrides it. */
@@ -27,7 +28,6 @@ export interface ParsedFile {
 
 const ROWS_PER_TASK = 500;
 
-const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve, 0));
 const getParseFailure = ({ reason }: ParsedRow) => PARSE_FAILURES.find((failure) => failure === reason);
 
 async function parseRows(records: CsvRecord[], context: RowContext, onProgress: (fraction: number) => void) {
@@ -57,7 +57,7 @@ function assertSomeRowParsed(rows: ParsedRow[]): void {
 /** Reads a CSV or ZIP export. Rejects with `ImportFileError` when the file as a whole is unusable. */
 export async function readImportFile(fileBytes: Uint8Array, options: ReadOptions): Promise<ParsedFile> {
   const { catalogue, now, onProgress } = options;
-  const csvText = extractCsvText(fileBytes);
+  const csvText = await extractCsvText(fileBytes);
   const { layout, records } = await parseTable(csvText, (fraction) => onProgress?.(fraction / 2));
 
   const currentYear = amsterdamYear(now);
