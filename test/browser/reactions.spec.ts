@@ -47,6 +47,13 @@ test('a failed like is reverted with an error', async ({ feed: { page } }) => {
   await expect(getLikeButton(page)).not.toBeChecked();
 });
 
+test('a suggested phrase is appended to the typed comment', async ({ feed: { page } }) => {
+  await openComments(page);
+  await page.getByLabel('Write a comment').fill('Wow!');
+  await button(page, 'Is it still there?').click();
+  await expect(page.getByLabel('Write a comment')).toHaveValue('Wow! Is it still there?');
+});
+
 test('a comment reaches the owner and updates the count on the card', async ({
   feed: { page, anna, sightingPath },
 }) => {

@@ -69,7 +69,7 @@ export const alerts = defineTexts({
       radius: 'Afstand in km, zoals op je radar',
       radiusOption: '{{radiusKm}} km',
     },
-    friends: { label: 'Vrienden', detail: 'Verzoeken, likes, reacties, nieuwe soorten en cups' },
+    friends: { label: 'Vrienden', detail: 'Verzoeken, likes, reacties, lifers en cups' },
     quietHours: {
       heading: 'Even rust',
       label: 'Stille uren',

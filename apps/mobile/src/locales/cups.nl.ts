@@ -7,7 +7,7 @@ export const cupsNl: typeof cupsEn = {
   anonymous: 'Anoniem',
   types: {
     mostSpecies: { name: 'Meeste soorten', rule: 'Eén punt voor elke soort.' },
-    rarest: { name: 'Zeldzaamste', rule: '1 tot 5 punten per soort, naar zeldzaamheid.' },
+    rarest: { name: 'Zeldzaamheden', rule: 'Hoe zeldzamer, hoe meer punten: 1 tot 5 per soort.' },
   },
   unit: {
     mostSpecies_one: 'soort',
@@ -30,9 +30,9 @@ export const cupsNl: typeof cupsEn = {
     finished: 'Afgelopen',
   },
   list: {
-    sections: { invited: 'Uitnodigingen', active: 'Bezig', upcoming: 'Binnenkort', finished: 'Afgelopen' },
-    activeCount_one: 'cup bezig',
-    activeCount_other: 'cups bezig',
+    sections: { invited: 'Uitnodigingen', active: 'Lopend', upcoming: 'Binnenkort', finished: 'Afgelopen' },
+    activeCount_one: 'lopende cup',
+    activeCount_other: 'lopende cups',
     tagline: 'Wie ziet het meest, en wie vindt de zeldzaamste?',
     emptyTitle: 'Nog geen cups',
     emptyText: 'Daag je vrienden uit voor een weekend, een maand of een heel jaar vogelen.',
@@ -44,9 +44,9 @@ export const cupsNl: typeof cupsEn = {
     join: 'Meedoen',
     joinLabel: 'Meedoen aan {{name}}',
     joined: 'Je doet mee. Veel vogelplezier!',
-    decline: 'Afslaan',
-    declineLabel: '{{name}} afslaan',
-    declined: 'Uitnodiging afgeslagen',
+    decline: 'Weigeren',
+    declineLabel: '{{name}} weigeren',
+    declined: 'Uitnodiging geweigerd',
   },
   standing: {
     behind: '{{gap}} achter op {{name}}',

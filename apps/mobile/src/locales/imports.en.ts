@@ -97,8 +97,9 @@ export const importsEn = {
     title: 'Who can see them?',
     private: 'Only me',
     friends: 'Friends',
-    privateHint: 'They count for your lists, and only you see them.',
-    friendsHint: 'Friends find them on your profile. Imports never show on the radar or in the feed.',
+    privateHint: 'They all count for you, but not towards the lists and lifers that your friends see.',
+    friendsHint:
+      'Friends see them on your profile and in your lists. Imports never show on the radar or in the feed.',
     restricted_one: '1 sighting is hidden or under embargo in the file, and stays private.',
     restricted_other:
       '{{count, number}} sightings are hidden or under embargo in the file, and stay private.',

@@ -4,7 +4,7 @@ export const importsNl: typeof importsEn = {
   title: 'Importeren',
   hero: {
     title: 'Neem je vogels mee',
-    text: 'Je levenslijst gaat verder waar je was. Dubbele waarnemingen slaan we over, en je kunt een import 7 dagen terugdraaien.',
+    text: 'Je levenslijst gaat verder waar je gebleven was. Dubbele waarnemingen slaan we over, en je kunt een import 7 dagen terugdraaien.',
   },
   sources: {
     recordingSiteA: {
@@ -99,8 +99,9 @@ export const importsNl: typeof importsEn = {
     title: 'Wie mag ze zien?',
     private: 'Alleen ik',
     friends: 'Vrienden',
-    privateHint: 'Ze tellen mee voor je eigen lijsten. Niemand anders ziet ze.',
-    friendsHint: 'Vrienden vinden ze op je profiel. Imports komen nooit op de radar of in de feed.',
+    privateHint: 'Voor jou telt alles mee, maar vrienden zien ze niet terug in je lijsten en lifers.',
+    friendsHint:
+      'Vrienden zien ze op je profiel en in je lijsten. Imports komen nooit op de radar of in de feed.',
     restricted_one: '1 waarneming is in het bestand afgeschermd of onder embargo, en blijft privé.',
     restricted_other:
       '{{count, number}} waarnemingen zijn in het bestand afgeschermd of onder embargo, en blijven privé.',
@@ -199,7 +200,7 @@ export const importsNl: typeof importsEn = {
     text_one: 'De waarneming verdwijnt uit je logboek, met een foto of wijziging die je later toevoegde.',
     text_other:
       'De {{count, number}} waarnemingen verdwijnen uit je logboek, met foto’s en wijzigingen die je later toevoegde.',
-    keep: 'Houden',
+    keep: 'Laten staan',
     done: 'Import teruggedraaid',
   },
 };

@@ -2,7 +2,8 @@ import { defineTexts } from './define-texts';
 
 export const meCredits = defineTexts({
   en: {
-    intro: 'Made possible by many birders, scientists and artists',
+    title: 'With thanks',
+    intro: 'Kievit builds on the work of many birders, scientists and artists.',
     modelWritten:
       'The species texts and Kievit’s own drawings were made by an AI model, as were the groups, the statuses, some rarity levels and some bird and place names. No expert has checked them, so they can hold mistakes.',
     sections: {
@@ -57,7 +58,8 @@ export const meCredits = defineTexts({
     },
   },
   nl: {
-    intro: 'Met dank aan veel vogelaars, wetenschappers en kunstenaars',
+    title: 'Met dank',
+    intro: 'Kievit bouwt voort op het werk van veel vogelaars, wetenschappers en kunstenaars.',
     modelWritten:
       'De soortteksten en de eigen tekeningen van Kievit zijn door een AI-model gemaakt, net als de groepen, de statussen, een deel van de zeldzaamheden en sommige vogel- en plaatsnamen. Geen deskundige heeft ze nagekeken, dus er kunnen fouten in staan.',
     sections: {

@@ -64,7 +64,7 @@ export const safety = defineTexts({
       done: '{{name}} is gedeblokkeerd',
     },
     blocked: {
-      title: 'Geblokkeerde mensen',
+      title: 'Geblokkeerde personen',
       since: 'Sinds {{date}}',
       emptyTitle: 'Je hebt niemand geblokkeerd',
       emptyText: 'Iemand blokkeren? Open het profiel en tik op de drie puntjes.',

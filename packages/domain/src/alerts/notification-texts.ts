@@ -74,14 +74,14 @@ function buildDutchTexts(values: TextValues): Record<NotificationKind, Notificat
       detail: 'Bekijk welke soorten jullie allebei zagen.',
     },
     like: {
-      label: 'Leuk',
+      label: 'Like',
       title: `${formatLikers(values, 'en', 'anderen')} ${actorCount > 1 ? 'vinden' : 'vindt'} je ${species} leuk`,
       detail: placeAndTime,
     },
     comment: { label: 'Reactie', title: `${actor} reageerde op ${species}`, detail: comment },
     friendLifer: {
       label: 'Lifer',
-      title: `${actor} heeft een nieuwe soort: ${species}`,
+      title: `${actor} heeft een lifer: ${species}`,
       detail: placeAndTime,
     },
     friendRarity: { label: 'Zeldzaamheid', title: `${actor} zag een ${species}`, detail: placeAndTime },

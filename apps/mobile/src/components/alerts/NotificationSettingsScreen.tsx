@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Column, RowsCard, Screen, SectionHeading, SwitchRow } from '@/components/ui';
+import { RowsCard, Screen, Section, SwitchRow } from '@/components/ui';
 import { PermissionBanner } from './PermissionBanner';
 import { QuietHoursCard } from './QuietHoursCard';
 import { RareNearbySetting } from './RareNearbySetting';
@@ -11,8 +11,7 @@ export function NotificationSettingsScreen() {
   return (
     <Screen title={t('title')}>
       <PermissionBanner />
-      <Column gap={10}>
-        <SectionHeading title={t('topics')} />
+      <Section title={t('topics')}>
         <RowsCard>
           <SwitchRow
             icon="star"
@@ -31,11 +30,10 @@ export function NotificationSettingsScreen() {
             onChange={(notifyFriends) => saveSettings({ notifyFriends })}
           />
         </RowsCard>
-      </Column>
-      <Column gap={10}>
-        <SectionHeading title={t('quietHours.heading')} />
+      </Section>
+      <Section title={t('quietHours.heading')}>
         <QuietHoursCard settings={settings} saveSettings={saveSettings} />
-      </Column>
+      </Section>
     </Screen>
   );
 }

@@ -9,9 +9,9 @@ import {
   Card,
   Column,
   EmptyState,
+  FigureIntro,
   IconTile,
   QueryFallback,
-  Row,
   Screen,
   shownData,
   StaleBanner,
@@ -32,20 +32,16 @@ function BreakdownHero({ breakdown: { person, cupName, cupType, score } }: { bre
   const { t } = useTranslation('cups');
   const { formatUnit } = useCupTexts();
   return (
-    <Row style={styles.hero}>
-      <Column grow gap={2}>
-        <Row wrap align="baseline">
-          <Text type="total" color="azureText">
-            {score}
-          </Text>
-          <Text color="quiet">{formatUnit(cupType, score)}</Text>
-        </Row>
-        <Text type="note">{cupName}</Text>
-      </Column>
-      <Touchable label={t('breakdown.openProfile')} onPress={() => router.push(appPaths.person(person.id))}>
-        <Avatar person={person} size={60} />
-      </Touchable>
-    </Row>
+    <FigureIntro
+      figure={score}
+      unit={formatUnit(cupType, score)}
+      text={cupName}
+      end={
+        <Touchable label={t('breakdown.openProfile')} onPress={() => router.push(appPaths.person(person.id))}>
+          <Avatar person={person} size={60} />
+        </Touchable>
+      }
+    />
   );
 }
 
@@ -120,6 +116,6 @@ export function BreakdownScreen() {
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: space.gutter, paddingBottom: space.margin },
-  hero: { paddingHorizontal: 8, paddingTop: 8, paddingBottom: 20 },
+
   hiddenCard: { flexDirection: 'row', alignItems: 'center', gap: 12, marginBottom: space.gap },
 });

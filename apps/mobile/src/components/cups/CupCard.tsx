@@ -3,11 +3,11 @@ import type { CupSummary } from '@kievit/domain/cups';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { AvatarStack } from '@/components/people/AvatarStack';
 import { Card, Column, Row, Tag, Text, Touchable } from '@/components/ui';
 import { space } from '@/theme';
 import { CupCover } from './CupCover';
 import { InvitationButtons } from './InvitationButtons';
-import { MemberAvatars } from './MemberAvatars';
 import { OwnRankFigure } from './OwnRankFigure';
 import { useCupTexts } from './useCupTexts';
 
@@ -37,7 +37,7 @@ export function CupCard({ cup, nowMs }: { cup: CupSummary; nowMs: number }) {
             {formatTypeAndPeriod(cup)}
           </Text>
           <Row wrap gap={6}>
-            <MemberAvatars people={cup.topMembers} size={22} />
+            <AvatarStack people={cup.topMembers} size={22} />
             {cup.status === 'finished' ? (
               <Text type="caption" color="quiet">
                 {t('memberCount', { count: cup.memberCount })}

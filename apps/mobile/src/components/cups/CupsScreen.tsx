@@ -2,7 +2,8 @@ import type { CupSummary } from '@kievit/domain/cups';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Column, EmptyState, PagedList, Row, Screen, SectionHeading, Text } from '@/components/ui';
+import { SpeciesFan } from '@/components/species/SpeciesFan';
+import { Button, EmptyState, FigureIntro, PagedList, Screen, Section } from '@/components/ui';
 import { useCurrentMinute } from '@/hooks/useCurrentMinute';
 import { space } from '@/theme';
 import { cupPaths } from './cup-paths';
@@ -10,18 +11,16 @@ import { useCups } from './cup-queries';
 import { CUP_SECTIONS, groupCups, type CupSection } from './cup-sections';
 import { CupCard } from './CupCard';
 
+const FAN_SPECIES_IDS = ['haematopus-ostralegus', 'coracias-garrulus', 'tadorna-tadorna'] as const;
+
 function CupsHero({ activeCount }: { activeCount: number }) {
   const { t } = useTranslation('cups');
   return (
-    <Column gap={2} style={styles.hero}>
-      <Row wrap align="baseline">
-        <Text type="total" color="azureText">
-          {activeCount}
-        </Text>
-        <Text color="quiet">{t('list.activeCount', { count: activeCount })}</Text>
-      </Row>
-      <Text type="note">{t('list.tagline')}</Text>
-    </Column>
+    <FigureIntro
+      figure={activeCount}
+      unit={t('list.activeCount', { count: activeCount })}
+      text={t('list.tagline')}
+    />
   );
 }
 
@@ -38,7 +37,7 @@ export function CupsScreen() {
     if (typeof row !== 'string') return <CupCard cup={row} nowMs={nowMs} />;
     return (
       <View style={styles.heading}>
-        <SectionHeading title={t(`list.sections.${row}`)} />
+        <Section title={t(`list.sections.${row}`)} />
       </View>
     );
   }
@@ -57,7 +56,13 @@ export function CupsScreen() {
         getItemType={(row) => typeof row}
         renderItem={({ item }) => renderRow(item)}
         header={rows.length > 0 && <CupsHero activeCount={cupsBySection.active.length} />}
-        empty={<EmptyState icon="trophy" title={t('list.emptyTitle')} text={t('list.emptyText')} />}
+        empty={
+          <EmptyState
+            picture={<SpeciesFan speciesIds={FAN_SPECIES_IDS} />}
+            title={t('list.emptyTitle')}
+            text={t('list.emptyText')}
+          />
+        }
         contentContainerStyle={styles.list}
       />
     </Screen>
@@ -66,6 +71,5 @@ export function CupsScreen() {
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: space.gutter, paddingBottom: space.gutter },
-  hero: { padding: 8 },
-  heading: { paddingHorizontal: 8, paddingTop: 14, paddingBottom: 10 },
+  heading: { paddingBottom: 10 },
 });

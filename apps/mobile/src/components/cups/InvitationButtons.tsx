@@ -1,7 +1,6 @@
 import type { CupSummary } from '@kievit/domain/cups';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Button, Row } from '@/components/ui';
+import { ResponseButtons } from '@/components/people/ResponseButtons';
 import { joinCup, leaveCup } from '@/services/api/cups';
 import { useCupMutation } from './useCupMutation';
 
@@ -27,28 +26,18 @@ export function InvitationButtons({
     return t('invitation.declined');
   });
   return (
-    <Row>
-      <Button
-        small={isSmall}
-        look="outline"
-        label={t('invitation.decline')}
-        aria-label={t('invitation.declineLabel', { name })}
-        busy={declineMutation.isPending}
-        disabled={joinMutation.isPending}
-        onPress={() => declineMutation.mutate()}
-        style={styles.button}
-      />
-      <Button
-        small={isSmall}
-        label={t('invitation.join')}
-        aria-label={t('invitation.joinLabel', { name })}
-        busy={joinMutation.isPending}
-        disabled={declineMutation.isPending}
-        onPress={() => joinMutation.mutate()}
-        style={styles.button}
-      />
-    </Row>
+    <ResponseButtons
+      isSmall={isSmall}
+      accept={{
+        label: t('invitation.join'),
+        accessibilityLabel: t('invitation.joinLabel', { name }),
+        mutation: joinMutation,
+      }}
+      decline={{
+        label: t('invitation.decline'),
+        accessibilityLabel: t('invitation.declineLabel', { name }),
+        mutation: declineMutation,
+      }}
+    />
   );
 }
-
-const styles = StyleSheet.create({ button: { flex: 1 } });

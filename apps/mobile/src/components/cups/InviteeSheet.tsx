@@ -4,21 +4,11 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Avatar } from '@/components/people/Avatar';
 import { peoplePaths } from '@/components/people/people-paths';
-import {
-  Banner,
-  Button,
-  Column,
-  EmptyState,
-  QueryFallback,
-  SearchField,
-  Sheet,
-  Text,
-  Touchable,
-} from '@/components/ui';
+import { PressablePersonRow } from '@/components/people/PersonRow';
+import { Banner, Button, Column, EmptyState, QueryFallback, SearchField, Sheet, Text } from '@/components/ui';
 import { useFriends } from '@/hooks/useFriends';
-import { colors, radius, space } from '@/theme';
+import { space } from '@/theme';
 import { SelectionMark } from './SelectionMark';
 
 const SEARCH_MIN_FRIEND_COUNT = 8;
@@ -61,7 +51,8 @@ function FriendChecklist({
   function renderFriend(friend: Person) {
     const isSelected = selectedIds.includes(friend.id);
     return (
-      <Touchable
+      <PressablePersonRow
+        person={friend}
         role="checkbox"
         aria-checked={isSelected}
         label={friend.displayName}
@@ -69,14 +60,8 @@ function FriendChecklist({
         onPress={() =>
           onChange(isSelected ? selectedIds.filter((id) => id !== friend.id) : [...selectedIds, friend.id])
         }
-        style={styles.friend}
-      >
-        <Avatar person={friend} size={36} />
-        <Text numberOfLines={2} style={styles.name}>
-          {friend.displayName}
-        </Text>
-        <SelectionMark isSelected={isSelected} />
-      </Touchable>
+        end={<SelectionMark isSelected={isSelected} />}
+      />
     );
   }
 
@@ -162,15 +147,4 @@ export function InviteeSheet({
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.gutter, paddingBottom: 12 },
   selectAll: { alignSelf: 'flex-start' },
-  friend: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    marginBottom: space.gap,
-    paddingHorizontal: space.card,
-    paddingVertical: space.grid,
-    borderRadius: radius.card,
-    backgroundColor: colors.card,
-  },
-  name: { flex: 1 },
 });

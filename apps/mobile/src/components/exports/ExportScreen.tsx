@@ -1,8 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ScreenIntro } from '@/components/imports/ScreenIntro';
-import { Banner, Button, Card, Icon, IconTile, Row, Screen, Tag, Text } from '@/components/ui';
+import { Banner, Button, Card, Icon, IconTile, Row, Screen, ScreenIntro, Tag, Text } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { shareExport } from '@/services/api/exports';
 import { useUnsentCount } from '@/services/outbox';

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FindFriendsPrompt } from '@/components/people/FindFriendsPrompt';
+import { SpeciesFan } from '@/components/species/SpeciesFan';
 import { Button, EmptyState } from '@/components/ui';
 import { space } from '@/theme';
 import type { FeedSelection } from './feed-query';
@@ -9,6 +10,8 @@ interface EmptyFeedProps extends FeedSelection {
   hasFriends: boolean;
   onReset: () => void;
 }
+
+const FAN_SPECIES_IDS = ['luscinia-svecica', 'alcedo-atthis', 'vanellus-vanellus'] as const;
 
 export function EmptyFeed({ filter, friendId, hasFriends, onReset }: EmptyFeedProps) {
   const { t } = useTranslation('feed');
@@ -25,7 +28,11 @@ export function EmptyFeed({ filter, friendId, hasFriends, onReset }: EmptyFeedPr
   const reason = hasFriends ? 'all' : 'noFriends';
   return (
     <View>
-      <EmptyState bird="wildfowl" title={t(`empty.${reason}.title`)} text={t(`empty.${reason}.text`)} />
+      <EmptyState
+        picture={<SpeciesFan speciesIds={FAN_SPECIES_IDS} />}
+        title={t(`empty.${reason}.title`)}
+        text={t(`empty.${reason}.text`)}
+      />
       <View style={styles.prompt}>
         <FindFriendsPrompt />
       </View>

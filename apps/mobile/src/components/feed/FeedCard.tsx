@@ -1,8 +1,8 @@
 import type { FeedGroup } from '@kievit/domain/feed';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import type { OpenReactionSheet } from '@/components/reactions/useReactionSheet';
-import { Row, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { colors, radius, space } from '@/theme';
 import type { FeedSelection } from './feed-query';
@@ -10,7 +10,7 @@ import { FeedCardActions } from './FeedCardActions';
 import { ObserverLink } from './ObserverLink';
 import { OutingPreview } from './OutingPreview';
 import { SightingSummary } from './SightingSummary';
-import { useOutingTitle } from './useOutingTitle';
+import { joinDetails, useSightingTexts } from './useSightingTexts';
 
 interface FeedCardProps extends FeedSelection {
   /** Sorted with the best bird first. */
@@ -19,37 +19,36 @@ interface FeedCardProps extends FeedSelection {
   onOpenSheet: OpenReactionSheet;
 }
 
+/** Every change to the feed rebuilds all groups, so they are compared by their items. */
+function arePropsEqual(
+  { group: previousGroup, ...previousRest }: FeedCardProps,
+  { group, ...rest }: FeedCardProps,
+) {
+  return shallow(previousGroup, group) && shallow(previousRest, rest);
+}
+
 export const FeedCard = memo(function FeedCard({ group, nowMs, onOpenSheet, ...selection }: FeedCardProps) {
   const format = useFormat();
-  const outingTitle = useOutingTitle(group, selection.filter);
+
   const [bestItem] = group;
   const isOuting = group.length > 1;
-  const isPlaceInTitle = isOuting && !bestItem.rounded && outingTitle.includes(bestItem.placeName ?? '');
+  const { placeText } = useSightingTexts(bestItem);
   const latestTimeMs = Math.max(...group.map(({ observedAt }) => Date.parse(observedAt)));
 
   return (
     <View style={styles.card}>
-      <Row justify="space-between" style={styles.header}>
-        <ObserverLink observer={bestItem.observer} />
-        <Text type="secondary" color="quiet">
-          {format.age(latestTimeMs, nowMs)}
-        </Text>
-      </Row>
-      {isOuting && (
-        <Text type="section" role="heading" color="azureText" numberOfLines={2} style={styles.title}>
-          {outingTitle}
-        </Text>
-      )}
-      <SightingSummary
-        item={bestItem}
-        hasPlace={!isPlaceInTitle}
-        hasWidePhoto={selection.filter === 'photo'}
-      />
+      <View style={styles.header}>
+        <ObserverLink
+          observer={bestItem.observer}
+          detail={joinDetails([format.age(latestTimeMs, nowMs), placeText])}
+        />
+      </View>
+      <SightingSummary item={bestItem} />
       <FeedCardActions item={bestItem} onOpenSheet={onOpenSheet} />
       {isOuting && <OutingPreview outing={group} selection={selection} />}
     </View>
   );
-});
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   card: {
@@ -58,6 +57,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.card,
   },
-  header: { paddingTop: 6, paddingHorizontal: space.card },
-  title: { paddingHorizontal: space.card, paddingBottom: 4 },
+  header: { paddingTop: 10, paddingBottom: 4, paddingHorizontal: space.card },
 });

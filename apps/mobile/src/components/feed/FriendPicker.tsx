@@ -3,10 +3,10 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Avatar } from '@/components/people/Avatar';
-import { Icon, IconTile, QueryFallback, SearchField, Text, Touchable } from '@/components/ui';
+import { PressablePersonRow } from '@/components/people/PersonRow';
+import { Icon, IconTile, QueryFallback, SearchField, Text } from '@/components/ui';
 import { useFriends } from '@/hooks/useFriends';
-import { colors, radius, space } from '@/theme';
+import { space } from '@/theme';
 
 interface FriendPickerProps {
   selectedId: string | undefined;
@@ -21,19 +21,15 @@ function FriendOption({ friend, selectedId, onSelect }: FriendPickerProps & { fr
   const label = friend?.displayName ?? t('friendFilter.all');
   const isSelected = friend?.id === selectedId;
   return (
-    <Touchable
+    <PressablePersonRow
       role="radio"
       aria-checked={isSelected}
+      person={friend}
       label={label}
+      picture={friend ? undefined : <IconTile icon="friends" />}
+      end={isSelected && <Icon name="check" color="azureText" />}
       onPress={() => onSelect(friend)}
-      style={styles.option}
-    >
-      {friend ? <Avatar person={friend} size={34} /> : <IconTile icon="friends" />}
-      <Text numberOfLines={2} style={styles.name}>
-        {label}
-      </Text>
-      {isSelected && <Icon name="check" color="azureText" />}
-    </Touchable>
+    />
   );
 }
 
@@ -53,6 +49,7 @@ export function FriendPicker(props: FriendPickerProps) {
       <FlashList
         data={query.data.filter(({ displayName }) => foldName(displayName).includes(foldName(searchText)))}
         keyExtractor={({ id }) => id}
+        contentContainerStyle={styles.list}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={<FriendOption friend={null} {...props} />}
@@ -69,16 +66,5 @@ export function FriendPicker(props: FriendPickerProps) {
 
 const styles = StyleSheet.create({
   search: { marginHorizontal: space.gutter, marginBottom: space.grid },
-  option: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    marginHorizontal: space.gutter,
-    marginBottom: space.gap,
-    paddingHorizontal: space.card,
-    paddingVertical: space.grid,
-    borderRadius: radius.card,
-    backgroundColor: colors.card,
-  },
-  name: { flex: 1 },
+  list: { paddingHorizontal: space.gutter },
 });

@@ -15,6 +15,10 @@ export function OutingList({ outing, filter }: { outing: FeedGroup; filter: Feed
   const title = useOutingTitle(outing, filter);
   const [{ observer, observedAt }] = outing;
   const { speciesCount, placeCount } = summarizeOuting(outing);
+  const timesMs = outing.map((item) => Date.parse(item.observedAt));
+  const startTime = format.time(Math.min(...timesMs));
+  const endTime = format.time(Math.max(...timesMs));
+  const timeRange = startTime === endTime ? startTime : `${startTime} – ${endTime}`;
   const liferCount = outing.filter(({ first }) => first === 'life').length;
   // A lifer is also a first of the year.
   const yearFirstCount = outing.filter(({ first }) => first !== null).length;
@@ -27,22 +31,27 @@ export function OutingList({ outing, filter }: { outing: FeedGroup; filter: Feed
       renderItem={({ item }) => <OutingRow item={item} hasPlace={placeCount > 1} />}
       ListHeaderComponent={
         <Column gap={space.gap} style={styles.header}>
-          <Column style={styles.heading}>
+          <Column gap={6} style={styles.heading}>
             <Text type="title" role="heading">
               {title}
             </Text>
-            <Row justify="space-between">
-              <ObserverLink observer={observer} />
-              <Text type="secondary" color="quiet">
-                {format.day(observedAt)}
-              </Text>
-            </Row>
+            <ObserverLink observer={observer} detail={`${format.day(observedAt)} · ${timeRange}`} />
           </Column>
           {filter === 'all' && (
             <Row gap={space.gap} align="stretch">
-              <TotalTile outlined value={format.number(speciesCount)} label={t('outing.speciesTotal')} />
-              <TotalTile value={format.number(yearFirstCount)} label={t('outing.yearTotal')} />
-              <TotalTile value={format.number(liferCount)} label={t('outing.liferTotal')} />
+              <TotalTile
+                outlined
+                value={format.number(speciesCount)}
+                label={t('outing.speciesTotal', { count: speciesCount })}
+              />
+              <TotalTile
+                value={format.number(yearFirstCount)}
+                label={t('outing.yearTotal', { count: yearFirstCount })}
+              />
+              <TotalTile
+                value={format.number(liferCount)}
+                label={t('outing.liferTotal', { count: liferCount })}
+              />
             </Row>
           )}
         </Column>
@@ -53,5 +62,5 @@ export function OutingList({ outing, filter }: { outing: FeedGroup; filter: Feed
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: space.grid, paddingBottom: space.gutter },
-  heading: { paddingHorizontal: space.gap },
+  heading: { paddingHorizontal: space.gap, paddingBottom: 6 },
 });

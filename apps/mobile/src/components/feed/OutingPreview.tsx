@@ -6,7 +6,7 @@ import { SightingPicture } from '@/components/photos/SightingPicture';
 import { Icon, Row, Text, Touchable } from '@/components/ui';
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { useFormat } from '@/hooks/useFormat';
-import { colors, radius, space } from '@/theme';
+import { colors, radius } from '@/theme';
 import type { FeedSelection } from './feed-query';
 
 const THUMBNAIL_COUNT = 3;
@@ -17,29 +17,33 @@ export function OutingPreview({ outing, selection }: { outing: FeedGroup; select
   const { t } = useTranslation('feed');
   const format = useFormat();
   const catalogue = useCatalogue();
+  const title = useOutingTitle(outing, selection.filter);
   const [bestItem, ...otherItems] = outing;
   const speciesIds = [...new Set(otherItems.map(({ speciesId }) => speciesId))].slice(0, NAME_COUNT);
 
   return (
     <Touchable
       label={t('outing.showAllBy', { count: outing.length, name: bestItem.observer.displayName })}
+      accessibilityHint={title}
       onPress={() => router.push({ pathname: '/outing/[id]', params: { id: bestItem.id, ...selection } })}
       style={styles.preview}
     >
-      <Row gap={3}>
-        {otherItems.slice(0, THUMBNAIL_COUNT).map((item, index) => (
-          // Index keys let FlashList recycle the thumbnails.
-          <SightingPicture key={index} sighting={item} size={36} />
-        ))}
-      </Row>
-      <Text type="caption" color="quiet" numberOfLines={2} style={styles.names}>
-        {speciesIds.map((id) => format.species(catalogue.get(id))).join(', ')}
-      </Text>
-      <Row gap={0}>
-        <Text type="label" color="azureText" maxFontSizeMultiplier={1.4}>
-          {t('outing.showAll', { count: outing.length })}
+      <Row>
+        <Text type="strong" numberOfLines={2} style={styles.text}>
+          {title}
         </Text>
-        <Icon name="forward" size={16} color="azureText" />
+        <Icon name="forward" size={18} color="amberText" />
+      </Row>
+      <Row gap={10}>
+        <Row gap={4}>
+          {otherItems.slice(0, THUMBNAIL_COUNT).map((item, index) => (
+            // Index keys let FlashList recycle the thumbnails.
+            <SightingPicture key={index} sighting={item} size={44} />
+          ))}
+        </Row>
+        <Text type="secondary" color="quiet" numberOfLines={2} style={styles.text}>
+          {speciesIds.map((id) => format.species(catalogue.get(id))).join(', ')}
+        </Text>
       </Row>
     </Touchable>
   );
@@ -47,14 +51,12 @@ export function OutingPreview({ outing, selection }: { outing: FeedGroup; select
 
 const styles = StyleSheet.create({
   preview: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: 8,
     marginHorizontal: 5,
     marginBottom: 5,
-    padding: space.grid,
+    padding: 10,
     borderRadius: radius.dialogButton,
     backgroundColor: colors.cream,
   },
-  names: { flex: 1 },
+  text: { flex: 1 },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SightingPicture } from '@/components/photos/SightingPicture';
 import { LikeButton } from '@/components/reactions/LikeButton';
+import { SpeciesName } from '@/components/species/SpeciesName';
 import { Column, Row, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { colors, radius, space } from '@/theme';
@@ -28,7 +29,7 @@ export function OutingRow({ item, hasPlace }: { item: FeedItem; hasPlace: boolea
       <SightingLink sighting={item} marks={marks} style={styles.link}>
         <SightingPicture sighting={item} size={64} />
         <Column grow gap={4}>
-          <Text type="bird">{speciesName}</Text>
+          <SpeciesName name={speciesName} />
           <FeedMarks marks={marks} />
           <Text type="secondary" color="quiet">
             {details}

@@ -1,7 +1,11 @@
+import { RARE_FROM } from '@kievit/domain';
 import type { FeedItem } from '@kievit/domain/feed';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 import { SightingPicture } from '@/components/photos/SightingPicture';
-import { Column, Icon, Row, Text } from '@/components/ui';
+import { SpeciesName } from '@/components/species/SpeciesName';
+import { Column, Row, Text } from '@/components/ui';
+import { useSpecies } from '@/hooks/useCatalogue';
 import { radius, space } from '@/theme';
 import { FeedMarks, useFeedMarks } from './FeedMarks';
 import { SightingLink } from './SightingLink';
@@ -9,54 +13,58 @@ import { useIsCompact } from './useIsCompact';
 import { useSightingTexts } from './useSightingTexts';
 
 const THUMBNAIL_SIZE = { regular: 112, compact: 84 };
-/** Dutch names are long compounds; in the large type a longer word would break mid-word. */
+/** Dutch names are long compounds; in the large type a longer word would wrap beside the thumbnail. */
 const LARGE_TYPE_MAX_WORD_LENGTH = 16;
-const WIDE_PHOTO_HEIGHT_RATIO = 0.62;
+const PHOTO_ASPECT_RATIO = { min: 0.8, max: 1.8 };
+const ILLUSTRATION_ASPECT_RATIO = 1.9;
 
-interface SightingSummaryProps {
-  item: FeedItem;
-  hasPlace: boolean;
-  hasWidePhoto: boolean;
+/** Follows the photo's own ratio, because a fixed frame would crop the head off an upright bird. */
+function getWideAspectRatio({ photo }: FeedItem): number {
+  if (!photo) return ILLUSTRATION_ASPECT_RATIO;
+  return clamp(photo.width / photo.height, PHOTO_ASPECT_RATIO.min, PHOTO_ASPECT_RATIO.max);
 }
 
-export function SightingSummary({ item, hasPlace, hasWidePhoto }: SightingSummaryProps) {
-  const { speciesName, countText, placeText } = useSightingTexts(item);
+/** A photo, a rare species or a scarce lifer gets a full-width picture, which makes it stand out in the feed. */
+function isFeatured({ photoId, first }: FeedItem, rarity: number): boolean {
+  const minRarity = first === 'life' ? RARE_FROM.nearby : RARE_FROM.nationwide;
+  return photoId !== null || rarity >= minRarity;
+}
+
+export function SightingSummary({ item }: { item: FeedItem }) {
+  const { speciesName, countText } = useSightingTexts(item);
+  const species = useSpecies(item.speciesId);
   const marks = useFeedMarks(item);
   const { width } = useWindowDimensions();
   const isCompact = useIsCompact();
   const hasLongWord = speciesName.split(/[ -]/).some((word) => word.length > LARGE_TYPE_MAX_WORD_LENGTH);
+  const hasWidePicture = isFeatured(item, species.rarity);
+  const hasLargeName = hasWidePicture || !(isCompact || hasLongWord);
 
   return (
     <SightingLink sighting={item} marks={marks} style={styles.summary}>
-      {hasWidePhoto && (
-        <SightingPicture
-          sighting={item}
-          size={width}
-          style={[styles.picture, { width: '100%', height: width * WIDE_PHOTO_HEIGHT_RATIO }]}
-        />
+      {hasWidePicture && (
+        <View style={{ aspectRatio: getWideAspectRatio(item) }}>
+          <SightingPicture sighting={item} size={width} style={[styles.picture, styles.widePicture]} />
+        </View>
       )}
-      <Row gap={10} align="flex-start">
+      <Row gap={10}>
         <Column grow gap={6}>
-          <Text type={isCompact || hasLongWord ? 'bird' : 'birdLarge'}>
-            {speciesName}
-            {countText !== null && <Text color="quiet"> {countText}</Text>}
-          </Text>
+          <Column>
+            <SpeciesName name={speciesName} type={hasLargeName ? 'birdLarge' : 'bird'}>
+              {countText !== null && <Text color="quiet"> {countText}</Text>}
+            </SpeciesName>
+            <Text type="scientific" color="quiet" numberOfLines={1}>
+              {species.sciName}
+            </Text>
+          </Column>
           <FeedMarks marks={marks} />
           {item.note !== '' && (
             <Text type="note" numberOfLines={2}>
               {item.note}
             </Text>
           )}
-          {hasPlace && placeText !== null && (
-            <Row gap={4}>
-              <Icon name="pin" size={14} color="quiet" />
-              <Text type="secondary" color="quiet" numberOfLines={2} style={styles.place}>
-                {placeText}
-              </Text>
-            </Row>
-          )}
         </Column>
-        {!hasWidePhoto && (
+        {!hasWidePicture && (
           <SightingPicture
             sighting={item}
             size={isCompact ? THUMBNAIL_SIZE.compact : THUMBNAIL_SIZE.regular}
@@ -69,7 +77,7 @@ export function SightingSummary({ item, hasPlace, hasWidePhoto }: SightingSummar
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: 10, paddingTop: 4, paddingHorizontal: space.card },
+  summary: { gap: 10, paddingTop: 6, paddingHorizontal: space.card },
   picture: { borderRadius: radius.dialogButton },
-  place: { flexShrink: 1 },
+  widePicture: { position: 'absolute', width: '100%', height: '100%' },
 });

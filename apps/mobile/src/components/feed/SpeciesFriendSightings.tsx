@@ -3,7 +3,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Avatar } from '@/components/people/Avatar';
+import { PersonSummary } from '@/components/people/PersonRow';
 import { SightingPicture } from '@/components/photos/SightingPicture';
 import {
   allItems,
@@ -31,15 +31,10 @@ function FriendSightingRow({ sighting }: { sighting: Sighting }) {
   const { countText, placeText } = useSightingTexts(sighting);
   return (
     <SightingLink sighting={sighting} style={styles.row}>
-      <Avatar person={sighting.observer} />
-      <Column grow gap={2}>
-        <Text type="strong" numberOfLines={1}>
-          {sighting.observer.displayName}
-        </Text>
-        <Text type="secondary" color="quiet" numberOfLines={2}>
-          {joinDetails([format.age(sighting.observedAt), placeText, countText])}
-        </Text>
-      </Column>
+      <PersonSummary
+        person={sighting.observer}
+        detail={joinDetails([format.age(sighting.observedAt), placeText, countText])}
+      />
       {sighting.photoId !== null && <SightingPicture sighting={sighting} size={44} />}
       <Icon name="forward" size={18} color="quiet" />
     </SightingLink>

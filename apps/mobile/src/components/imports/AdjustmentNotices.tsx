@@ -1,8 +1,7 @@
 import type { ImportSummary } from '@kievit/domain/imports';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card, Icon, Row, Text } from '@/components/ui';
-import { Section } from './Section';
+import { Card, Icon, Row, Section, Text } from '@/components/ui';
 
 const NOTICES = [
   { flag: 'timeMissing', icon: 'clock' },

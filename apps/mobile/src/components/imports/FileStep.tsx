@@ -62,7 +62,7 @@ export function FileStep({ sourceKind, onPickFile, children }: PropsWithChildren
 
 const styles = StyleSheet.create({
   card: { gap: 16 },
-  picture: { alignSelf: 'center' },
+  picture: { width: '100%' },
   flexibleText: { flex: 1 },
   stepNumber: {
     width: 28,

@@ -9,6 +9,7 @@ import {
   QueryFallback,
   Row,
   Screen,
+  ScreenIntro,
   shownData,
   StaleBanner,
   Text,
@@ -18,7 +19,6 @@ import { useFormat } from '@/hooks/useFormat';
 import { fetchImportReport } from '@/services/api/imports';
 import { space } from '@/theme';
 import { NewSpeciesStrip } from './NewSpeciesStrip';
-import { ScreenIntro } from './ScreenIntro';
 import { BatchSkippedRows } from './SkippedRowLists';
 import { SkipReasons } from './SkipReasons';
 import { UnmatchedNames } from './UnmatchedNames';

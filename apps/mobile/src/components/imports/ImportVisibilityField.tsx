@@ -1,8 +1,7 @@
 import type { ImportVisibility } from '@kievit/domain/imports';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Banner, Card, Chip, Row, Text } from '@/components/ui';
-import { Section } from './Section';
+import { Banner, Card, Chip, Row, Section, Text } from '@/components/ui';
 
 interface ImportVisibilityFieldProps {
   value: ImportVisibility;

@@ -2,13 +2,11 @@ import { SOURCE_KINDS } from '@kievit/domain/imports';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { allItems, Column, PagedList, Screen, Text } from '@/components/ui';
+import { allItems, Column, PagedList, Screen, ScreenIntro, Section, Text } from '@/components/ui';
 import { fetchImports } from '@/services/api/imports';
 import { BY_CURSOR } from '@/services/query-client';
 import { space } from '@/theme';
 import { BatchCard } from './BatchCard';
-import { ScreenIntro } from './ScreenIntro';
-import { Section } from './Section';
 import { SourceCard } from './SourceCard';
 
 export function ImportsScreen() {

@@ -2,12 +2,12 @@ import { appPaths } from '@kievit/domain';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
+import { SpeciesName } from '@/components/species/SpeciesName';
 import { SpeciesPicture } from '@/components/species/SpeciesPicture';
-import { Text, Touchable } from '@/components/ui';
+import { Section, Touchable } from '@/components/ui';
 import { useSpecies } from '@/hooks/useCatalogue';
 import { useFormat } from '@/hooks/useFormat';
 import { colors, radius, space } from '@/theme';
-import { Section } from './Section';
 
 function SpeciesTile({ speciesId }: { speciesId: string }) {
   const species = useSpecies(speciesId);
@@ -15,9 +15,7 @@ function SpeciesTile({ speciesId }: { speciesId: string }) {
   return (
     <Touchable label={name} onPress={() => router.push(appPaths.species(speciesId))} style={styles.tile}>
       <SpeciesPicture species={species} size={104} />
-      <Text type="bird" centered numberOfLines={2}>
-        {name}
-      </Text>
+      <SpeciesName name={name} centered numberOfLines={2} />
     </Touchable>
   );
 }

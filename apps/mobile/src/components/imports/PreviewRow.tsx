@@ -1,6 +1,7 @@
 import type { ParsedRow } from '@kievit/domain/imports';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { SpeciesName } from '@/components/species/SpeciesName';
 import { SpeciesPicture } from '@/components/species/SpeciesPicture';
 import { Column, Icon, Text, Touchable } from '@/components/ui';
 import { useCatalogue } from '@/hooks/useCatalogue';
@@ -35,9 +36,11 @@ function RowContent({ row }: { row: ParsedRow }) {
         </View>
       )}
       <Column grow gap={1}>
-        <Text type="bird" color={species || isUnmatched ? 'ink' : 'quiet'} numberOfLines={2}>
-          {species ? format.species(species) : getTaxonLabel(row) || t('noName')}
-        </Text>
+        <SpeciesName
+          name={species ? format.species(species) : getTaxonLabel(row) || t('noName')}
+          color={species || isUnmatched ? 'ink' : 'quiet'}
+          numberOfLines={2}
+        />
         {row.reason && (
           <Text type="label" color={accentColor}>
             {t(`reasons.${row.reason}`)}

@@ -10,7 +10,7 @@ import {
 } from '@kievit/domain/imports';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, Row, RowsCard, Screen, Text, TotalTile } from '@/components/ui';
+import { Banner, Button, Row, RowsCard, Screen, Section, Text, TotalTile } from '@/components/ui';
 import { askToDiscard, useConfirmLeaving } from '@/hooks/useConfirmLeaving';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -20,7 +20,6 @@ import { FileTile } from './FileTile';
 import { ImportVisibilityField } from './ImportVisibilityField';
 import { MappingSheet, useMappingSheet } from './MappingSheet';
 import { PreviewRow } from './PreviewRow';
-import { Section } from './Section';
 import { DraftSkippedRows } from './SkippedRowLists';
 import { SkipReasons } from './SkipReasons';
 import type { TaxonNames } from './taxon-label';

@@ -1,8 +1,7 @@
 import type { ReasonCount, SkipReason } from '@kievit/domain/imports';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon, ListRow, Row, RowsCard, Sheet, Text } from '@/components/ui';
-import { Section } from './Section';
+import { Icon, ListRow, Row, RowsCard, Section, Sheet, Text } from '@/components/ui';
 
 interface SkipReasonsProps {
   reasonCounts: ReasonCount[];

@@ -4,10 +4,9 @@ import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, SearchField, Sheet, Text } from '@/components/ui';
+import { Button, SearchField, Section, Sheet, Text } from '@/components/ui';
 import { space } from '@/theme';
 import { MappingSheet, useMappingSheet } from './MappingSheet';
-import { Section } from './Section';
 import { UnmatchedNameRow } from './UnmatchedNameRow';
 
 interface UnmatchedNamesProps {

@@ -18,7 +18,7 @@ const KIND_TAGS: Record<NotificationKind, { icon: IconName; fill: ColorName }> =
   friendAccepted: { icon: 'friends', fill: 'mint' },
   like: { icon: 'heart', fill: 'blush' },
   comment: { icon: 'comment', fill: 'mist' },
-  friendLifer: { icon: 'sparkle', fill: 'sand' },
+  friendLifer: { icon: 'crown', fill: 'sand' },
   friendRarity: { icon: 'binoculars', fill: 'sand' },
   cupInvite: { icon: 'trophy', fill: 'sky' },
   cupFinished: { icon: 'crown', fill: 'sand' },
@@ -57,19 +57,21 @@ export function InboxRow({ entry }: { entry: InboxEntry }) {
     >
       <EntryPicture entry={entry} />
       <Column grow gap={4}>
-        <Row wrap style={styles.heading}>
-          <Tag label={label} {...KIND_TAGS[entry.kind]} />
-          <Text type="caption" color="quiet">
-            {age}
-          </Text>
+        <Row gap={4}>
+          <Row grow wrap style={styles.heading}>
+            <Tag label={label} {...KIND_TAGS[entry.kind]} />
+            <Text type="caption" color="quiet">
+              {age}
+            </Text>
+          </Row>
+          {!entry.isRead && <View style={styles.unreadDot} />}
+          <Icon name="forward" size={16} color="quiet" />
         </Row>
         <Text type="strong">{title}</Text>
         <Text type="secondary" color="quiet" numberOfLines={2}>
           {detail}
         </Text>
       </Column>
-      <Icon name="forward" size={16} color="quiet" />
-      {!entry.isRead && <View style={styles.unreadDot} />}
     </Touchable>
   );
 }
@@ -87,9 +89,6 @@ const styles = StyleSheet.create({
   heading: { rowGap: 2 },
   unreadRow: { backgroundColor: colors.haze },
   unreadDot: {
-    position: 'absolute',
-    top: 20,
-    right: space.gutter + 4,
     width: 8,
     height: 8,
     borderRadius: radius.pill,

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/people/Avatar';
 import { PhotoSourceSheet } from '@/components/photos/PhotoSourceSheet';
-import { Icon, ListRow, Text, Touchable } from '@/components/ui';
+import { ListRow, Text, Touchable } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
-import { colors, radius } from '@/theme';
+import { AvatarBadge } from './AvatarBadge';
 import type { AvatarValue } from './profile-form';
 
 const AVATAR_SIZE = 104;
@@ -47,9 +47,7 @@ export function AvatarField({
               style={[StyleSheet.absoluteFill, styles.preview]}
             />
           )}
-          <View style={styles.badge}>
-            <Icon name="camera" size={18} />
-          </View>
+          <AvatarBadge icon="camera" />
         </View>
         <Text type="label" color="azureText">
           {label}
@@ -77,14 +75,4 @@ export function AvatarField({
 const styles = StyleSheet.create({
   button: { alignSelf: 'center', alignItems: 'center', gap: 8 },
   preview: { borderRadius: AVATAR_SIZE / 2 },
-  badge: {
-    position: 'absolute',
-    right: -4,
-    bottom: -2,
-    padding: 6,
-    borderRadius: radius.pill,
-    borderWidth: 3,
-    borderColor: colors.page,
-    backgroundColor: colors.sky,
-  },
 });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet } from 'react-native';
-import { Banner, Column, Icon, ListRow, RowsCard, Screen, SectionHeading, Text } from '@/components/ui';
+import { Linking } from 'react-native';
+import { Banner, Icon, ListRow, RowsCard, Screen, ScreenIntro, Section } from '@/components/ui';
 import { CREDIT_SECTIONS, type CreditSource } from './credit-sources';
 
 function CreditRow({ source: { name, url, usage, licence, terms } }: { source: CreditSource }) {
@@ -21,27 +21,17 @@ export function CreditsScreen() {
   const { t } = useTranslation('me');
   return (
     <Screen wash="mist" title={t('menu.credits')}>
-      <Text type="title" style={styles.inset}>
-        {t('credits.intro')}
-      </Text>
+      <ScreenIntro title={t('credits.title')} text={t('credits.intro')} />
       <Banner icon="sparkle" text={t('credits.modelWritten')} />
       {CREDIT_SECTIONS.map(({ key, sources }) => (
-        <Column key={key} gap={10} style={styles.section}>
-          <Column gap={4} style={styles.inset}>
-            <SectionHeading title={t(`credits.sections.${key}`)} />
-            <Text type="secondary" color="quiet">
-              {t(`credits.notes.${key}`)}
-            </Text>
-          </Column>
+        <Section key={key} title={t(`credits.sections.${key}`)} hint={t(`credits.notes.${key}`)}>
           <RowsCard>
             {sources.map((source) => (
               <CreditRow key={source.name} source={source} />
             ))}
           </RowsCard>
-        </Column>
+        </Section>
       ))}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ section: { paddingTop: 8 }, inset: { paddingHorizontal: 8 } });

@@ -10,6 +10,7 @@ import {
   Row,
   RowsCard,
   Screen,
+  ScreenIntro,
   Text,
   type IconName,
 } from '@/components/ui';
@@ -67,14 +68,7 @@ export function DeleteAccountScreen() {
         />
       }
     >
-      <Column gap={6} style={styles.introduction}>
-        <Text type="title" role="heading">
-          {t('deletion.heading')}
-        </Text>
-        <Text type="prose" color="quiet">
-          {t('deletion.text')}
-        </Text>
-      </Column>
+      <ScreenIntro title={t('deletion.heading')} text={t('deletion.text')} />
       <Banner
         icon="share"
         text={t('deletion.exportText')}
@@ -97,7 +91,4 @@ export function DeleteAccountScreen() {
   );
 }
 
-const styles = StyleSheet.create({
-  introduction: { paddingHorizontal: 8, paddingTop: 8 },
-  row: { paddingVertical: 10 },
-});
+const styles = StyleSheet.create({ row: { paddingVertical: 10 } });

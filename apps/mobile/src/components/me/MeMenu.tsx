@@ -39,6 +39,7 @@ export function MeMenu() {
         <MenuItem icon="share" label={t('export')} onPress={() => router.push('/export')} />
       </MenuSection>
       <MenuSection title={t('account')}>
+        <MenuItem icon="home" label={t('profile')} onPress={() => router.push('/settings/profile')} />
         <LanguageMenuItem />
         <MenuItem icon="key" label={t('passkeys')} onPress={() => router.push('/settings/passkeys')} />
         <MenuItem icon="block" label={t('blocked')} onPress={() => router.push('/people/blocked')} />

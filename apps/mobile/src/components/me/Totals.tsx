@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card, Row, Text } from '@/components/ui';
+import { Row, TotalTile } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useStats } from '@/hooks/useStats';
 import { space } from '@/theme';
@@ -9,16 +9,7 @@ import { space } from '@/theme';
 function Total({ label, count }: { label: string; count: number | undefined }) {
   const format = useFormat();
   const value = count === undefined ? '–' : format.number(count);
-  return (
-    <Card fill="haze" accessible role="group" aria-label={`${label}: ${value}`} style={styles.total}>
-      <Text type="figure" color="azureText">
-        {value}
-      </Text>
-      <Text type="caption" color="quiet">
-        {label}
-      </Text>
-    </Card>
-  );
+  return <TotalTile fill="haze" label={label} value={value} style={styles.total} />;
 }
 
 export function Totals({ currentYear }: { currentYear: number }) {
@@ -34,13 +25,4 @@ export function Totals({ currentYear }: { currentYear: number }) {
 }
 
 // Tiles are sized by their content and wrap, so six-digit counts and large text are never truncated.
-const styles = StyleSheet.create({
-  total: {
-    flexGrow: 1,
-    minWidth: 76,
-    alignItems: 'center',
-    gap: 2,
-    paddingHorizontal: 8,
-    paddingVertical: 12,
-  },
-});
+const styles = StyleSheet.create({ total: { flexBasis: 'auto', minWidth: 76 } });

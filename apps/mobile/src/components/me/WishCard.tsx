@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { RarityBadge } from '@/components/species/RarityBadge';
+import { SpeciesName } from '@/components/species/SpeciesName';
 import { SpeciesPicture } from '@/components/species/SpeciesPicture';
 import { Card, Column, IconButton, Row, Tag, Text, Touchable } from '@/components/ui';
 import { useSpecies } from '@/hooks/useCatalogue';
@@ -43,9 +44,7 @@ export function WishCard({
         >
           <SpeciesPicture species={species} size={60} />
           <Column grow gap={6}>
-            <Text type="bird" numberOfLines={2}>
-              {name}
-            </Text>
+            <SpeciesName name={name} />
             <Row wrap gap={4}>
               <RarityBadge species={species} />
               {isSeen && <Tag icon="check" label={t('wishes.seen')} fill="mint" color="success" />}

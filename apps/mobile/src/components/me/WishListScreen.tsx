@@ -5,18 +5,10 @@ import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { SpeciesFan } from '@/components/species/SpeciesFan';
 import { SpeciesSearchSheet } from '@/components/species/SpeciesSearchSheet';
 import { WishButton } from '@/components/species/WishButton';
-import {
-  Banner,
-  Button,
-  Column,
-  EmptyState,
-  QueryFallback,
-  Screen,
-  StaleBanner,
-  Text,
-} from '@/components/ui';
+import { Banner, Button, EmptyState, FigureIntro, QueryFallback, Screen, StaleBanner } from '@/components/ui';
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { useLifeList } from '@/hooks/useLists';
 import { useMe } from '@/hooks/useMe';
@@ -24,6 +16,8 @@ import { useSetWish, useWishedIds, wishesQuery, wishReportsQuery } from '@/hooks
 import { space } from '@/theme';
 import { buildWishListEntries } from './wish-list-entries';
 import { WishCard } from './WishCard';
+
+const FAN_SPECIES_IDS = ['merops-apiaster', 'upupa-epops', 'bombycilla-garrulus'] as const;
 
 function WishList({ wishes }: { wishes: Wish[] }) {
   const { t } = useTranslation('me');
@@ -39,20 +33,23 @@ function WishList({ wishes }: { wishes: Wish[] }) {
   }
 
   const header = (
-    <Column gap={space.gap} style={styles.header}>
+    <>
+      <FigureIntro
+        figure={entries.length}
+        unit={t('wishes.unit', { count: entries.length })}
+        text={t('wishes.tagline')}
+      />
       {/* `entries` replaces the query's data so that the banner also reports a failed first load. */}
-      <StaleBanner query={{ ...reports, data: entries }} />
+      <StaleBanner query={{ ...reports, data: entries }} style={styles.banner} />
       {!notifyWish && (
         <Banner
           icon="bellOff"
           text={t('wishes.alertsOff')}
           action={{ label: t('wishes.switchOn'), onPress: () => router.push('/settings/notifications') }}
+          style={styles.banner}
         />
       )}
-      <Text type="secondary" color="quiet" style={styles.count}>
-        {t('wishes.count', { count: entries.length })}
-      </Text>
-    </Column>
+    </>
   );
 
   return (
@@ -75,7 +72,13 @@ function WishListContent() {
   const query = useQuery(wishesQuery);
   if (!query.data) return <QueryFallback query={query} />;
   if (query.data.length === 0)
-    return <EmptyState icon="star" title={t('wishes.emptyTitle')} text={t('wishes.emptyText')} />;
+    return (
+      <EmptyState
+        picture={<SpeciesFan speciesIds={FAN_SPECIES_IDS} />}
+        title={t('wishes.emptyTitle')}
+        text={t('wishes.emptyText')}
+      />
+    );
   return <WishList wishes={query.data} />;
 }
 
@@ -121,6 +124,5 @@ export function WishListScreen() {
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: space.gutter, paddingBottom: space.gutter },
-  header: { paddingBottom: 10 },
-  count: { paddingHorizontal: 6 },
+  banner: { marginBottom: space.gap },
 });

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Column, Row, SectionHeading } from '@/components/ui';
+import { Button, Column, Row, Section } from '@/components/ui';
 import { space } from '@/theme';
 import { peoplePaths } from './people-paths';
 import { PersonCard } from './PersonCard';
@@ -14,7 +14,7 @@ export function FindFriendsPrompt() {
   const { t } = useTranslation('people');
   const suggestions = useSuggestions().data?.slice(0, MAX_SUGGESTION_COUNT) ?? [];
   return (
-    <Column gap={space.margin}>
+    <Column gap={space.gutter}>
       <Row wrap>
         <Button
           small
@@ -33,14 +33,13 @@ export function FindFriendsPrompt() {
         />
       </Row>
       {suggestions.length > 0 && (
-        <Column gap={10}>
-          <SectionHeading title={t('search.suggestions')} />
+        <Section title={t('search.suggestions')}>
           <View>
             {suggestions.map((person) => (
               <PersonCard key={person.id} person={person} />
             ))}
           </View>
-        </Column>
+        </Section>
       )}
     </Column>
   );

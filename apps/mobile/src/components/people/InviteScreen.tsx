@@ -2,7 +2,7 @@ import { appPaths } from '@kievit/domain';
 import { useMutation } from '@tanstack/react-query';
 import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
-import { Share, StyleSheet, View } from 'react-native';
+import { Share, StyleSheet, useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { Button, Card, Screen, Text } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
@@ -11,12 +11,15 @@ import { showToast } from '@/stores/overlays';
 import { colors, shadows, space } from '@/theme';
 import { Avatar } from './Avatar';
 
-const QR_CODE_SIZE = 200;
+const MAX_QR_CODE_SIZE = 200;
+/** Keeps the card above the footer on a short screen. */
+const QR_CODE_HEIGHT_FRACTION = 0.26;
 const AVATAR_SIZE = 72;
 
 export function InviteScreen() {
   const { t } = useTranslation('people');
   const me = useMe();
+  const qrCodeSize = Math.min(MAX_QR_CODE_SIZE, useWindowDimensions().height * QR_CODE_HEIGHT_FRACTION);
   const inviteUrl = serverUrl(appPaths.invite(me.id));
   // The URL is part of `message`, because Android ignores Share's `url` field.
   const shareMutation = useMutation({
@@ -45,7 +48,7 @@ export function InviteScreen() {
             {me.displayName}
           </Text>
           <View accessible role="img" aria-label={t('invite.qrLabel')} style={styles.qrCode}>
-            <QRCode value={inviteUrl} size={QR_CODE_SIZE} color={colors.ink} backgroundColor={colors.card} />
+            <QRCode value={inviteUrl} size={qrCodeSize} color={colors.ink} backgroundColor={colors.card} />
           </View>
           <Text type="note" centered>
             {t('invite.text')}

@@ -3,11 +3,11 @@ import type { RelatedPerson } from '@kievit/domain/people';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Card, Column, Row, Text, Touchable } from '@/components/ui';
+import { Card, Row, Touchable } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { space } from '@/theme';
-import { Avatar } from './Avatar';
 import { formatMutualFriends } from './mutual-friends-text';
+import { PersonSummary } from './PersonRow';
 import { RelationshipAction } from './RelationshipAction';
 
 /** A search result, suggestion or friend request. It includes the gap to the next card. */
@@ -15,6 +15,7 @@ export function PersonCard({ person, requestSentAt }: { person: RelatedPerson; r
   const { t } = useTranslation('people');
   const format = useFormat();
   const mutualFriendsText = formatMutualFriends(person, t);
+  const detail = requestSentAt ? `${format.age(requestSentAt)} · ${mutualFriendsText}` : mutualFriendsText;
   // Accept and Decline do not fit beside a name on a small phone.
   const hasActionRow = person.relationship.status === 'incoming';
 
@@ -28,24 +29,11 @@ export function PersonCard({ person, requestSentAt }: { person: RelatedPerson; r
       <Row>
         <Touchable
           label={person.displayName}
-          accessibilityHint={mutualFriendsText}
+          accessibilityHint={detail}
           onPress={openProfile}
           style={styles.person}
         >
-          <Avatar person={person} size={46} />
-          <Column grow gap={2}>
-            <Text type="strong" numberOfLines={2}>
-              {person.displayName}
-            </Text>
-            <Text type="secondary" color="quiet" numberOfLines={3}>
-              {mutualFriendsText}
-            </Text>
-            {requestSentAt !== undefined && (
-              <Text type="caption" color="amberText">
-                {format.age(requestSentAt)}
-              </Text>
-            )}
-          </Column>
+          <PersonSummary person={person} detail={detail} />
         </Touchable>
         {!hasActionRow && (
           <View style={styles.action}>
@@ -60,6 +48,6 @@ export function PersonCard({ person, requestSentAt }: { person: RelatedPerson; r
 
 const styles = StyleSheet.create({
   card: { gap: 10, marginBottom: space.gap, padding: 12 },
-  person: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  person: { flex: 1, flexDirection: 'row' },
   action: { maxWidth: '42%' },
 });

@@ -4,7 +4,16 @@ import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Column, EmptyState, IconButton, PagedList, Row, Screen, Text } from '@/components/ui';
+import {
+  Button,
+  Column,
+  EmptyState,
+  FigureIntro,
+  IconButton,
+  PagedList,
+  Screen,
+  Text,
+} from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
 import { fetchFriendRanking } from '@/services/api/friends';
 import { BY_CURSOR, keptOffline } from '@/services/query-client';
@@ -32,15 +41,11 @@ function OwnRank({ ranking: { items, year } }: { ranking: FriendRanking }) {
   const ownEntry = items.find(({ id }) => id === me.id);
   if (!ownEntry) return null;
   return (
-    <Column gap={2} style={styles.ownRank}>
-      <Row wrap align="baseline">
-        <Text type="total" color="azureText">
-          #{ownEntry.rank}
-        </Text>
-        <Text color="quiet">{t('ranking.ownRank', { count: items.length, year })}</Text>
-      </Row>
-      <Text type="note">{formatStanding(ownEntry, items, t)}</Text>
-    </Column>
+    <FigureIntro
+      figure={`#${ownEntry.rank}`}
+      unit={t('ranking.ownRank', { count: items.length, year })}
+      text={formatStanding(ownEntry, items, t)}
+    />
   );
 }
 
@@ -104,6 +109,5 @@ export function RankingScreen() {
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: space.gutter, paddingBottom: space.margin },
-  ownRank: { paddingHorizontal: 8, paddingTop: 8, paddingBottom: 20 },
   footer: { paddingTop: 12 },
 });

@@ -2,7 +2,7 @@ import type { RelatedPerson } from '@kievit/domain/people';
 import { useTranslation } from 'react-i18next';
 import { Tag, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
-import { CancelRequestButton, RespondButtons, SendRequestButton } from './RequestButtons';
+import { CancelRequestButton, IncomingRequestButtons, SendRequestButton } from './RequestButtons';
 
 /** The action or status for the viewer's relationship with `person`. */
 export function RelationshipAction({
@@ -22,7 +22,7 @@ export function RelationshipAction({
     case 'outgoing':
       return <CancelRequestButton key={person.id} person={person} requestId={relationship.requestId} />;
     case 'incoming':
-      return <RespondButtons key={person.id} person={person} requestId={relationship.requestId} />;
+      return <IncomingRequestButtons key={person.id} person={person} requestId={relationship.requestId} />;
     case 'friend':
       return <Tag label={t('actions.friend')} icon="check" fill="mint" color="success" />;
     case 'cooldown':

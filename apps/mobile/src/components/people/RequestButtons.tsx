@@ -1,7 +1,7 @@
 import type { Person } from '@kievit/domain';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Button, Row } from '@/components/ui';
+import { useIsCompact } from '@/components/feed/useIsCompact';
+import { Button, IconButton } from '@/components/ui';
 import {
   acceptFriendRequest,
   cancelFriendRequest,
@@ -9,6 +9,8 @@ import {
   sendFriendRequest,
 } from '@/services/api/friends';
 import { ask } from '@/stores/overlays';
+import { TOUCH_TARGET } from '@/theme';
+import { ResponseButtons } from './ResponseButtons';
 import { useRelationshipMutation } from './useRelationshipMutation';
 
 interface PendingRequestProps {
@@ -19,10 +21,24 @@ interface PendingRequestProps {
 export function SendRequestButton({ person, isCompact }: { person: Person; isCompact: boolean }) {
   const { t } = useTranslation('people');
   const name = person.displayName;
+  const isNarrowScreen = useIsCompact();
   const sendMutation = useRelationshipMutation(async () => {
     const { status } = await sendFriendRequest(person.id);
     return t(status === 'accepted' ? 'toasts.accepted' : 'toasts.sent', { name });
   });
+  if (isCompact && isNarrowScreen) {
+    return (
+      <IconButton
+        icon="addPerson"
+        look="sky"
+        size={TOUCH_TARGET}
+        label={t('actions.addLabel', { name })}
+        disabled={sendMutation.isPending}
+        onPress={sendMutation.mutate}
+      />
+    );
+  }
+
   return (
     <Button
       small
@@ -67,7 +83,7 @@ export function CancelRequestButton({ person, requestId }: PendingRequestProps) 
   );
 }
 
-export function RespondButtons({ person, requestId }: PendingRequestProps) {
+export function IncomingRequestButtons({ person, requestId }: PendingRequestProps) {
   const { t } = useTranslation('people');
   const name = person.displayName;
   const acceptMutation = useRelationshipMutation(async () => {
@@ -79,29 +95,18 @@ export function RespondButtons({ person, requestId }: PendingRequestProps) {
     return t('toasts.declined');
   });
   return (
-    <Row wrap>
-      <Button
-        small
-        look="outline"
-        label={t('actions.decline')}
-        aria-label={t('actions.declineLabel', { name })}
-        busy={declineMutation.isPending}
-        disabled={acceptMutation.isPending}
-        onPress={declineMutation.mutate}
-        style={styles.button}
-      />
-      <Button
-        small
-        icon="check"
-        label={t('actions.accept')}
-        aria-label={t('actions.acceptLabel', { name })}
-        busy={acceptMutation.isPending}
-        disabled={declineMutation.isPending}
-        onPress={acceptMutation.mutate}
-        style={styles.button}
-      />
-    </Row>
+    <ResponseButtons
+      isSmall
+      accept={{
+        label: t('actions.accept'),
+        accessibilityLabel: t('actions.acceptLabel', { name }),
+        mutation: acceptMutation,
+      }}
+      decline={{
+        label: t('actions.decline'),
+        accessibilityLabel: t('actions.declineLabel', { name }),
+        mutation: declineMutation,
+      }}
+    />
   );
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });

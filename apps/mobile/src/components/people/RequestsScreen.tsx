@@ -1,14 +1,13 @@
 import type { RequestDirection } from '@kievit/domain/people';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { allItems, Button, EmptyState, PagedList, Screen, Segments } from '@/components/ui';
+import { allItems, EmptyState, PagedList, Screen, Segments } from '@/components/ui';
 import { fetchFriendRequests } from '@/services/api/friends';
 import { BY_CURSOR, keptOffline } from '@/services/query-client';
 import { space } from '@/theme';
-import { peoplePaths } from './people-paths';
+import { FindFriendsPrompt } from './FindFriendsPrompt';
 import { PersonCard } from './PersonCard';
 
 const DIRECTIONS: RequestDirection[] = ['incoming', 'outgoing'];
@@ -25,6 +24,9 @@ export function RequestsScreen() {
     ...BY_CURSOR,
     ...keptOffline(DIRECTIONS.length),
   });
+
+  // Until the last page has loaded, the list's own footer shows the paging state.
+  const isFullyLoaded = query.isSuccess && !query.hasNextPage;
 
   return (
     <Screen list title={t('requests.title')} wash="sand">
@@ -46,11 +48,11 @@ export function RequestsScreen() {
             icon="addPerson"
             title={t(`requests.${direction}EmptyTitle`)}
             text={t(`requests.${direction}EmptyText`)}
-          >
-            <Button icon="search" label={t('search.title')} onPress={() => router.push(peoplePaths.search)} />
-          </EmptyState>
+          />
         }
         contentContainerStyle={styles.list}
+        {...(isFullyLoaded && { ListFooterComponent: <FindFriendsPrompt /> })}
+        ListFooterComponentStyle={styles.footer}
       />
     </Screen>
   );
@@ -58,5 +60,6 @@ export function RequestsScreen() {
 
 const styles = StyleSheet.create({
   segments: { paddingHorizontal: space.gutter, paddingBottom: 12 },
+  footer: { paddingTop: space.grid },
   list: { paddingHorizontal: space.gutter, paddingBottom: space.margin },
 });

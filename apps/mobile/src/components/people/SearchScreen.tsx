@@ -16,7 +16,7 @@ import {
   RowsCard,
   Screen,
   SearchField,
-  SectionHeading,
+  Section,
 } from '@/components/ui';
 import { searchUsers } from '@/services/api/people';
 import { BY_CURSOR } from '@/services/query-client';
@@ -54,7 +54,7 @@ function Suggestions() {
   const { t } = useTranslation('people');
   const query = useSuggestions();
   const header = (
-    <Column gap={space.margin} style={styles.suggestionsHeader}>
+    <Column gap={space.gutter} style={styles.suggestionsHeader}>
       <RowsCard fill="cream">
         <ListRow
           icon="qr"
@@ -64,7 +64,7 @@ function Suggestions() {
           onPress={openInvite}
         />
       </RowsCard>
-      {Boolean(query.data?.length) && <SectionHeading title={t('search.suggestions')} />}
+      {Boolean(query.data?.length) && <Section title={t('search.suggestions')} />}
     </Column>
   );
   const empty = <EmptyState icon="friends" title={t('search.startTitle')} text={t('search.startText')} />;

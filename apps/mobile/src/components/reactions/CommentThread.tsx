@@ -4,9 +4,12 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReportSheet } from '@/components/safety/ReportSheet';
-import { EmptyState, PagedList } from '@/components/ui';
+import { PagedList } from '@/components/ui';
+import { useMe } from '@/hooks/useMe';
 import { errorText } from '@/lib/error-text';
 import { CommentInput } from './CommentInput';
+import { CommentSubject } from './CommentSubject';
+import { NoComments } from './NoComments';
 import { PostedCommentCard } from './PostedCommentCard';
 import { UnsentCommentCard } from './UnsentCommentCard';
 import type { UnsentComment } from './useCommentDraft';
@@ -23,6 +26,7 @@ export function CommentThread({ sighting, onPersonPress }: CommentThreadProps) {
   const { t } = useTranslation('reactions');
   const { query, draft, sendError, submitComment, sendComment, removeComment } = useComments(sighting.id);
   const [reportSubject, setReportSubject] = useState<{ kind: 'comment'; id: string } | null>(null);
+  const isOwnSighting = useMe().id === sighting.userId;
   const listRef = useRef<FlashListRef<CommentRow>>(null);
 
   const rows = useMemo((): CommentRow[] => {
@@ -37,6 +41,10 @@ export function CommentThread({ sighting, onPersonPress }: CommentThreadProps) {
     requestAnimationFrame(() => listRef.current?.scrollToEnd({ animated: true }));
   }
 
+  function appendToDraft(text: string) {
+    draft.setText(`${draft.text.trimEnd()} ${text}`.trimStart());
+  }
+
   const hasUnsentRow = rows.some((row) => !('author' in row));
   const cardProps = { observerId: sighting.userId, onAuthorPress: onPersonPress };
   return (
@@ -46,9 +54,8 @@ export function CommentThread({ sighting, onPersonPress }: CommentThreadProps) {
         query={query}
         data={rows}
         keyExtractor={({ id }) => id}
-        empty={
-          <EmptyState icon="comment" title={t('comments.empty.title')} text={t('comments.empty.text')} />
-        }
+        header={<CommentSubject sighting={sighting} />}
+        empty={<NoComments isOwnSighting={isOwnSighting} onSuggestionPress={appendToDraft} />}
         renderItem={({ item }) =>
           'author' in item ? (
             <PostedCommentCard

@@ -3,7 +3,7 @@ import type { Reactions } from '@kievit/domain/feed';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Avatar } from '@/components/people/Avatar';
+import { AvatarStack } from '@/components/people/AvatarStack';
 import { Icon, Row, Text, Touchable } from '@/components/ui';
 import { useSpecies } from '@/hooks/useCatalogue';
 import { useFormat } from '@/hooks/useFormat';
@@ -43,13 +43,7 @@ export function SightingReactions({ sighting, showComments }: SightingReactionsP
           onPress={() => openSheet({ sighting, content: 'likes' })}
           style={styles.button}
         >
-          {recentLikers.length > 0 && (
-            <Row gap={0} style={styles.avatars}>
-              {recentLikers.map((person) => (
-                <Avatar key={person.id} person={person} size={26} style={styles.avatar} />
-              ))}
-            </Row>
-          )}
+          {recentLikers.length > 0 && <AvatarStack people={recentLikers} size={23} />}
           <Text type="label" style={styles.label}>
             {counts.likeCount > 0 ? format.number(counts.likeCount) : t('likes.title')}
           </Text>
@@ -70,8 +64,6 @@ export function SightingReactions({ sighting, showComments }: SightingReactionsP
   );
 }
 
-const AVATAR_OVERLAP = 9;
-
 const styles = StyleSheet.create({
   bar: { minHeight: 52, borderTopWidth: 1, borderTopColor: colors.hairline },
   likes: { flexGrow: 1.1, paddingHorizontal: 4 },
@@ -83,6 +75,4 @@ const styles = StyleSheet.create({
     borderLeftColor: colors.hairline,
   },
   label: { flexShrink: 1 },
-  avatars: { paddingLeft: AVATAR_OVERLAP },
-  avatar: { marginLeft: -AVATAR_OVERLAP, borderWidth: 2, borderColor: colors.card },
 });

@@ -2,9 +2,9 @@ import type { BlockedPerson } from '@kievit/domain/people';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Avatar } from '@/components/people/Avatar';
+import { PersonRow } from '@/components/people/PersonRow';
 import { useRelationshipMutation } from '@/components/people/useRelationshipMutation';
-import { allItems, Button, Card, Column, EmptyState, PagedList, Screen, Text } from '@/components/ui';
+import { allItems, Button, EmptyState, PagedList, Screen } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { fetchBlockedPeople, unblockUser } from '@/services/api/safety';
 import { BY_CURSOR } from '@/services/query-client';
@@ -30,26 +30,21 @@ function BlockedPersonCard({ person }: { person: BlockedPerson }) {
   }
 
   return (
-    <Card style={styles.card}>
-      <Avatar person={person} />
-      <Column grow gap={2}>
-        <Text type="strong" numberOfLines={2}>
-          {name}
-        </Text>
-        <Text type="secondary" color="quiet">
-          {t('blocked.since', { date: format.shortDate(person.blockedAt) })}
-        </Text>
-      </Column>
-      <Button
-        small
-        look="outline"
-        label={t('unblock.action')}
-        aria-label={t('unblock.label', { name })}
-        busy={unblockMutation.isPending}
-        onPress={confirmUnblock}
-        style={styles.button}
-      />
-    </Card>
+    <PersonRow
+      person={person}
+      detail={t('blocked.since', { date: format.shortDate(person.blockedAt) })}
+      end={
+        <Button
+          small
+          look="outline"
+          label={t('unblock.action')}
+          aria-label={t('unblock.label', { name })}
+          busy={unblockMutation.isPending}
+          onPress={confirmUnblock}
+          style={styles.button}
+        />
+      }
+    />
   );
 }
 
@@ -78,6 +73,6 @@ export function BlockedScreen() {
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: space.gutter, paddingBottom: space.margin },
-  card: { flexDirection: 'row', alignItems: 'center', gap: 12, marginBottom: space.gap, padding: 12 },
+
   button: { maxWidth: '50%' },
 });

@@ -49,14 +49,23 @@ export function SectionHeading({
   );
 }
 
+interface TotalTileProps {
+  value: string;
+  label: string;
+  fill?: ColorName;
+  outlined?: boolean;
+  style?: ViewProps['style'];
+}
+
 /** One large number over its name. Several share a `Row`. */
-export function TotalTile({ value, label, outlined }: { value: string; label: string; outlined?: boolean }) {
+export function TotalTile({ value, label, fill = 'card', outlined, style }: TotalTileProps) {
   return (
     <Card
       accessible
       role="group"
       aria-label={`${label}: ${value}`}
-      style={[styles.tile, outlined && styles.outlined]}
+      fill={fill}
+      style={[styles.tile, { borderColor: colors[outlined ? 'sky' : fill] }, style]}
     >
       <Text type="figure" color="azureText" numberOfLines={1} adjustsFontSizeToFit>
         {value}
@@ -74,13 +83,13 @@ const styles = StyleSheet.create({
   divider: { height: 1, backgroundColor: colors.hairline, opacity: 0.7 },
   title: { flexShrink: 1 },
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
     alignItems: 'center',
     gap: 2,
     paddingHorizontal: 4,
     paddingVertical: 12,
     borderWidth: 2,
-    borderColor: colors.card,
   },
-  outlined: { borderColor: colors.sky },
 });

@@ -2,12 +2,12 @@ import type { Cup, LeaderboardEntry, MissingSpecies } from '@kievit/domain/cups'
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   Column,
   EmptyState,
   QueryFallback,
-  SectionHeading,
+  Section,
   Segments,
   StaleBanner,
   type QueryStatus,
@@ -48,9 +48,7 @@ export function CupContent({ cup, cupQuery }: { cup: Cup; cupQuery: QueryStatus 
           onChange={setTab}
         />
       ) : (
-        <View style={styles.heading}>
-          <SectionHeading title={t('detail.participants')} count={cup.memberCount} />
-        </View>
+        <Section title={t('detail.participants')} count={cup.memberCount} />
       )}
     </Column>
   );
@@ -86,5 +84,4 @@ export function CupContent({ cup, cupQuery }: { cup: Cup; cupQuery: QueryStatus 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: space.gutter, paddingBottom: space.margin },
   header: { paddingBottom: 12 },
-  heading: { paddingHorizontal: 8, paddingTop: 8 },
 });

@@ -1,9 +1,9 @@
 import type { Cup } from '@kievit/domain/cups';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { AvatarStack } from '@/components/people/AvatarStack';
 import { Column, Row, SectionHeading, Text } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
-import { MemberAvatars } from '../MemberAvatars';
 import { useCupTexts } from '../useCupTexts';
 
 /** The open invitations and the rules, below the leaderboard. */
@@ -18,7 +18,7 @@ export function CupNotes({ cup: { invitees, owner, status, type } }: { cup: Cup 
         <Column gap={8}>
           <SectionHeading title={t('detail.invitees')} count={invitees.length} />
           <Row gap={10}>
-            <MemberAvatars people={invitees} size={30} />
+            <AvatarStack people={invitees} size={30} />
             <Text style={styles.names}>{invitees.map(formatMemberName).join(', ')}</Text>
           </Row>
         </Column>

@@ -1,13 +1,11 @@
 import type { Cup, LeaderboardEntry } from '@kievit/domain/cups';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { MemberAvatar } from '@/components/people/AvatarStack';
+import { PersonRow } from '@/components/people/PersonRow';
 import { RankCard } from '@/components/people/RankCard';
-import { Card, Text } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
-import { space } from '@/theme';
 import { cupPaths } from '../cup-paths';
-import { MemberAvatar } from '../MemberAvatars';
 import { useCupTexts } from '../useCupTexts';
 
 export function LeaderboardRow({ cup, entry }: { cup: Cup; entry: LeaderboardEntry }) {
@@ -16,23 +14,13 @@ export function LeaderboardRow({ cup, entry }: { cup: Cup; entry: LeaderboardEnt
   const { userId, person, rank, score } = entry;
   const isOwn = useMe().id === userId;
   const name = formatMemberName(person);
-  const avatar = <MemberAvatar person={person} size={40} />;
 
-  if (cup.status === 'upcoming') {
-    return (
-      <Card style={styles.unrankedCard}>
-        {avatar}
-        <Text type="strong" numberOfLines={1} style={styles.name}>
-          {name}
-        </Text>
-      </Card>
-    );
-  }
+  if (cup.status === 'upcoming') return <PersonRow person={person} name={name} />;
   return (
     <RankCard
       label={t('detail.rowLabel', { rank, name, score: formatScore(cup.type, score) })}
       rank={rank}
-      avatar={avatar}
+      avatar={<MemberAvatar person={person} size={40} />}
       name={name}
       score={score}
       maxScore={cup.leaderboard[0]?.score ?? 0}
@@ -42,14 +30,3 @@ export function LeaderboardRow({ cup, entry }: { cup: Cup; entry: LeaderboardEnt
     />
   );
 }
-
-const styles = StyleSheet.create({
-  unrankedCard: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    marginBottom: space.gap,
-    paddingVertical: 10,
-  },
-  name: { flex: 1 },
-});

@@ -1,9 +1,9 @@
 import type { Cup } from '@kievit/domain/cups';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { AvatarStack } from '@/components/people/AvatarStack';
 import { Column, Icon, Row, Text } from '@/components/ui';
 import { colors, radius, space } from '@/theme';
-import { MemberAvatars } from '../MemberAvatars';
 import { useCupTexts } from '../useCupTexts';
 
 /** From left to right. */
@@ -35,7 +35,7 @@ function PodiumStep({ cup, step }: { cup: Cup; step: (typeof STEPS)[number] }) {
       style={styles.step}
     >
       {step.rank === 1 && <Icon name="crown" size={30} color="amberText" fill="amber" />}
-      <MemberAvatars people={people} size={people.length > 1 ? TIED_AVATAR_SIZE : step.avatarSize} />
+      <AvatarStack people={people} size={people.length > 1 ? TIED_AVATAR_SIZE : step.avatarSize} />
       <Text type="label" centered numberOfLines={3} style={styles.name}>
         {name}
       </Text>

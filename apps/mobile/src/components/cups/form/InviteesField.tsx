@@ -3,9 +3,9 @@ import { MAX_INVITEE_COUNT } from '@kievit/domain/cups';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
+import { AvatarStack } from '@/components/people/AvatarStack';
 import { Button, fieldOutline, Icon, Labelled, Text, Touchable } from '@/components/ui';
 import { InviteeSheet } from '../InviteeSheet';
-import { MemberAvatars } from '../MemberAvatars';
 
 export function InviteesField({
   invitees,
@@ -38,7 +38,7 @@ export function InviteesField({
         style={[fieldOutline({ active: hasInvitees }), styles.field]}
       >
         {hasInvitees ? (
-          <MemberAvatars people={invitees} size={28} />
+          <AvatarStack people={invitees} size={28} />
         ) : (
           <Icon name="addPerson" color="azureText" />
         )}

@@ -17,14 +17,14 @@ import { ListScopePicker } from './ListScopePicker';
 import type { ListsTabProps } from './ListsTab';
 import { buildProfileListsQuery } from './profile-queries';
 
-function ComparisonRow({ entry, group }: { entry: ListEntry; group: ComparisonGroup }) {
+function ComparisonRow({ entry, group, name }: { entry: ListEntry; group: ComparisonGroup; name: string }) {
   const { t } = useTranslation('people');
   const date = useFormat().shortDate(entry.firstSeenAt);
   const species = useSpecies(entry.speciesId);
   return (
     <SpeciesRow
       species={species}
-      detail={t(group === 'onlyYou' ? 'comparison.seenByYou' : 'comparison.seenByThem', { date })}
+      detail={t(group === 'onlyYou' ? 'comparison.seenByYou' : 'comparison.seenByThem', { date, name })}
       action={group === 'onlyThem' && <WishButton species={species} />}
       style={styles.row}
     />
@@ -48,7 +48,7 @@ export function ComparisonTab({ profile, header, scope, onScopeChange }: ListsTa
       userId={profile.id}
       query={ownLists ? theirQuery : ownQuery}
       entries={entries}
-      renderItem={({ item }) => <ComparisonRow entry={item} group={group} />}
+      renderItem={({ item }) => <ComparisonRow entry={item} group={group} name={profile.displayName} />}
       header={header}
       controls={
         <>

@@ -5,12 +5,12 @@ import { StyleSheet } from 'react-native';
 import { Row, Text, Touchable } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
 import { colors, radius, space } from '@/theme';
-import { Avatar } from '../Avatar';
+import { AvatarStack } from '../AvatarStack';
 
 export type ComparisonGroup = keyof ListComparison<ListEntry>;
 
 const GROUPS: ComparisonGroup[] = ['onlyThem', 'both', 'onlyYou'];
-const AVATAR_SIZE = 26;
+const AVATAR_SIZE = 24;
 
 interface ComparisonTilesProps {
   person: Person;
@@ -23,6 +23,8 @@ interface ComparisonTilesProps {
 export function ComparisonTiles({ person, comparison, selectedGroup, onSelect }: ComparisonTilesProps) {
   const { t } = useTranslation('people');
   const me = useMe();
+  const viewer = { ...me, displayName: me.displayName ?? '' };
+  const peopleByGroup = { onlyThem: [person], both: [person, viewer], onlyYou: [viewer] };
   return (
     <Row gap={space.gap} align="stretch" role="radiogroup" aria-label={t('profile.tabs.comparison')}>
       {GROUPS.map((group) => {
@@ -37,10 +39,7 @@ export function ComparisonTiles({ person, comparison, selectedGroup, onSelect }:
             onPress={() => onSelect(group)}
             style={[styles.tile, group === selectedGroup && styles.selectedTile]}
           >
-            <Row gap={0}>
-              {group !== 'onlyYou' && <Avatar person={person} size={AVATAR_SIZE} style={styles.avatar} />}
-              {group !== 'onlyThem' && <Avatar person={me} size={AVATAR_SIZE} style={styles.avatar} />}
-            </Row>
+            <AvatarStack people={peopleByGroup[group]} size={AVATAR_SIZE} />
             <Text type="figure">{speciesCount}</Text>
             <Text type="caption" centered>
               {label}
@@ -64,5 +63,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   selectedTile: { borderColor: colors.azure, backgroundColor: colors.haze },
-  avatar: { marginHorizontal: -3, borderWidth: 1.5, borderColor: colors.card },
 });

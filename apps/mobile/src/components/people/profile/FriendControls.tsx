@@ -3,9 +3,10 @@ import type { FriendPreferences } from '@kievit/domain/people';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Row, RowsCard, Sheet } from '@/components/ui';
+import { Button, IconButton, Row, RowsCard, Sheet } from '@/components/ui';
 import { removeFriend } from '@/services/api/friends';
 import { ask } from '@/stores/overlays';
+import { TOUCH_TARGET } from '@/theme';
 import { useRelationshipMutation } from '../useRelationshipMutation';
 import { PreferenceSwitch } from './PreferenceSwitch';
 
@@ -31,7 +32,7 @@ export function FriendControls({ friend, preferences }: { friend: Person; prefer
 
   return (
     <>
-      <Row wrap>
+      <Row>
         <Button
           small
           look="outline"
@@ -40,13 +41,12 @@ export function FriendControls({ friend, preferences }: { friend: Person; prefer
           onPress={() => setIsSheetOpen(true)}
           style={styles.button}
         />
-        <Button
-          small
-          look="outline"
+        <IconButton
+          icon="removePerson"
+          size={TOUCH_TARGET}
           label={t('actions.unfriend')}
-          busy={unfriendMutation.isPending}
+          disabled={unfriendMutation.isPending}
           onPress={confirmUnfriend}
-          style={styles.button}
         />
       </Row>
       <Sheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} title={t('preferences.title')}>
@@ -74,4 +74,4 @@ export function FriendControls({ friend, preferences }: { friend: Person; prefer
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });
+const styles = StyleSheet.create({ button: { flex: 1 } });

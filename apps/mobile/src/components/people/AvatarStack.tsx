@@ -1,13 +1,13 @@
 import type { Person } from '@kievit/domain';
 import { StyleSheet, View } from 'react-native';
-import { Avatar } from '@/components/people/Avatar';
 import { Icon, Row } from '@/components/ui';
 import { colors, radius } from '@/theme';
+import { Avatar } from './Avatar';
 
 const MAX_AVATAR_COUNT = 3;
 const OVERLAP_RATIO = 0.3;
 
-/** `person` is null for a member whom the viewer may not see. */
+/** `person` is null for a cup member whom the viewer may not see. */
 export function MemberAvatar({ person, size }: { person: Person | null; size: number }) {
   if (person) return <Avatar person={person} size={size} />;
   return (
@@ -18,7 +18,7 @@ export function MemberAvatar({ person, size }: { person: Person | null; size: nu
 }
 
 /** Overlapping avatars of the first three `people`. */
-export function MemberAvatars({ people, size }: { people: (Person | null)[]; size: number }) {
+export function AvatarStack({ people, size }: { people: (Person | null)[]; size: number }) {
   return (
     <Row gap={0}>
       {people.slice(0, MAX_AVATAR_COUNT).map((person, index) => (
