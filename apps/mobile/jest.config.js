@@ -1,7 +1,7 @@
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ['<rootDir>/test/screens/**/*.test.{ts,tsx}'],
+  testMatch: ['<rootDir>/test/screens/*.test.{ts,tsx}', `<rootDir>/test/screens/${platform}/*.test.{ts,tsx}`],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   // These packages ship only syntax that Node cannot run as it is.

@@ -131,6 +131,27 @@ test('the full-screen view credits each picture', async ({ api, openApp }) => {
   await expect(viewer).toBeHidden();
 });
 
+test('a short downward flick closes the full-screen view', async ({ api, openApp }) => {
+  const page = await openApp(await api.signUp(), LAPWING_PAGE);
+  await button(page, 'Illustration of Northern Lapwing, 1 of 2').click();
+  const viewer = page.getByRole('dialog');
+  await expect(viewer).toBeVisible();
+
+  // Playwright has no touch drag. Explicit timestamps make the velocity independent of the machine's speed.
+  const session = await page.context().newCDPSession(page);
+  const startSeconds = Date.now() / 1000;
+  const dispatchTouch = (type: 'touchStart' | 'touchMove' | 'touchEnd', offset: number) =>
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: type === 'touchEnd' ? [] : [{ x: 195, y: 400 + offset }],
+      timestamp: startSeconds + offset / 1000,
+    });
+  await dispatchTouch('touchStart', 0);
+  for (let offset = 4; offset <= 60; offset += 4) await dispatchTouch('touchMove', offset);
+  await dispatchTouch('touchEnd', 60);
+  await expect(viewer).toBeHidden();
+});
+
 test("a sound's credits link to its source and licence", async ({ api, openApp }) => {
   const page = await openApp(await api.signUp(), LAPWING_PAGE);
   await button(page, 'Credits: Joris · CC BY 4.0 · edited').click();
