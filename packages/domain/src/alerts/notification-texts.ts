@@ -19,6 +19,8 @@ export interface TextValues {
 }
 
 interface Translation {
+  /** Replaces the name of an actor who has no display name. */
+  unnamedActor: string;
   today: string;
   yesterday: string;
   formatDaysAgo: (dayCount: number) => string;
@@ -97,12 +99,14 @@ function buildDutchTexts(values: TextValues): Record<NotificationKind, Notificat
 /** These texts are here and not in the app's locales because the server's pushes use them too. */
 export const TRANSLATIONS: Record<Language, Translation> = {
   en: {
+    unnamedActor: 'Someone',
     today: 'today at',
     yesterday: 'yesterday at',
     formatDaysAgo: (dayCount) => `${dayCount} days ago`,
     buildTexts: buildEnglishTexts,
   },
   nl: {
+    unnamedActor: 'Iemand',
     today: 'vandaag om',
     yesterday: 'gisteren om',
     formatDaysAgo: (dayCount) => `${dayCount} dagen geleden`,

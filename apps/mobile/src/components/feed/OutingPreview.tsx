@@ -8,6 +8,7 @@ import { useCatalogue } from '@/hooks/useCatalogue';
 import { useFormat } from '@/hooks/useFormat';
 import { colors, radius } from '@/theme';
 import type { FeedSelection } from './feed-query';
+import { useOutingTitle } from './useOutingTitle';
 
 const THUMBNAIL_COUNT = 3;
 const NAME_COUNT = 8;

@@ -2,7 +2,6 @@ import type { Sighting } from '@kievit/domain';
 import type { Comment } from '@kievit/domain/feed';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ReportSheet } from '@/components/safety/ReportSheet';
 import { PagedList } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
@@ -23,7 +22,6 @@ interface CommentThreadProps {
 type CommentRow = Comment | UnsentComment;
 
 export function CommentThread({ sighting, onPersonPress }: CommentThreadProps) {
-  const { t } = useTranslation('reactions');
   const { query, draft, sendError, submitComment, sendComment, removeComment } = useComments(sighting.id);
   const [reportSubject, setReportSubject] = useState<{ kind: 'comment'; id: string } | null>(null);
   const isOwnSighting = useMe().id === sighting.userId;
