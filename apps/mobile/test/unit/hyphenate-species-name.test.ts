@@ -2,7 +2,7 @@ import { BUNDLED_SPECIES } from '@kievit/domain/catalogue';
 import { expect, test } from 'vitest';
 import { hyphenateSpeciesName, SOFT_HYPHEN } from '../../src/lib/hyphenate-species-name';
 
-const MAX_FRAGMENT_LENGTH = 14;
+const MAX_FRAGMENT_LENGTH = 13;
 
 test('inserts soft hyphens between the elements of a long compound', () => {
   expect(hyphenateSpeciesName('Drieteenstrandloper').split(SOFT_HYPHEN)).toEqual([
