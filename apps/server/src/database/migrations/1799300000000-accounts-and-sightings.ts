@@ -114,9 +114,9 @@ export class AccountsAndSightings1799300000000 extends SqlMigration {
         OR (source = 'import' AND num_nonnulls(lat, lng, cell_lat, cell_lng, cell) = 0))
     );
     CREATE INDEX sighting_by_user ON sighting (user_id, observed_at, id);
-    -- The included columns let profile totals and the friends ranking use index-only scans.
+    -- The included columns let the annual and life lists use index-only scans.
     CREATE INDEX sighting_by_user_species ON sighting (user_id, species_id, observed_at)
-      INCLUDE (visibility, hidden_at);
+      INCLUDE (id, visibility, hidden_at);
     CREATE INDEX sighting_by_photo ON sighting (photo_id) WHERE photo_id IS NOT NULL;
 
     -- Remembered so that a create replayed by a phone cannot bring a deleted sighting back.
