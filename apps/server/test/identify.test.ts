@@ -5,7 +5,7 @@ import { InferencePool } from '../src/identify/inference-pool.ts';
 import { INPUT_SIZE } from '../src/identify/model-shape.ts';
 import { WEIGHT_FILES } from '../src/identify/model-weights.ts';
 import { extractViews } from '../src/identify/photo-views.ts';
-import { MAX_PENDING_REQUESTS, MAX_PENDING_REQUESTS_PER_USER } from '../src/identify/request-limiter.ts';
+import { MAX_PENDING_REQUESTS, MAX_PENDING_REQUESTS_PER_USER } from '../src/identify/identify.service.ts';
 import { formWithFile, jpeg, plainPicture, startTestServer, type ApiClient } from './support/index.ts';
 
 const { api, app, settings } = await startTestServer({ LOG_LEVEL: 'error' });

@@ -18,16 +18,16 @@ const IsPublic = Reflector.createDecorator<undefined, true>({ transform: () => t
 /** Exempts a route or a controller from authentication. OpenAPI expresses that as an empty security requirement. */
 export const Public = () => applyDecorators(IsPublic(), ApiSecurity({}));
 
-function sessionOf(context: ExecutionContext): Session {
+export function getSession(context: ExecutionContext): Session {
   const { session } = context.switchToHttp().getRequest<SessionRequest>();
   if (!session) throw new UnauthorizedException('Sign in first.');
   return session;
 }
 
-export const CurrentSession = createParamDecorator((_: unknown, context) => sessionOf(context));
+export const CurrentSession = createParamDecorator((_: unknown, context) => getSession(context));
 
 /** The id of the signed-in caller. */
-export const UserId = createParamDecorator((_: unknown, context) => sessionOf(context).userId);
+export const UserId = createParamDecorator((_: unknown, context) => getSession(context).userId);
 
 @Injectable()
 export class SessionGuard implements CanActivate {
@@ -42,6 +42,6 @@ export class SessionGuard implements CanActivate {
     const request = context.switchToHttp().getRequest<SessionRequest>();
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     request.session = token ? await this.sessions.find(token) : undefined;
-    return Boolean(sessionOf(context));
+    return Boolean(getSession(context));
   }
 }

@@ -1,6 +1,6 @@
 import type { ErrorBody } from '@kievit/domain';
 import { Catch, HttpException, Logger, type ArgumentsHost, type ExceptionFilter } from '@nestjs/common';
-import type { Response } from 'express';
+import type { Request, Response } from 'express';
 import { getSqlState } from '../database/database.ts';
 import { Refusal } from './refusal.ts';
 
@@ -20,6 +20,9 @@ export class ErrorFilter implements ExceptionFilter {
   private readonly logger = new Logger(ErrorFilter.name);
 
   catch(error: unknown, host: ArgumentsHost): void {
+    const request = host.switchToHttp().getRequest<Request>();
+    // The client disconnected during its upload, which is not a server error.
+    if (request.destroyed && !request.complete) return;
     const response = host.switchToHttp().getResponse<Response>();
     const [status, body] = this.buildResponse(error);
     if (response.headersSent) response.destroy();

@@ -1,18 +1,50 @@
 import { promisify } from 'node:util';
 import { LIMITS } from '@kievit/domain';
 import { Injectable, type CallHandler, type ExecutionContext, type NestInterceptor } from '@nestjs/common';
-import { json, type Request, type Response } from 'express';
-import { invalid, tooLarge } from '../http/refusal.ts';
+import { raw, type Request, type Response } from 'express';
+import { lastValueFrom, of } from 'rxjs';
+import { getSession } from '../auth/session.guard.ts';
+import { invalid, tooLarge, tooOften } from '../http/refusal.ts';
+import { RequestLimiter } from '../http/request-limiter.ts';
 
-const parseJsonBody = promisify(json({ limit: LIMITS.importBytes }));
+export const LARGE_BODY_BYTES = 1_000_000;
+export const MAX_LARGE_IMPORTS = 4;
+export const MAX_LARGE_IMPORTS_PER_USER = 2;
+/** A row needs one; the rest allows for brackets inside its texts. */
+const MAX_OPENING_BRACKETS = 20 * LIMITS.importRows;
+
+const bufferJsonBody = promisify(raw({ type: 'application/json', limit: LIMITS.importBytes }));
 
 async function readBody(request: Request, response: Response): Promise<void> {
   try {
-    await parseJsonBody(request, response);
+    await bufferJsonBody(request, response);
   } catch (error) {
     if (error instanceof Error && 'type' in error && error.type === 'entity.too.large') {
       throw tooLarge('too_large', `The request body exceeds ${LIMITS.importBytes} bytes. Split the import.`);
     }
+    throw invalid('invalid', 'The request body is incomplete or has an unsupported Content-Encoding.');
+  }
+}
+
+/** A body of empty objects or arrays would take twenty times its size in memory once parsed. */
+function assertBracketCount(bytes: Buffer): void {
+  let bracketCount = 0;
+  for (const bracket of Buffer.from('{[')) {
+    for (let index = bytes.indexOf(bracket); index >= 0; index = bytes.indexOf(bracket, index + 1)) {
+      bracketCount += 1;
+      if (bracketCount > MAX_OPENING_BRACKETS) {
+        throw tooLarge('too_large', `The request body has over ${MAX_OPENING_BRACKETS} opening brackets.`);
+      }
+    }
+  }
+}
+
+function parseBody(bytes: unknown): unknown {
+  if (!Buffer.isBuffer(bytes)) throw invalid('invalid', 'The request needs a body of type application/json.');
+  assertBracketCount(bytes);
+  try {
+    return JSON.parse(new TextDecoder().decode(bytes));
+  } catch {
     throw invalid('invalid', 'The request body is not valid JSON.');
   }
 }
@@ -20,7 +52,7 @@ async function readBody(request: Request, response: Response): Promise<void> {
 const countItems = (value: unknown) => (Array.isArray(value) ? value.length : 0);
 
 /** Runs before schema validation, which would otherwise visit every row of an oversized import. */
-function assertRowCount(body: { rows?: unknown; skippedRows?: unknown } | undefined): void {
+function assertRowCount(body: { rows?: unknown; skippedRows?: unknown } | null): void {
   const rowCount = countItems(body?.rows) + countItems(body?.skippedRows);
   if (rowCount > LIMITS.importRows) {
     throw tooLarge(
@@ -30,14 +62,40 @@ function assertRowCount(body: { rows?: unknown; skippedRows?: unknown } | undefi
   }
 }
 
-/** Reads the large JSON body. Interceptors run after guards, so an unauthenticated body is never buffered. */
+/** The size of a chunked or compressed body is unknown until it has been read. */
+const isSmallBody = ({ headers }: Request) =>
+  Number(headers['content-length']) < LARGE_BODY_BYTES && !headers['content-encoding'];
+
+/**
+ * Reads the body of an import. Interceptors run after guards, so an unauthenticated body is never buffered.
+ * Large bodies upload in parallel, and are then parsed and imported one at a time to bound memory.
+ */
 @Injectable()
 export class ImportBodyInterceptor implements NestInterceptor {
-  async intercept(context: ExecutionContext, next: CallHandler) {
-    const http = context.switchToHttp();
-    const request = http.getRequest<Request>();
-    await readBody(request, http.getResponse<Response>());
-    assertRowCount(request.body as object | undefined);
-    return next.handle();
+  private readonly limiter = new RequestLimiter({
+    maxPendingCount: MAX_LARGE_IMPORTS,
+    maxPendingCountPerUser: MAX_LARGE_IMPORTS_PER_USER,
+    createBusyError: () =>
+      tooOften('too_often', `The server is at its limit of ${MAX_LARGE_IMPORTS} large imports. Retry later.`),
+  });
+
+  async intercept(context: ExecutionContext, next: CallHandler<unknown>) {
+    const request = context.switchToHttp().getRequest<Request>();
+    const response = context.switchToHttp().getResponse<Response>();
+    const runImport = () => {
+      request.body = parseBody(request.body);
+      assertRowCount(request.body as object | null);
+      return lastValueFrom(next.handle());
+    };
+
+    if (isSmallBody(request)) {
+      await readBody(request, response);
+      return of(await runImport());
+    }
+    const batch = await this.limiter.runTask(getSession(context).userId, async () => {
+      await readBody(request, response);
+      return this.limiter.runExclusive(runImport);
+    });
+    return of(batch);
   }
 }
