@@ -241,3 +241,9 @@ describe('reading', () => {
     expect(await listInbox(recipient)).toEqual([]);
   });
 });
+
+it('calls an actor without a display name "Someone" in a push', async () => {
+  const unnamedUser = await api.signIn('unnamed@kievit.example');
+  await unnamedUser.post('/friends/requests', { userId: recipient.id });
+  expect((await listPushes(server, recipient))[0]?.title).toMatch(/^Someone /);
+});

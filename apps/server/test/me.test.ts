@@ -30,6 +30,7 @@ it.each([
   { displayName: ' A ' },
   { displayName: 'x'.repeat(31) },
   { displayName: 'Two\nlines' },
+  { displayName: '\u200b\u200b' },
   { radarRadiusKm: 7 },
   { homeLat: 52 },
   { quietStart: '22:00' },

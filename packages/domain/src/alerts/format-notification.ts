@@ -17,9 +17,11 @@ export function formatNotification(
   now: Instant = Date.now(),
 ): NotificationText {
   const time = entry.observedAt && formatObservationTime(entry.observedAt, language, now);
-  return TRANSLATIONS[language].buildTexts({
-    actor: entry.actors[0]?.displayName ?? '',
-    secondActor: entry.actors[1]?.displayName ?? '',
+  const { unnamedActor, buildTexts } = TRANSLATIONS[language];
+  const [actor = '', secondActor = ''] = entry.actors.map(({ displayName }) => displayName || unnamedActor);
+  return buildTexts({
+    actor,
+    secondActor,
     actorCount: entry.actorCount,
     species: entry.speciesNames ? speciesName(entry.speciesNames, language) : '',
     placeAndTime: [entry.placeName, time].filter(Boolean).join(', '),

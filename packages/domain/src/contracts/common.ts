@@ -17,9 +17,11 @@ const isStorable = (text: string) => !text.includes('\0') && !/[\ud800-\udfff]/u
 export const textSchema = (max: number, min = 0) =>
   z.string().trim().min(min).max(max).refine(isStorable, 'Contains a character that is not text');
 
-/** A name that other users see. Rejects control characters and bidirectional overrides. */
+/** A name that other users see. Rejects control characters, bidirectional overrides and invisible names. */
 export const createNameSchema = ({ min, max }: { min: number; max: number }) =>
-  textSchema(max, min).regex(/^[^\p{Cc}\u202a-\u202e\u2066-\u2069]*$/u, 'Must be one line of plain text');
+  textSchema(max, min)
+    .regex(/^[^\p{Cc}\u202a-\u202e\u2066-\u2069]*$/u, 'Must be one line of plain text')
+    .refine((name) => /[^\s\p{Cf}]/u.test(name), 'Must contain a visible character');
 
 export const searchTextSchema = textSchema(LIMITS.searchLength);
 
