@@ -50,22 +50,21 @@ function selectCandidates(viewerId: string, { mode, filter }: RadarQuery, isInBo
   }[filter ?? DEFAULT_RADAR_FILTER[mode]];
 }
 
-/** Filters, groups by species and cell, counts and ranks, and then reads only the top items in full. */
+/** Selects the newest visible report of each species and cell: wish birds first, then rarest, then newest. */
 export function selectRadar(viewerId: string, query: RadarQuery, since: Date): Sql {
-  const isWished = sql`species_id = ANY (ARRAY(SELECT w.species_id FROM wish_bird w WHERE w.user_id = ${viewerId}))`;
   const { isInBox, isInArea } = buildAreaConditions(query);
-  const orderByRank = raw('ORDER BY wished DESC, rarity DESC, newest DESC, id');
+  // OFFSET 0 keeps the visibility subqueries from being copied into each branch of the candidates.
   return sql`
-    WITH grouped AS (
-      SELECT (array_agg(r.id ORDER BY r.observed_at DESC, r.id))[1] AS id, ${isWished} AS wished,
-        max(r.rarity) AS rarity, max(r.observed_at) AS newest,
-        count(*)::int AS reports, count(*) OVER ()::int AS total
-      FROM (${selectCandidates(viewerId, query, isInBox)}) r CROSS JOIN ${radarSpot(viewerId, 'r')} spot
+    SELECT item.*, count(*) OVER ()::int AS total,
+      "speciesId" IN (SELECT species_id FROM wish_bird WHERE user_id = ${viewerId}) AS wished
+    FROM (
+      SELECT DISTINCT ON (r.cell, r.species_id)
+        r.id, r.species_id AS "speciesId", r.count, spot.*, r.observed_at AS "observedAt", r.origin,
+        r.photo_id AS "photoId", r.rarity, count(*) OVER same_item::int AS reports
+      FROM (${selectCandidates(viewerId, query, isInBox)} OFFSET 0) r CROSS JOIN ${radarSpot(viewerId, 'r')} spot
       WHERE r.observed_at > ${since} AND ${isInArea} AND ${maySeeRadarItem(viewerId, 'r')}
-      GROUP BY r.cell, r.species_id
-      ${orderByRank} LIMIT ${raw(String(LIMITS.radarItems))})
-    SELECT grouped.id, r.species_id AS "speciesId", r.count, spot.*, r.observed_at AS "observedAt", r.origin,
-      r.photo_id AS "photoId", grouped.rarity, wished, reports, total
-    FROM grouped JOIN radar_item r ON r.id = grouped.id CROSS JOIN ${radarSpot(viewerId, 'r')} spot
-    ${orderByRank}`;
+      WINDOW same_item AS (PARTITION BY r.cell, r.species_id ORDER BY r.observed_at DESC, r.id
+        ROWS BETWEEN UNBOUNDED PRECEDING AND UNBOUNDED FOLLOWING)
+      ORDER BY r.cell, r.species_id, r.observed_at DESC, r.id) item
+    ORDER BY wished DESC, rarity DESC, "observedAt" DESC, id LIMIT ${raw(String(LIMITS.radarItems))}`;
 }

@@ -21,7 +21,7 @@ interface SearchTerms {
   foldedText: string;
 }
 
-const RECENT_ROW_COUNT = 2000;
+export const RECENT_ROW_COUNT = 2000;
 
 /** Condition that the viewer may see the `sighting` row aliased `s`, which must belong to `ownerId`. */
 export function isVisibleInLogbook({ ownerId, viewerId, isPublicOnly }: Reading): Sql {

@@ -73,18 +73,15 @@ export class LogbookService {
   }
 
   /** One index probe per taxon, so the cost depends on the length of the list and not on the sighting count. */
-  private async listFirstSightings(reading: Reading, period: Sql): Promise<ListEntry[]> {
-    const rows = await this.database.prepared<{
-      speciesId: string;
-      firstSeenAt: Date;
-      sightingId: string;
-    }>(sql`
-      SELECT sp.id AS "speciesId", first.observed_at AS "firstSeenAt", first.id AS "sightingId"
+  private listFirstSightings(reading: Reading, period: Sql): Promise<ListEntry[]> {
+    // PostgreSQL formats the time, which saves parsing and printing a Date for each of hundreds of entries.
+    return this.database.prepared<ListEntry>(sql`
+      SELECT sp.id AS "speciesId", first.id AS "sightingId",
+        to_char(first.observed_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "firstSeenAt"
       FROM species sp CROSS JOIN LATERAL (
         SELECT s.id, s.observed_at FROM sighting s
         WHERE s.user_id = ${reading.ownerId} AND s.species_id = sp.id ${period} AND ${isVisibleInLogbook(reading)}
         ORDER BY s.observed_at LIMIT 1) first
       ORDER BY first.observed_at DESC, sp.taxon_order`);
-    return rows.map((row) => ({ ...row, firstSeenAt: row.firstSeenAt.toISOString() }));
   }
 }

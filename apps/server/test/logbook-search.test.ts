@@ -1,0 +1,52 @@
+import { HOUR_MS, type Page, type Sighting } from '@kievit/domain';
+import { expect, it } from 'vitest';
+import { BIRD } from '../../../test/support/api-client.ts';
+import { importRows } from '../../../test/support/imports.ts';
+import { PAGE_SIZE } from '../src/http/paging.ts';
+import { RECENT_ROW_COUNT } from '../src/sightings/logbook-page.query.ts';
+import { startTestServer } from './support/index.ts';
+
+const { api } = await startTestServer();
+const account = await api.signUp();
+
+/** Oldest first: the herons at the end fill the recent rows, so only the indexes can find the other rows. */
+const ROWS = [
+  { speciesId: BIRD.lapwing, note: 'Kievit met kuikens' },
+  { speciesId: BIRD.bluethroat },
+  ...Array.from({ length: PAGE_SIZE + 5 }, () => ({ placeName: 'De Slufter' })),
+  ...Array.from({ length: RECENT_ROW_COUNT }, () => ({ placeName: 'Utrecht' })),
+];
+const getObservedAt = (rowIndex: number) => new Date(Date.UTC(2020, 0) + rowIndex * HOUR_MS).toISOString();
+await importRows(
+  account,
+  ROWS.map((row, rowIndex) => ({ ...row, observedAt: getObservedAt(rowIndex) })),
+);
+
+const searchLog = (query: string) => account.get<Page<Sighting>>(`/me/sightings?${query}`);
+
+it('starts with the newest match of a frequent term', async () => {
+  const { items } = await searchLog('q=utrecht');
+  expect(items[0]?.observedAt).toBe(getObservedAt(ROWS.length - 1));
+});
+
+it.each([
+  ['species', 'blauwborst', BIRD.bluethroat],
+  ['misspelled species', 'blauborst', BIRD.bluethroat],
+  ['note', 'kuikens', BIRD.lapwing],
+  ['species and note at once', 'kievit', BIRD.lapwing],
+])('finds an old sighting exactly once by its %s', async (_field, searchText, expectedSpeciesId) => {
+  const { items } = await searchLog(`q=${searchText}`);
+  expect(items.map(({ speciesId }) => speciesId)).toEqual([expectedSpeciesId]);
+});
+
+it('pages through old matches without gaps or repeats', async () => {
+  const firstPage = await searchLog('q=slufter');
+  const secondPage = await searchLog(`q=slufter&cursor=${firstPage.nextCursor ?? ''}`);
+
+  const expectedTimes = Array.from({ length: PAGE_SIZE + 5 }, (_, index) =>
+    getObservedAt(index + 2),
+  ).reverse();
+  expect([...firstPage.items, ...secondPage.items].map(({ observedAt }) => observedAt)).toEqual(
+    expectedTimes,
+  );
+});
