@@ -2,6 +2,7 @@ import { DAY_MS, NETHERLANDS, RARE_FROM } from '@kievit/domain';
 import { distanceKmSql, radarSpot } from '../access/precision.ts';
 import { maySeeRadarItem } from '../access/visibility.ts';
 import { sql, type Sql } from '../database/database.ts';
+import { isWithinBounds } from '../database/geo-sql.ts';
 
 /** The end of the period in which a user gets no further alert for the same species. */
 export const getDeduplicationEnd = (now: Date) => new Date(now.getTime() + DAY_MS);
@@ -25,8 +26,7 @@ export function selectAlertKind(): Sql {
     SELECT CASE WHEN ${isWishBird} THEN 'wish' ELSE 'rareNearby' END AS kind
     FROM ${radarSpot(viewer, 'r')} spot
     WHERE (${isWishBird} OR ${isRareNearby})
-      AND spot.lat BETWEEN ${NETHERLANDS.south} AND ${NETHERLANDS.north}
-      AND spot.lng BETWEEN ${NETHERLANDS.west} AND ${NETHERLANDS.east}
+      AND ${isWithinBounds(sql`spot.lat`, sql`spot.lng`, NETHERLANDS)}
       AND recipient.id IS DISTINCT FROM r.user_id AND recipient.deletion_requested_at IS NULL
       AND ${maySeeRadarItem(viewer, 'r')}`;
 }

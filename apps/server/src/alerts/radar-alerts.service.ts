@@ -2,6 +2,7 @@ import { boundsAround, CELL_REACH_KM, RADAR_RADII_KM, RARE_FROM, type LatLng } f
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../core/clock.ts';
 import { Database, join, sql, type Sql, type Transaction } from '../database/database.ts';
+import { isWithinBounds } from '../database/geo-sql.ts';
 import { getPushCutoff, isInQuietHours } from '../notifications/push-conditions.ts';
 import { PUSH_BATCH_SIZE, PushDeliveryService } from '../notifications/push-delivery.service.ts';
 import { getDeduplicationEnd, selectAlertKind } from './alert-rules.ts';
@@ -14,14 +15,15 @@ interface AlertSubject extends LatLng {
 
 /** A superset of the recipients that indexes can find. `selectAlertKind` then decides for each. */
 function selectCandidateIds(item: AlertSubject): Sql {
-  const wishers = sql`SELECT user_id AS id FROM wish_bird WHERE species_id = ${item.speciesId}`;
-  const neighbours = RADAR_RADII_KM.map((radiusKm) => {
-    const { south, north, west, east } = boundsAround(item, radiusKm + CELL_REACH_KM);
+  const wishQuery = sql`SELECT user_id AS id FROM wish_bird WHERE species_id = ${item.speciesId}`;
+  const nearbyQueries = RADAR_RADII_KM.map((radiusKm) => {
+    const bounds = boundsAround(item, radiusKm + CELL_REACH_KM);
     return sql`
       SELECT id FROM app_user WHERE notify_rare_nearby AND radar_radius_km = ${radiusKm}
-        AND home_lat BETWEEN ${south} AND ${north} AND home_lng BETWEEN ${west} AND ${east}`;
+        AND ${isWithinBounds(sql`home_lat`, sql`home_lng`, bounds)}`;
   });
-  return sql`${join(item.rarity >= RARE_FROM.nearby ? [wishers, ...neighbours] : [wishers], ' UNION ')} ORDER BY id`;
+  const queries = item.rarity >= RARE_FROM.nearby ? [wishQuery, ...nearbyQueries] : [wishQuery];
+  return sql`${join(queries, ' UNION ')} ORDER BY id`;
 }
 
 /** Wish-bird and rare-nearby alerts. */

@@ -6,16 +6,29 @@ import { z } from 'zod';
 /** `apps/server/data`. It is a sibling of both `src` and `dist`, so the build need not copy it. */
 export const DATA_DIRECTORY = join(import.meta.dirname, '../../data');
 
-/** Parses a CSV file with a header row. Throws on the first row that does not match `rowSchema`. */
-export async function readCsvFile<Row>(path: string, rowSchema: z.ZodType<Row>): Promise<Row[]> {
-  const csv = await readFile(path, 'utf8');
+/** Parses CSV text with a header row. Returns the valid rows, and one message for each invalid row. */
+export function parseCsv<Row>(csv: string, rowSchema: z.ZodType<Row>): { rows: Row[]; errors: string[] } {
+  const rows: Row[] = [];
+  const errors: string[] = [];
   const records = Papa.parse<unknown>(csv, { header: true, delimiter: ',', skipEmptyLines: true }).data;
-  return records.map((record, index) => {
+  for (const [index, record] of records.entries()) {
     const result = rowSchema.safeParse(record);
-    if (!result.success)
-      throw new Error(`${path} row ${index + 1} is invalid: ${z.prettifyError(result.error)}`);
-    return result.data;
-  });
+    if (result.success) {
+      rows.push(result.data);
+    } else {
+      const issues = result.error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`);
+      errors.push(`row ${index + 1} is invalid: ${issues.join('; ')}`);
+    }
+  }
+  return { rows, errors };
+}
+
+/** Throws if any row does not match `rowSchema`. */
+export async function readCsvFile<Row>(path: string, rowSchema: z.ZodType<Row>): Promise<Row[]> {
+  const { rows, errors } = parseCsv(await readFile(path, 'utf8'), rowSchema);
+  const [firstError] = errors;
+  if (firstError) throw new Error(`${path} ${firstError}`);
+  return rows;
 }
 
 /** Writes through a temporary file, so that a running server never reads partial content. */

@@ -16,8 +16,8 @@ const RATE_LIMIT_STATUSES = new Set([403, 429]);
 /** One file could not be downloaded or converted. Other files may still succeed. */
 export class SourceFileError extends Error {}
 
-/** The host is unreachable or limits our request rate, so further requests are pointless. */
-export class HostUnavailableError extends Error {}
+/** The host is unreachable or limits our request rate, so further requests would fail too. */
+class HostUnavailableError extends Error {}
 
 export interface DownloadOptions {
   /** Holds the bytes of unfinished downloads between attempts and between runs. */

@@ -52,7 +52,7 @@ export async function findBreakdown(
   return { ...breakdown, species };
 }
 
-/** The species that other members have scored and the viewer has not: the most points first, then the easiest. */
+/** The species that other members have scored and the viewer has not: by points, then by number of observers. */
 export async function findMissingSpecies(
   queries: Queries,
   viewerId: string,

@@ -12,7 +12,7 @@ export const selectVisibleCups = (viewerId: string) => sql`
   WHERE own.user_id = ${viewerId} AND own.status <> 'left'`;
 
 /** Scalar subquery: the `Person` of `userId`, or null when the viewer may not see that user. */
-export const selectVisiblePerson = (viewerId: string, userId: Sql) => sql`(
+const selectVisiblePerson = (viewerId: string, userId: Sql) => sql`(
   SELECT ${personJson('person')} FROM app_user person
   WHERE person.id = ${userId} AND ${maySeePerson(viewerId, sql`person.id`)})`;
 

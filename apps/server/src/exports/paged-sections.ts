@@ -6,7 +6,7 @@ import { empty, sql, type Queries, type Sql } from '../database/database.ts';
 const SIGHTING_PAGE_SIZE = 1000;
 
 /** The columns that the CSV export uses. The JSON export includes every selected column. */
-export interface ExportedSighting extends Pick<
+interface ExportedSighting extends Pick<
   Sighting,
   'id' | 'lat' | 'lng' | 'count' | 'placeName' | 'note' | 'visibility'
 > {

@@ -24,7 +24,7 @@ const SOURCE_BY_FILTER: Record<FeedFilter, Sql> = {
 };
 
 /** `rowCount` is inlined: with a LIMIT parameter PostgreSQL would plan every execution again. */
-const takeNewest = (rowCount: number) => raw(`ORDER BY observed_utc DESC, id DESC LIMIT ${rowCount}`);
+const limitToNewest = (rowCount: number) => raw(`ORDER BY observed_utc DESC, id DESC LIMIT ${rowCount}`);
 
 function buildCursorCondition(cursor: string | undefined): Sql {
   if (!cursor) return sql`true`;
@@ -48,7 +48,7 @@ export function buildFeedQuery(viewerId: string, query: FeedQuery): Sql {
   const scanFriend = (lowerBound: Sql, limit: number) => sql`LATERAL (
     SELECT id, observed_utc FROM (${SOURCE_BY_FILTER[query.filter]}) candidate
     WHERE candidate.user_id = friend.user_id AND observed_utc >= ${lowerBound} AND ${isAfterCursor}
-    ${takeNewest(limit)})`;
+    ${limitToNewest(limit)})`;
   // Once `table` holds a full page, no row older than its oldest can be on the page.
   const selectLowerBound = (table: string) => sql`(
     SELECT CASE WHEN count(*) = ${rowCount} THEN min(observed_utc) ELSE ${since} END FROM ${raw(table)})`;
@@ -64,16 +64,16 @@ export function buildFeedQuery(viewerId: string, query: FeedQuery): Sql {
     sample AS (
       SELECT item.* FROM (SELECT user_id FROM followed LIMIT ${SAMPLE_FRIEND_COUNT}) friend
       CROSS JOIN ${scanFriend(since, rowCount)} item
-      ${takeNewest(rowCount)}),
+      ${limitToNewest(rowCount)}),
     head AS (
       SELECT friend.user_id, item.* FROM followed friend
       CROSS JOIN ${scanFriend(selectLowerBound('sample'), 1)} item
-      ${takeNewest(rowCount)}),
+      ${limitToNewest(rowCount)}),
     merged AS (
       SELECT item.* FROM head friend CROSS JOIN ${scanFriend(selectLowerBound('head'), rowCount)} item
-      ${takeNewest(rowCount)}),
+      ${limitToNewest(rowCount)}),
     page AS (
-      SELECT * FROM merged ${query.filter === 'highlights' ? unionWishBirds : empty} ${takeNewest(rowCount)})
+      SELECT * FROM merged ${query.filter === 'highlights' ? unionWishBirds : empty} ${limitToNewest(rowCount)})
     ${selectSightings(viewerId, {
       where: sql`s.id = ANY (ARRAY(SELECT id FROM page))`,
       also: sql`${selectFirstKind(viewerId, 's')} AS first, ${buildReactionCountColumns(viewerId)}`,

@@ -6,7 +6,7 @@ import type { FriendshipEntity } from '../friends/friendship.entity.ts';
 import { notFound } from '../http/refusal.ts';
 import { personJson } from '../users/user.view.ts';
 
-export const REQUEST_COOLDOWN_MS = REQUEST_COOLDOWN_DAYS * DAY_MS;
+const REQUEST_COOLDOWN_MS = REQUEST_COOLDOWN_DAYS * DAY_MS;
 const MUTUAL_FRIEND_PREVIEW_COUNT = 3;
 
 interface RelatedPersonRow {

@@ -7,13 +7,13 @@ import { Clock } from '../core/clock.ts';
 import { Database, sql } from '../database/database.ts';
 import { notFound } from '../http/refusal.ts';
 import { SETTINGS, type Settings } from '../settings.ts';
-import type { FeedItem } from './parse-feed.ts';
+import type { ExternalItem } from './parse-feed.ts';
 
 type ReportRow = Omit<ExternalReport, 'observedAt' | 'placeName' | 'credit'> &
   NamedSpot & { observedAt: Date };
 
 /** Inserts new items, applies the source's corrections to known ones, and returns the ids of the new ones. */
-function buildUpsertQuery(items: FeedItem[], now: Date) {
+function buildUpsertQuery(items: ExternalItem[], now: Date) {
   const records = JSON.stringify(items.map((item) => ({ ...item, ...storedPosition(item) })));
   return sql`
     WITH item AS MATERIALIZED (
@@ -70,7 +70,7 @@ export class ExternalReportsService {
     };
   }
 
-  storeItems(items: FeedItem[]): Promise<void> {
+  storeItems(items: ExternalItem[]): Promise<void> {
     return this.database.transaction(async (tx) => {
       await tx.lock('rare-feed');
       const newItems = await tx.rows<{ id: string }>(buildUpsertQuery(items, this.clock.now()));

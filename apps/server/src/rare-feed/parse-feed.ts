@@ -35,7 +35,7 @@ const observationSchema = z.object({
 });
 type Observation = z.infer<typeof observationSchema>;
 
-export interface FeedItem extends LatLng {
+export interface ExternalItem extends LatLng {
   /** Identifies the item across polls: the checklist id and the species id. */
   sourceKey: string;
   speciesId: string;
@@ -54,7 +54,11 @@ function parseObservedAt({ date, time }: Observation['obsDt'], now: Date): Date 
   return !time && startOfAmsterdamDay(date) <= now && now < observedAt ? now : observedAt;
 }
 
-function toFeedItem(observation: Observation, matchSpecies: SpeciesMatcher, now: Date): FeedItem | null {
+function toExternalItem(
+  observation: Observation,
+  matchSpecies: SpeciesMatcher,
+  now: Date,
+): ExternalItem | null {
   const { sciName, comName, subId, howMany, lat, lng, locationPrivate } = observation;
   const { species } = matchSpecies(sciName, comName);
   if (!species || howMany === 0 || observation.exoticCategory === ESCAPE_CATEGORY) return null;
@@ -79,9 +83,9 @@ export function parseFeed(rows: unknown[], matchSpecies: SpeciesMatcher, now: Da
   const distinctObservations = new Map(observations.map((row) => [`${row.subId}/${row.speciesCode}`, row]));
 
   // Subspecies of one checklist that map to the same species are summed.
-  const itemsByKey = new Map<string, FeedItem>();
+  const itemsByKey = new Map<string, ExternalItem>();
   for (const observation of distinctObservations.values()) {
-    const item = toFeedItem(observation, matchSpecies, now);
+    const item = toExternalItem(observation, matchSpecies, now);
     if (!item) continue;
     const count = Math.min(item.count + (itemsByKey.get(item.sourceKey)?.count ?? 0), LIMITS.count.max);
     itemsByKey.set(item.sourceKey, { ...item, count });

@@ -30,7 +30,7 @@ function isAfterCursor(cursor: string | undefined): Sql {
   return sql`(c.created_at, c.id) > (${createdAt}::timestamptz, ${id}::uuid)`;
 }
 
-/** The sighting's owner and its earlier commenters, so that a reply reaches the person who asked. */
+/** The sighting's owner and its earlier commenters, who would otherwise miss a reply. */
 async function listRecipientIds(tx: Transaction, { userId, sightingId }: Comment, ownerId: string) {
   const commenters = await tx.rows<{ id: string }>(sql`
     SELECT DISTINCT c.user_id AS id FROM sighting s JOIN comment c ON ${isVisibleComment(userId)}

@@ -1,6 +1,6 @@
 import { mediaKindSchema } from '@kievit/domain';
-import Papa from 'papaparse';
 import { z } from 'zod';
+import { parseCsv } from '../content/data-files.ts';
 
 /** The manifest's name inside `CONTENT_DIR/media`. */
 export const MANIFEST_FILE = 'manifest.csv';
@@ -36,19 +36,4 @@ export const manifestRowSchema = z
   });
 export type ManifestRow = z.infer<typeof manifestRowSchema>;
 
-/** Returns the valid rows of `csv`, and one message for each invalid row. */
-export function parseManifest(csv: string): { rows: ManifestRow[]; errors: string[] } {
-  const rows: ManifestRow[] = [];
-  const errors: string[] = [];
-  const records = Papa.parse<unknown>(csv, { header: true, delimiter: ',', skipEmptyLines: true }).data;
-  for (const [index, record] of records.entries()) {
-    const result = manifestRowSchema.safeParse(record);
-    if (result.success) {
-      rows.push(result.data);
-    } else {
-      const issues = result.error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`);
-      errors.push(`${MANIFEST_FILE} row ${index + 1} is invalid: ${issues.join('; ')}`);
-    }
-  }
-  return { rows, errors };
-}
+export const parseManifest = (csv: string) => parseCsv(csv, manifestRowSchema);

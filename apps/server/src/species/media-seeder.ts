@@ -94,7 +94,7 @@ export class MediaSeeder implements OnApplicationBootstrap, OnModuleDestroy {
   private async readValidRows(): Promise<ManifestRow[]> {
     if (!existsSync(this.manifestPath)) return [];
     const { rows, errors } = parseManifest(await readFile(this.manifestPath, 'utf8'));
-    for (const error of errors) this.logger.warn(error);
+    for (const error of errors) this.logger.warn(`${MANIFEST_FILE} ${error}`);
 
     const species = await this.database.manager.find(SpeciesEntity, { select: { id: true } });
     const speciesIds = new Set(species.map(({ id }) => id));

@@ -6,10 +6,9 @@ import { speciesIdSchema } from '../contracts/species.ts';
 import { personSchema } from '../contracts/users.ts';
 
 /** The kinds that a radar item raises. All other kinds are friend activity. */
-export const ALERT_KINDS = ['wish', 'rareNearby'] as const;
-export type AlertKind = (typeof ALERT_KINDS)[number];
+const ALERT_KINDS = ['wish', 'rareNearby'] as const;
 
-export const NOTIFICATION_KINDS = [
+const NOTIFICATION_KINDS = [
   ...ALERT_KINDS,
   'friendRequest',
   'friendAccepted',

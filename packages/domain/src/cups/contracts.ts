@@ -84,7 +84,6 @@ const scoredSpeciesSchema = z.object({
   sightingId: idSchema.describe('The earliest counted sighting that the viewer may see'),
   observedAt: instantSchema,
 });
-export type ScoredSpecies = z.infer<typeof scoredSpeciesSchema>;
 
 export const cupBreakdownSchema = z
   .object({

@@ -5,7 +5,7 @@ import { radarItemSchema } from '../contracts/radar.ts';
 export const MAX_SPECIES_REPORTS = 20;
 
 /** The newest public report of a species in one 1 km cell. */
-export const speciesReportSchema = radarItemSchema
+const speciesReportSchema = radarItemSchema
   .pick({
     id: true,
     count: true,

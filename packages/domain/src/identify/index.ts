@@ -3,7 +3,7 @@ import { speciesIdSchema } from '../contracts/species.ts';
 
 export const MAX_CANDIDATES = 3;
 
-export const candidateSchema = z
+const candidateSchema = z
   .object({
     speciesId: speciesIdSchema,
     confidence: z.number().min(0).max(1).describe('Sums to 1 over all species that the model covers'),

@@ -29,7 +29,7 @@ export const PARSE_FAILURES = [
 export type ParseFailure = (typeof PARSE_FAILURES)[number];
 
 /** These values are stored in `import_row.reason`, so they can be added to but not renamed. */
-export const skipReasonSchema = z.enum([
+const skipReasonSchema = z.enum([
   'unknownSpecies',
   'notBird',
   'spuh',
@@ -50,7 +50,7 @@ export const MAX_LABEL_LENGTH = 200;
 const labelSchema = textSchema(MAX_LABEL_LENGTH);
 const rowNumberSchema = z.int32().min(1).describe('The row number that a spreadsheet shows');
 
-export const importRowSchema = sightingFieldsSchema
+const importRowSchema = sightingFieldsSchema
   .pick({ observedAt: true, count: true, placeName: true, note: true })
   .extend({
     rowNumber: rowNumberSchema.optional().describe('Defaults to the 1-based index in rows'),

@@ -11,7 +11,7 @@ export interface DateOptions {
 }
 
 export type CalendarDate = Pick<WallTime, 'year' | 'month' | 'day'>;
-export type TimeOfDay = Required<Pick<WallTime, 'hour' | 'minute' | 'second'>>;
+type TimeOfDay = Required<Pick<WallTime, 'hour' | 'minute' | 'second'>>;
 
 /** English and Dutch month names and abbreviations, January first. */
 const MONTH_PATTERNS = [

@@ -12,7 +12,7 @@ import { personSchema } from '../contracts/users.ts';
 export const REQUEST_COOLDOWN_DAYS = 30;
 
 /** The relationship to another user, from the viewer's side. */
-export const relationshipSchema = z
+const relationshipSchema = z
   .discriminatedUnion('status', [
     z.object({ status: z.literal('self') }),
     z.object({ status: z.literal('none') }),

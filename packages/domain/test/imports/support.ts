@@ -48,7 +48,7 @@ const DEFAULT_CELLS = {
   'is certain': 'True',
   obscurity: '0',
 };
-export type CellOverrides = Partial<typeof DEFAULT_CELLS>;
+type CellOverrides = Partial<typeof DEFAULT_CELLS>;
 
 /** Builds a Waarneming.nl file with one row per element of `rows`. Each row gets a unique id by default. */
 export const createCsv = (rows: CellOverrides[], config?: Papa.UnparseConfig) =>
