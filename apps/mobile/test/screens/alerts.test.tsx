@@ -8,6 +8,7 @@ import { NATIVE_PARTS } from '@/platform/native';
 import { installParts } from '@/platform/parts';
 import { signOut } from '@/services/session';
 import { deviceKey, storeEssential } from '@/services/storage';
+import { advanceTimers } from '../support/actions';
 import { fakeServer } from '../support/fake-server';
 import { ANNA, openApp } from '../support/open-app';
 
@@ -71,7 +72,7 @@ it('raises a due alert from the background task, using the stored session', asyn
 it('raises a due alert once across repeated polls when there is no gateway', async () => {
   await openApp('/settings/notifications', { routes });
   await waitFor(() => expect(Notifications.scheduleNotificationAsync).toHaveBeenCalled());
-  await act(() => jest.advanceTimersByTimeAsync(45 * SECOND_MS));
+  await advanceTimers(45 * SECOND_MS);
   expect(countRequests('GET /notifications/due')).toBeGreaterThan(1);
   expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(1);
 });

@@ -3,6 +3,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
+import { pressButton } from '../support/actions';
 import { fakeServer } from '../support/fake-server';
 import { ANNA, openApp } from '../support/open-app';
 
@@ -28,10 +29,6 @@ const routes = {
   'POST /cups': { id: CUP.id },
   [`GET /cups/${CUP.id}`]: CUP,
 };
-
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 /** iOS renders the picker inline, whereas Android opens it as a dialog. */
 function pickDate(label: RegExp, date: Date): void {

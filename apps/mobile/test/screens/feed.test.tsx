@@ -4,26 +4,11 @@ import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { Modal, RefreshControl } from 'react-native';
 import { fakeServer } from '../support/fake-server';
 import { openApp } from '../support/open-app';
+import { createSighting } from '../support/sighting-data';
 
 const BAS = { id: '22222222-2222-4222-8222-222222222222', displayName: 'Bas', avatarId: null };
 const HERON: FeedItem = {
-  id: '33333333-3333-4333-8333-333333333333',
-  userId: BAS.id,
-  observer: BAS,
-  speciesId: 'ardea-cinerea',
-  observedAt: '2026-05-01T10:00:00.000Z',
-  createdAt: '2026-05-01T10:00:00.000Z',
-  lat: 52.09,
-  lng: 5.12,
-  rounded: false,
-  placeName: 'Utrecht',
-  count: 1,
-  note: '',
-  photoId: null,
-  photo: null,
-  visibility: 'friends',
-  source: 'app',
-  syncState: 'synced',
+  ...createSighting(BAS),
   first: null,
   liked: false,
   likeCount: 0,

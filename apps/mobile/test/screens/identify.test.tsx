@@ -2,6 +2,7 @@ import { useCameraPermissions } from 'expo-image-picker';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { api } from '@/services/api/client';
+import { advanceTimers, pressButton } from '../support/actions';
 import { openApp } from '../support/open-app';
 
 jest.mock('expo-image-picker', () => ({
@@ -17,8 +18,6 @@ jest.mock('expo-image-picker', () => ({
 jest.mock('@/services/crop-photo', () => ({ cropPhoto: () => Promise.resolve('file:///cache/crop.jpg') }));
 
 const UNAVAILABLE_MESSAGE = 'Recognition unavailable, choose the species by hand.';
-
-const pressButton = async (label: string) => fireEvent.press(await screen.findByLabelText(label));
 
 async function openIdentifyScreen(cameraStatus: 'granted' | 'denied'): Promise<void> {
   const permission = { status: cameraStatus, granted: cameraStatus === 'granted' };
@@ -56,8 +55,8 @@ it('shows the unavailable message when the upload is still running after 10 s', 
   await pressButton('Identify this bird');
   await screen.findByText('Taking a good look…');
 
-  await act(() => jest.advanceTimersByTimeAsync(9000));
+  await advanceTimers(9000);
   expect(screen.queryByText(UNAVAILABLE_MESSAGE)).not.toBeOnTheScreen();
-  await act(() => jest.advanceTimersByTimeAsync(1100));
+  await advanceTimers(1100);
   expect(screen.getByText(UNAVAILABLE_MESSAGE)).toBeOnTheScreen();
 });

@@ -1,7 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
-import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { screen, waitFor } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
+import { advanceTimers, pressButton } from '../support/actions';
 import { openApp } from '../support/open-app';
 
 const mockReadBytes = jest.fn<Promise<Uint8Array>, []>();
@@ -24,8 +25,8 @@ async function pickFile(bytes: Uint8Array): Promise<void> {
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [asset] });
   mockReadBytes.mockResolvedValue(bytes);
   await openApp('/imports/new?source=recordingSiteA');
-  fireEvent.press(await screen.findByRole('button', { name: 'Choose a file' }));
-  await act(() => jest.advanceTimersByTimeAsync(0));
+  await pressButton('Choose a file');
+  await advanceTimers(0);
 }
 
 it("decodes a UTF-8 file with a byte order mark using Expo's TextDecoder", async () => {
@@ -41,7 +42,7 @@ it("rejects a Latin-1 file using Expo's TextDecoder", async () => {
 it('opens the share sheet with the downloaded export', async () => {
   jest.mocked(File.downloadFileAsync).mockResolvedValue({ uri: 'file:///cache/kievit.zip' } as File);
   await openApp('/export');
-  fireEvent.press(await screen.findByRole('button', { name: 'Export everything' }));
+  await pressButton('Export everything');
   await waitFor(() =>
     expect(shareAsync).toHaveBeenCalledWith('file:///cache/kievit.zip', {
       mimeType: 'application/zip',
@@ -53,6 +54,6 @@ it('opens the share sheet with the downloaded export', async () => {
 it('reports a failed download', async () => {
   jest.mocked(File.downloadFileAsync).mockRejectedValue(new Error('UnableToDownload'));
   await openApp('/export');
-  fireEvent.press(await screen.findByRole('button', { name: 'Export sightings' }));
+  await pressButton('Export sightings');
   expect(await screen.findByText(/The export did not finish/)).toBeOnTheScreen();
 });

@@ -6,8 +6,10 @@ import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { openIdentify } from '@/lib/open-identify';
 import { continueInSightingForm } from '@/lib/open-sighting-form';
 import { useLocation } from '@/services/location';
+import { pressButton } from '../support/actions';
 import { fakeServer } from '../support/fake-server';
 import { openApp } from '../support/open-app';
+import { fakePhotoFiles, JPEG_ASSET } from '../support/photo-fakes';
 
 jest.mock('expo-image-picker', () => ({
   PermissionStatus: { DENIED: 'denied' },
@@ -22,21 +24,11 @@ const IDENTIFY_RESULT = {
   photo: { uri: 'file:///cache/b.jpg', width: 800, height: 600 },
 };
 
-const photoFiles = {
-  keep: () => Promise.resolve(),
-  uriOf: (path: string) => Promise.resolve(`file:///documents/${path}`),
-  remove: () => Promise.resolve(),
-  formPart: () => Promise.resolve(new Blob()),
-};
-
 const openHeronForm = () =>
   openApp('/sighting/new?speciesId=ardea-cinerea', {
-    parts: { photoFiles },
+    parts: { photoFiles: fakePhotoFiles },
     routes: { 'POST /photos': { id: 'photo-id', width: 800, height: 600 } },
   });
-
-const pressButton = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 const expectPostedSighting = (expected: object) =>
   waitFor(() =>
@@ -49,9 +41,7 @@ async function acceptGalleryMetadata(): Promise<void> {
   const exif = { DateTimeOriginal: '2024:05:03 08:12:00', GPSLatitude: 53.2012, GPSLongitude: 5.7999 };
   jest.mocked(launchImageLibraryAsync).mockResolvedValueOnce({
     canceled: false,
-    assets: [
-      { uri: 'file:///cache/a.jpg', width: 800, height: 600, fileSize: 1000, mimeType: 'image/jpeg', exif },
-    ],
+    assets: [{ ...JPEG_ASSET, exif }],
   });
   await pressButton('Add a photo');
   await pressButton('Choose from gallery');

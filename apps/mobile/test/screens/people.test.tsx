@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { Share } from 'react-native';
 import { takePendingInvite } from '@/services/pending-invite';
+import { pressButton } from '../support/actions';
 import { ANNA, openApp } from '../support/open-app';
 
 const BAS: Profile = {
@@ -48,7 +49,7 @@ it('stores an invite that arrives during sign-in and keeps the typed address', a
 it('passes the invite URL to the system share sheet', async () => {
   const shareSpy = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   await openApp('/people/invite');
-  fireEvent.press(await screen.findByRole('button', { name: 'Share link' }));
+  await pressButton('Share link');
   await waitFor(() =>
     expect(shareSpy.mock.lastCall?.[0].message).toContain(`https://kievit.example/invite/${ANNA.id}`),
   );
@@ -61,7 +62,7 @@ it('reverts a preference switch and shows an error when the server is unreachabl
     preferences: { muted: false, highlights: false },
   };
   await openApp(`/person/${BAS.id}`, { routes: { ...routes, [`GET /users/${BAS.id}`]: friend } });
-  fireEvent.press(await screen.findByRole('button', { name: 'Feed and alerts' }));
+  await pressButton('Feed and alerts');
   fireEvent.press(await screen.findByRole('switch', { name: 'Mute in the feed' }));
   expect(await screen.findByText(/No connection/)).toBeOnTheScreen();
   expect(await screen.findByRole('switch', { name: 'Mute in the feed', checked: false })).toBeOnTheScreen();

@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import MapView, { Marker } from 'react-native-maps';
 import { queryClient } from '@/services/query-client';
+import { advanceTimers } from '../support/actions';
 import { mockAnimateToRegion, mockRedraw } from '../support/fake-maps';
 import { fakeServer } from '../support/fake-server';
 import { openApp } from '../support/open-app';
@@ -42,10 +43,6 @@ async function startMap() {
   await screen.findByLabelText(/Merlin/);
 }
 
-async function flushTimers() {
-  await act(() => jest.advanceTimersByTimeAsync(1000));
-}
-
 beforeEach(() => jest.clearAllMocks());
 
 it('defers the camera move until the native map is ready', async () => {
@@ -58,7 +55,7 @@ it('defers the camera move until the native map is ready', async () => {
 it('redraws a marker when its photo has loaded', async () => {
   await openRadar();
   await startMap();
-  await flushTimers();
+  await advanceTimers(1000);
   mockRedraw.mockClear();
 
   fireEvent(screen.UNSAFE_getByType(Image), 'loadEnd');

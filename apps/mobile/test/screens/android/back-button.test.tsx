@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { DeviceEventEmitter, Modal } from 'react-native';
 import { askToDiscard } from '@/hooks/useConfirmLeaving';
+import { advanceTimers, pressButton } from '../../support/actions';
 import { openApp } from '../../support/open-app';
 
 const pressBackButton = () => act(() => DeviceEventEmitter.emit('hardwareBackPress'));
-const pressButton = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
 
 it('cancels a dialog and stays on the screen', async () => {
   await openApp('/me');
@@ -21,7 +21,7 @@ it('cancels a dialog above a sheet and keeps the sheet open', async () => {
   const onResult = jest.fn();
   act(() => void askToDiscard().then(onResult));
   fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
-  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await advanceTimers(1000);
   expect(onResult).toHaveBeenCalledWith(false);
   expect(screen.getByRole('radio', { name: 'Nederlands' })).toBeOnTheScreen();
 });

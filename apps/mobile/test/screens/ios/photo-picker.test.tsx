@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { Modal } from 'react-native';
+import { advanceTimers, pressButton } from '../../support/actions';
 import { openApp } from '../../support/open-app';
 
 jest.mock('expo-image-picker', () => ({
@@ -13,12 +14,10 @@ jest.mock('expo-image-picker', () => ({
     }),
 }));
 
-const advanceTimers = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
-
 it('dismisses the source sheet only after the picker has animated out', async () => {
   await openApp('/sighting/new?speciesId=ardea-cinerea');
-  fireEvent.press(await screen.findByRole('button', { name: 'Add a photo' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Choose from gallery' }));
+  await pressButton('Add a photo');
+  await pressButton('Choose from gallery');
   await screen.findByRole('button', { name: 'Change photo' });
 
   await advanceTimers(500);

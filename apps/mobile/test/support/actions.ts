@@ -1,0 +1,9 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+
+export async function pressButton(name: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+export async function advanceTimers(durationMs: number): Promise<void> {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
