@@ -4,6 +4,7 @@ import { Image } from 'expo-image';
 import { getLocales } from 'expo-localization';
 import { i18n } from '@/locales';
 import { parts } from '@/platform/parts';
+import { useOverlays } from '@/stores/overlays';
 import { useSession } from '@/stores/session';
 import { revokeToken } from './api/auth';
 import { openOfflineCache } from './offline-cache';
@@ -12,15 +13,17 @@ import { deviceKey, readStored, storeEssential } from './storage';
 const USER_KEY = deviceKey('user');
 const LOCATION_EXPLAINED_KEY = deviceKey('location-explained');
 
-async function enter({ token, user }: SignIn): Promise<void> {
+async function openSession({ token, user }: SignIn): Promise<void> {
   const closeCache = await openOfflineCache(user.id);
   await i18n.changeLanguage(user.language);
   useSession.setState({ token, user });
 
-  // Watching the store covers every way out: sign-out, deletion and a 401.
-  const stopWatching = useSession.subscribe((session, before) => {
+  // The subscription covers every cause of a cleared token: sign-out, account deletion and a 401.
+  const unsubscribe = useSession.subscribe((session, previousSession) => {
     if (!session.token) {
-      stopWatching();
+      unsubscribe();
+      // After a 401, an open dialog would cover the sign-in screen and could still be confirmed.
+      useOverlays.getState().question?.answer(false);
       void Promise.allSettled([
         parts().tokenStore.clear(),
         AsyncStorage.removeItem(USER_KEY),
@@ -28,7 +31,7 @@ async function enter({ token, user }: SignIn): Promise<void> {
         Image.clearDiskCache(),
         Image.clearMemoryCache(),
       ]);
-    } else if (session.user && session.user !== before.user) {
+    } else if (session.user && session.user !== previousSession.user) {
       if (session.user.language !== i18n.language) void i18n.changeLanguage(session.user.language);
       void Promise.allSettled([storeEssential(USER_KEY, session.user)]);
     }
@@ -44,7 +47,7 @@ async function restore(): Promise<void> {
   ]);
   useSession.setState({ isLocationExplained: isLocationExplained ?? false });
   // The keychain outlives an uninstall, so a token alone is no session.
-  if (token && user) await enter({ token, user });
+  if (token && user) await openSession({ token, user });
 }
 
 let restoring: Promise<void> | undefined;
@@ -62,7 +65,7 @@ export async function restoreSession(): Promise<void> {
 export async function startSession(signIn: SignIn): Promise<void> {
   await storeEssential(USER_KEY, signIn.user);
   await parts().tokenStore.write(signIn.token);
-  await enter(signIn);
+  await openSession(signIn);
 }
 
 /** Signs out here at once, also offline, and tells the server if it can be reached. */

@@ -1,15 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, screen, waitFor } from 'expo-router/testing-library';
 import * as Passkeys from 'react-native-passkeys';
 import { documents } from '@/platform/native/documents';
 import { accountKey } from '@/services/storage';
 import { useSession } from '@/stores/session';
+import { pressButton } from '../support/actions';
 import { fakeServer, refusal, type FakeRoutes } from '../support/fake-server';
 import { ANNA, openApp } from '../support/open-app';
-
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 describe('passkeys', () => {
   const SIGN_IN_LABEL = 'Sign in with a passkey';
@@ -79,6 +76,14 @@ describe('account deletion', () => {
     await screen.findByText(/No connection to Kievit. Check/);
     expect(useSession.getState().token).not.toBeNull();
     expect(await AsyncStorage.getItem(DRAFT_KEY)).not.toBeNull();
+  });
+
+  it('closes the confirmation dialog when the session ends', async () => {
+    await openApp('/settings/delete-account');
+    await pressButton('Delete my account');
+    await screen.findByRole('button', { name: 'Delete for good' });
+    act(() => useSession.setState({ token: null }));
+    expect(screen.queryByRole('button', { name: 'Delete for good' })).toBeNull();
   });
 
   it('deletes cached export files', async () => {
