@@ -10,18 +10,21 @@ import type {
 } from '@kievit/domain/cups';
 import { api } from './client';
 
+/** `cupId` can come from a deep link. */
+const getCupPath = (cupId: string) => `/cups/${encodeURIComponent(cupId)}`;
+
 export const fetchCups = (cursor?: string) => api.get<Page<CupSummary>>('/cups', { cursor });
-export const fetchCup = (cupId: string) => api.get<Cup>(`/cups/${cupId}`);
+export const fetchCup = (cupId: string) => api.get<Cup>(getCupPath(cupId));
 export const fetchCupBreakdown = (cupId: string, userId: string) =>
-  api.get<CupBreakdown>(`/cups/${cupId}/members/${userId}`);
+  api.get<CupBreakdown>(`${getCupPath(cupId)}/members/${encodeURIComponent(userId)}`);
 export const fetchMissingSpecies = async (cupId: string) =>
-  (await api.get<Page<MissingSpecies>>(`/cups/${cupId}/missing-species`)).items;
+  (await api.get<Page<MissingSpecies>>(`${getCupPath(cupId)}/missing-species`)).items;
 
 export const createCup = (cup: NewCup) => api.post<CreatedCup>('/cups', cup);
-export const updateCup = (cupId: string, changes: CupChanges) => api.patch(`/cups/${cupId}`, changes);
-export const deleteCup = (cupId: string) => api.delete(`/cups/${cupId}`);
+export const updateCup = (cupId: string, changes: CupChanges) => api.patch(getCupPath(cupId), changes);
+export const deleteCup = (cupId: string) => api.delete(getCupPath(cupId));
 export const inviteToCup = (cupId: string, inviteeIds: string[]) =>
-  api.post(`/cups/${cupId}/invitations`, { inviteeIds });
-export const joinCup = (cupId: string) => api.post(`/cups/${cupId}/join`);
+  api.post(`${getCupPath(cupId)}/invitations`, { inviteeIds });
+export const joinCup = (cupId: string) => api.post(`${getCupPath(cupId)}/join`);
 /** Also declines an invitation. */
-export const leaveCup = (cupId: string) => api.post(`/cups/${cupId}/leave`);
+export const leaveCup = (cupId: string) => api.post(`${getCupPath(cupId)}/leave`);
