@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { LocationPickerSheet } from '@/components/map/LocationPickerSheet';
 import { Card, Chip, ListRow, Row, SwitchRow, Text } from '@/components/ui';
+import { getHome } from '@/lib/user';
 import { radius } from '@/theme';
 import type { NotificationSettings } from './useNotificationSettings';
 
@@ -12,8 +13,8 @@ import type { NotificationSettings } from './useNotificationSettings';
 export function RareNearbySetting({ settings, saveSettings }: NotificationSettings) {
   const { t } = useTranslation('alerts', { keyPrefix: 'rareNearby' });
   const [isPickingHome, setIsPickingHome] = useState(false);
-  const { homeLat, homeLng, radarRadiusKm, notifyRareNearby } = settings;
-  const home = homeLat === null || homeLng === null ? null : { lat: homeLat, lng: homeLng };
+  const { radarRadiusKm, notifyRareNearby } = settings;
+  const home = getHome(settings);
 
   function handleSwitchChange(isOn: boolean) {
     if (isOn && !home) setIsPickingHome(true);

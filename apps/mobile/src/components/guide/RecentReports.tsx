@@ -4,21 +4,10 @@ import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Banner,
-  Button,
-  Column,
-  ListRow,
-  Loader,
-  RowsCard,
-  SectionHeading,
-  Text,
-  type QueryStatus,
-} from '@/components/ui';
+import { Button, Column, ListRow, RowsCard, SectionFallback, SectionHeading, Text } from '@/components/ui';
 import { useCurrentMinute } from '@/hooks/useCurrentMinute';
 import { useFormat } from '@/hooks/useFormat';
 import { useWishedIds } from '@/hooks/useWishes';
-import { errorText } from '@/lib/error-text';
 import { fetchSpeciesReports } from '@/services/api/species';
 import { ReportsMapButton } from './ReportsMapButton';
 
@@ -79,22 +68,8 @@ function NoReports({ speciesId }: { speciesId: string }) {
   );
 }
 
-/** A compact `QueryFallback`, because the rest of the screen stays usable. */
-function ReportsFallback({ query }: { query: QueryStatus }) {
-  const { t } = useTranslation();
-  if (query.isPaused) return <Text color="quiet">{t('offline.text')}</Text>;
-  if (!query.error || query.isFetching) return <Loader />;
-  return (
-    <Banner
-      icon="warning"
-      text={errorText(query.error)}
-      action={{ label: t('retry'), onPress: query.refetch }}
-    />
-  );
-}
-
 export function RecentReports({ speciesId }: { speciesId: string }) {
-  const { t } = useTranslation('guide');
+  const { t } = useTranslation(['guide', 'common']);
   const query = useQuery({
     queryKey: ['species-reports', speciesId],
     queryFn: () => fetchSpeciesReports(speciesId),
@@ -108,7 +83,12 @@ export function RecentReports({ speciesId }: { speciesId: string }) {
         count={hasReports ? query.data?.total : undefined}
         action={hasReports && <ReportsMapButton speciesId={speciesId} reports={reports} />}
       />
-      {!query.data && <ReportsFallback query={query} />}
+      {!query.data && (
+        <SectionFallback
+          query={query}
+          offlineContent={<Text color="quiet">{t('common:offline.text')}</Text>}
+        />
+      )}
       {query.data && !hasReports && <NoReports speciesId={speciesId} />}
       {hasReports && <ReportList reports={reports} />}
     </Column>

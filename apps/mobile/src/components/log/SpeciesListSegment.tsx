@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { QueryFallback, Row, StaleBanner, Text } from '@/components/ui';
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { getCurrentYear, useLists } from '@/hooks/useLists';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { space, TOUCH_TARGET } from '@/theme';
 import { ListEntryRow } from './ListEntryRow';
 import { NoMatches, NoSightings } from './LogEmptyStates';
@@ -31,10 +32,10 @@ export function SpeciesListSegment({
   const listRef = useRef<FlashListRef<NumberedEntry>>(null);
   useScrollToTop(listRef);
   const [year, setYear] = useState(getCurrentYear);
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const { query, lists } = useLists(kind === 'annual' ? year : undefined);
   // Read from the current year, since the selected year may not be cached offline.
   const lifeList = useLists().lists?.life;
+  const refreshProps = usePullToRefresh(query);
   const entries = lists?.[kind];
 
   const rows = useMemo(() => {
@@ -43,11 +44,6 @@ export function SpeciesListSegment({
     const matchingIds = new Set(catalogue.search(searchText).map(({ id }) => id));
     return allRows.filter(({ entry }) => matchingIds.has(entry.speciesId));
   }, [catalogue, entries, searchText]);
-
-  function handleRefresh(): void {
-    setIsRefreshing(true);
-    void query.refetch().finally(() => setIsRefreshing(false));
-  }
 
   function renderEmptyState() {
     if (!lists) return <QueryFallback query={query} />;
@@ -72,8 +68,7 @@ export function SpeciesListSegment({
         </>
       }
       ListEmptyComponent={renderEmptyState()}
-      refreshing={isRefreshing && !query.isPaused}
-      onRefresh={handleRefresh}
+      {...refreshProps}
       onScroll={onScroll}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Icon, Row, Sheet, Text, Touchable } from '@/components/ui';
+import { formatCoordinates } from '@/lib/format-coordinates';
 import { openDirections } from '@/lib/open-directions';
 import type { MapMarker } from '@/platform/map';
 import { parts } from '@/platform/parts';
@@ -23,7 +24,7 @@ interface LocationMapProps {
 
 const VIEW_RADIUS_KM = 1.6;
 
-function SpotMap({
+function PositionMap({
   position,
   rounded,
   speciesId,
@@ -59,7 +60,7 @@ function DirectionsRow({ position, rounded }: LocationMapProps) {
   return (
     <Row style={styles.directions}>
       <Text type="secondary" color="quiet" selectable={!rounded} style={styles.fill}>
-        {rounded ? t('spot.rounded') : `${position.lat.toFixed(5)}, ${position.lng.toFixed(5)}`}
+        {rounded ? t('spot.rounded') : formatCoordinates(position, 5)}
       </Text>
       <Button
         small
@@ -72,14 +73,14 @@ function DirectionsRow({ position, rounded }: LocationMapProps) {
   );
 }
 
-/** A card with a still map of one position. A tap opens an interactive map in a sheet. */
+/** A card with a static map of one position. A tap opens an interactive map in a sheet. */
 export function LocationMap(props: LocationMapProps) {
   const { t } = useTranslation('map');
   const [isEnlarged, setIsEnlarged] = useState(false);
   return (
     <View style={styles.card}>
       <View style={styles.preview}>
-        <SpotMap {...props} isInteractive={false} />
+        <PositionMap {...props} isInteractive={false} />
         <Touchable label={t('spot.enlarge')} onPress={() => setIsEnlarged(true)} style={styles.enlarge}>
           <View style={styles.enlargeIcon}>
             <Icon name="scan" size={18} />
@@ -94,7 +95,7 @@ export function LocationMap(props: LocationMapProps) {
         height={0.9}
       >
         <View style={styles.fill}>
-          <SpotMap {...props} isInteractive />
+          <PositionMap {...props} isInteractive />
         </View>
         <DirectionsRow {...props} />
       </Sheet>

@@ -6,6 +6,7 @@ import { Keyboard } from 'react-native';
 import { LocationPickerSheet } from '@/components/map/LocationPickerSheet';
 import { Banner, Labelled, ListRow, RowsCard } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
+import { formatCoordinates } from '@/lib/format-coordinates';
 import { PrivacyZoneCard } from './PrivacyZoneCard';
 
 export function HomeField({
@@ -21,7 +22,7 @@ export function HomeField({
 
   function formatHome(home: LatLng): string {
     const place = nearestPlace(home);
-    return place ? t('home.near', { place: place.name }) : `${home.lat.toFixed(3)}, ${home.lng.toFixed(3)}`;
+    return place ? t('home.near', { place: place.name }) : formatCoordinates(home, 3);
   }
 
   function openPicker() {

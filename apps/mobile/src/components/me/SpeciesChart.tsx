@@ -1,28 +1,23 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Banner, Card, Column, IconButton, Loader, Row, Text } from '@/components/ui';
+import { Banner, Card, Column, IconButton, Row, SectionFallback, Text } from '@/components/ui';
 import { useStats } from '@/hooks/useStats';
-import { errorText } from '@/lib/error-text';
 import { colors } from '@/theme';
 import { MonthBars } from './MonthBars';
 
 function ChartContent({ year }: { year: number }) {
   const { t } = useTranslation(['me', 'common']);
-  const { data: stats, error, isPaused, isFetching, refetch } = useStats(year);
-
+  const query = useStats(year);
+  const stats = query.data;
   if (!stats) {
-    if (isPaused) return <Banner icon="offline" text={t('common:offline.text')} />;
-    if (!error || isFetching) return <Loader />;
     return (
-      <Banner
-        icon="warning"
-        text={errorText(error)}
-        action={{ label: t('common:retry'), onPress: refetch }}
+      <SectionFallback
+        query={query}
+        offlineContent={<Banner icon="offline" text={t('common:offline.text')} />}
       />
     );
   }
-
   const hasBars = [...stats.speciesPerMonth, ...stats.previousYearSpeciesPerMonth].some((count) => count > 0);
   if (hasBars) return <MonthBars stats={stats} />;
   return (

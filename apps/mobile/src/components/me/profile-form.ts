@@ -7,6 +7,7 @@ import {
   type UserChanges,
 } from '@kievit/domain';
 import { z } from 'zod';
+import { getHome } from '@/lib/user';
 
 export const profileFormSchema = z.object({
   displayName: displayNameSchema,
@@ -17,15 +18,10 @@ export const profileFormSchema = z.object({
 export type ProfileFormValues = z.infer<typeof profileFormSchema>;
 export type AvatarValue = ProfileFormValues['avatar'];
 
-export const getProfileFormValues = ({
-  displayName,
-  avatarId,
-  homeLat,
-  homeLng,
-}: User): ProfileFormValues => ({
-  displayName: displayName ?? '',
-  avatar: { photoId: avatarId, localUri: null },
-  home: homeLat === null || homeLng === null ? null : { lat: homeLat, lng: homeLng },
+export const getProfileFormValues = (user: User): ProfileFormValues => ({
+  displayName: user.displayName ?? '',
+  avatar: { photoId: user.avatarId, localUri: null },
+  home: getHome(user),
 });
 
 /** Returns only the edited fields, so that a save does not overwrite changes made on another device. */

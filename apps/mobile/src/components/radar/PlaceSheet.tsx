@@ -7,6 +7,7 @@ import { PlaceList } from '@/components/map/PlaceList';
 import { ListRow, SearchField, Sheet, Text } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
 import { useSheetAutoFocus } from '@/hooks/useSheetAutoFocus';
+import { getHome } from '@/lib/user';
 import { space } from '@/theme';
 import type { RadarPlace } from './useRadarSettings';
 
@@ -30,7 +31,7 @@ const SUGGESTED_PLACES = PLACES.filter(({ name, kind }) => kind !== 'town' && SU
 
 function Shortcuts({ onSelect }: PlaceSearchProps) {
   const { t } = useTranslation('radar');
-  const { homeLat, homeLng } = useMe();
+  const home = getHome(useMe());
   return (
     <>
       <ListRow
@@ -43,12 +44,12 @@ function Shortcuts({ onSelect }: PlaceSearchProps) {
           return requestPosition();
         }}
       />
-      {homeLat !== null && homeLng !== null && (
+      {home && (
         <ListRow
           icon="home"
           label={t('place.home')}
           end={null}
-          onPress={() => onSelect({ name: t('place.home'), lat: homeLat, lng: homeLng })}
+          onPress={() => onSelect({ name: t('place.home'), ...home })}
         />
       )}
       <Text type="label" color="quiet" role="heading" style={styles.heading}>

@@ -1,8 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner, Button, Column, EmptyState, QueryFallback, Segments } from '@/components/ui';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { space } from '@/theme';
 import { sortRadarItems, type RadarOrder } from './radar-rules';
 import { RadarItemCard } from './RadarItemCard';
@@ -43,20 +44,15 @@ function EmptyList({ settings, data }: RadarListProps) {
 
 export function RadarList({ settings, data }: RadarListProps) {
   const { t } = useTranslation('radar');
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const fix = useStableFix(SORT_STEP_KM);
   const { query, result } = data;
+  const { refreshing, onRefresh } = usePullToRefresh(query);
   const { mode, filter, radiusKm, place } = settings;
   const origin = place ?? fix;
   const orders: RadarOrder[] = origin ? ['best', 'nearest', 'newest'] : ['best', 'newest'];
   const order = !origin && settings.order === 'nearest' ? 'best' : settings.order;
   const resultItems = result?.items;
   const items = useMemo(() => sortRadarItems(resultItems ?? [], order, origin), [resultItems, order, origin]);
-
-  function handleRefresh() {
-    setIsRefreshing(true);
-    void query.refetch().finally(() => setIsRefreshing(false));
-  }
 
   const header = result && items.length > 1 && (
     <Column gap={space.gap} style={styles.header}>
@@ -78,8 +74,8 @@ export function RadarList({ settings, data }: RadarListProps) {
       ItemSeparatorComponent={CardGap}
       ListHeaderComponent={<>{header}</>}
       ListEmptyComponent={<EmptyList settings={settings} data={data} />}
-      refreshing={isRefreshing && !query.isPaused}
-      onRefresh={data.isAwaitingCenter ? undefined : handleRefresh}
+      refreshing={refreshing}
+      onRefresh={data.isAwaitingCenter ? undefined : onRefresh}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
     />

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { IconButton, Text } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
+import { toPerson } from '@/lib/user';
 import { CommentFrame } from './CommentFrame';
 import { DeleteCommentButton } from './DeleteCommentButton';
 import type { UnsentComment } from './useCommentDraft';
@@ -22,10 +23,9 @@ export function UnsentCommentCard({
   onDelete,
 }: UnsentCommentCardProps) {
   const { t } = useTranslation('reactions');
-  const { id, displayName, avatarId } = useMe();
-  const author = { id, avatarId, displayName: displayName ?? '' };
+  const author = toPerson(useMe());
   const isSending = useIsSending(comment.id);
-  const frame = { author, isObserver: id === observerId, text: comment.text, onAuthorPress };
+  const frame = { author, isObserver: author.id === observerId, text: comment.text, onAuthorPress };
 
   if (isSending) {
     return (

@@ -1,9 +1,10 @@
 import type { Page } from '@kievit/domain';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { errorText } from '@/lib/error-text';
 import { space } from '@/theme';
 import { Banner } from './Banner';
@@ -40,7 +41,7 @@ function NextPage({ query }: { query: UseInfiniteQueryResult }) {
 
 /** An endless list with pull to refresh and every state. `data` is the query's items, or rows made of them. */
 export function PagedList<Item>({ query, header, empty, data, ...list }: PagedListProps<Item>) {
-  const [isPulling, setIsPulling] = useState(false);
+  const refreshProps = usePullToRefresh(query);
   const isGone = query.data !== undefined && shownData(query) === undefined;
 
   async function loadMore() {
@@ -60,13 +61,7 @@ export function PagedList<Item>({ query, header, empty, data, ...list }: PagedLi
       }
       ListEmptyComponent={shownData(query) === undefined ? <QueryFallback query={query} /> : empty}
       ListFooterComponent={<NextPage query={query} />}
-      refreshing={isPulling && !query.isPaused}
-      onRefresh={() => {
-        setIsPulling(true);
-        void query.refetch().finally(() => {
-          setIsPulling(false);
-        });
-      }}
+      {...refreshProps}
       onEndReached={() => void loadMore()}
       onEndReachedThreshold={1.5}
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -29,6 +30,26 @@ export function QueryFallback({ query }: { query: QueryStatus }) {
     <EmptyState icon="warning" title={t('failed.title')} text={errorText(query.error)}>
       <Button label={t('retry')} icon="refresh" onPress={query.refetch} />
     </EmptyState>
+  );
+}
+
+/** A compact `QueryFallback` for one section of a screen. `offlineContent` is rendered while `query` is paused. */
+export function SectionFallback({
+  query,
+  offlineContent,
+}: {
+  query: QueryStatus;
+  offlineContent: ReactElement;
+}) {
+  const { t } = useTranslation();
+  if (query.isPaused) return offlineContent;
+  if (!query.error || query.isFetching) return <Loader />;
+  return (
+    <Banner
+      icon="warning"
+      text={errorText(query.error)}
+      action={{ label: t('retry'), onPress: query.refetch }}
+    />
   );
 }
 

@@ -2,6 +2,7 @@ import type { User } from '@kievit/domain';
 import { useMemo, useSyncExternalStore } from 'react';
 import { useMe } from '@/hooks/useMe';
 import type { ChangesById, LocalSighting } from '@/lib/logbook';
+import { toPerson } from '@/lib/user';
 import { getOutbox } from './account-outbox';
 import type { OutboxEntry } from './core';
 
@@ -21,12 +22,12 @@ export const useUnsentCount = () => useOutboxEntries().length;
 /** Removes an account's queue and queued photos from this phone. */
 export const wipeOutbox = (accountId: string) => getOutbox(accountId).wipeQueue();
 
-function toLocalSighting(entry: OutboxEntry, { id, displayName, avatarId }: User): LocalSighting {
+function toLocalSighting(entry: OutboxEntry, user: User): LocalSighting {
   const { sighting, localPhoto, localPhotoUri, status, errorCode } = entry;
   return {
     ...sighting,
-    userId: id,
-    observer: { id, displayName: displayName ?? '', avatarId },
+    userId: user.id,
+    observer: toPerson(user),
     rounded: false,
     photoId: sighting.photo?.id ?? null,
     photo: localPhoto
