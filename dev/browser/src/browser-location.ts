@@ -1,4 +1,4 @@
-function withCurrentTimestamp(onFix: PositionCallback): PositionCallback {
+function wrapPositionCallback(onFix: PositionCallback): PositionCallback {
   return ({ coords }) => onFix({ coords, timestamp: Date.now() } as GeolocationPosition);
 }
 
@@ -11,6 +11,6 @@ export function restampBrowserFixes(): void {
   const getCurrentPosition = geolocation.getCurrentPosition.bind(geolocation);
   const watchPosition = geolocation.watchPosition.bind(geolocation);
   geolocation.getCurrentPosition = (onFix, ...rest) =>
-    getCurrentPosition(withCurrentTimestamp(onFix), ...rest);
-  geolocation.watchPosition = (onFix, ...rest) => watchPosition(withCurrentTimestamp(onFix), ...rest);
+    getCurrentPosition(wrapPositionCallback(onFix), ...rest);
+  geolocation.watchPosition = (onFix, ...rest) => watchPosition(wrapPositionCallback(onFix), ...rest);
 }

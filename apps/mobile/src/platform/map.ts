@@ -42,7 +42,7 @@ export interface MapProps {
   markers?: readonly MapMarker[];
   circle?: MapCircle;
   padding?: MapPadding;
-  /** False renders a still map that ignores touches. It must not change after mount. */
+  /** False renders a static map that ignores touches. It must not change after mount. */
   isInteractive?: boolean;
   /** Receives the area inside the padding, after the first layout and after every camera move. */
   onBoundsChange?: (bounds: Bounds) => void;

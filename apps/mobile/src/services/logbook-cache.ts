@@ -113,7 +113,7 @@ export async function cacheSyncedSighting(id: string, sighting: Sighting | null)
 }
 
 /** Refetches everything that a sighting can affect, such as the radar, the lists and cup scores. */
-export async function refreshAfterSync(): Promise<void> {
+export async function refreshQueriesAfterSync(): Promise<void> {
   // Invalidation does not restart the first fetch of a query.
   await queryClient.cancelQueries({
     predicate: (query) => isLogbookQuery(query) && query.state.data === undefined,

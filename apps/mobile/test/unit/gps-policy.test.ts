@@ -29,7 +29,7 @@ describe('selectFormFix', () => {
     ['no fix', null],
     ['a fix from before the form opened', buildFix({ lat: 52.01, accuracyM: 5, takenAt: NOW - 1 })],
     ['an imprecise fix', buildFix({ lat: 52.01, accuracyM: 900 })],
-    ['a less accurate fix of the same spot', buildFix({ accuracyM: 80 })],
+    ['a less accurate fix of the same position', buildFix({ accuracyM: 80 })],
   ])('replaces %s', (_description, current) => {
     const candidate = buildFix();
     expect(selectFormFix(current, candidate, NOW)).toBe(candidate);

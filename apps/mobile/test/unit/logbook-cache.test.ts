@@ -7,7 +7,7 @@ import {
   deriveNewYearLists,
   getCachedSightings,
   logQuery,
-  refreshAfterSync,
+  refreshQueriesAfterSync,
   trimLogPages,
 } from '@/services/logbook-cache';
 import { queryClient } from '@/services/query-client';
@@ -49,14 +49,14 @@ it('discards a response that was in flight during the sync', async () => {
 
 it('does not invalidate a log of 100 pages after a sync', async () => {
   cacheEmptyPages(100);
-  await refreshAfterSync();
+  await refreshQueriesAfterSync();
   expect(queryClient.getQueryState(logQuery.queryKey)?.isInvalidated).toBe(false);
 });
 
 it('invalidates a long log again once it is trimmed', async () => {
   cacheEmptyPages(100);
   trimLogPages();
-  await refreshAfterSync();
+  await refreshQueriesAfterSync();
   expect(queryClient.getQueryState(logQuery.queryKey)?.isInvalidated).toBe(true);
 });
 

@@ -13,7 +13,7 @@ beforeEach(async () => {
 });
 afterEach(() => vi.useRealTimers());
 
-async function restartOnline(accountId?: string): Promise<void> {
+async function restartOutboxOnline(accountId?: string): Promise<void> {
   outbox.closeQueue();
   device.setOnline(true);
   outbox = await device.openOutbox(accountId);
@@ -29,7 +29,7 @@ describe('entries', () => {
 
   it('sends in the order of saving after a restart', async () => {
     await Promise.all(['c', 'a', 'b'].map((id) => outbox.createSighting(buildFields(id))));
-    await restartOnline();
+    await restartOutboxOnline();
     expect(device.server.requests).toEqual(['POST c', 'POST a', 'POST b']);
   });
 
@@ -44,7 +44,7 @@ describe('entries', () => {
         "localPhoto":{"path":"anna/a-2.jpg","width":800,"height":600,"uploadedId":null},
         "status":"queued","failureCount":1,"errorCode":"server_error"}`,
     );
-    await restartOnline();
+    await restartOutboxOnline();
     expect(device.server.sightings.get('a')).toMatchObject({
       count: 3,
       photoId: 'file:///documents/anna/a-2.jpg',
@@ -56,7 +56,7 @@ describe('entries', () => {
     async (json) => {
       device.storedValues.set('kievit/outbox/anna/a', json);
       await outbox.createSighting(buildFields('b'));
-      await restartOnline();
+      await restartOutboxOnline();
       expect(device.server.requests).toEqual(['POST b']);
       expect([...device.storedValues.values()]).toEqual([json]);
     },
@@ -81,7 +81,7 @@ describe('photos', () => {
   it('uploads a photo after an app update has moved the documents directory', async () => {
     await outbox.createSighting(buildFields('a'), { photo: PHOTO });
     device.documentsDirectory = 'file:///moved';
-    await restartOnline();
+    await restartOutboxOnline();
     expect(device.server.requests).toEqual(['UPLOAD file:///moved/anna/a-1.jpg', 'POST a']);
   });
 
@@ -97,14 +97,14 @@ describe('photos', () => {
 
   it('removes the file and the entry after the sync', async () => {
     await outbox.createSighting(buildFields(), { photo: PHOTO });
-    await restartOnline();
+    await restartOutboxOnline();
     expect([...device.storedValues.keys(), ...device.photoPaths]).toEqual([]);
   });
 
   it('fails an entry whose file is missing instead of sending it without its photo', async () => {
     await outbox.createSighting(buildFields(), { photo: PHOTO });
     device.photoPaths.clear();
-    await restartOnline();
+    await restartOutboxOnline();
     expect(outbox.getEntries()).toMatchObject([{ status: 'failed', errorCode: 'photo_missing' }]);
   });
 });
@@ -112,7 +112,7 @@ describe('photos', () => {
 describe('accounts', () => {
   it("neither lists nor sends another account's entries", async () => {
     await outbox.createSighting(buildFields(), { photo: PHOTO });
-    await restartOnline('bram');
+    await restartOutboxOnline('bram');
     expect([...outbox.getEntries(), ...device.server.requests]).toEqual([]);
   });
 
@@ -122,7 +122,7 @@ describe('accounts', () => {
     await outbox.createSighting(buildFields('a'));
     await vi.advanceTimersByTimeAsync(0);
     device.server.beforeCommit = undefined;
-    await restartOnline();
+    await restartOutboxOnline();
     expect(device.server.requests).toEqual(['POST a', 'POST a']);
     expect(device.server.sightings.has('a')).toBe(true);
   });

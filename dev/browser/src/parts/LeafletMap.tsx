@@ -121,7 +121,7 @@ export function LeafletMap({
   }
 
   return (
-    <View style={[StyleSheet.absoluteFill, !isInteractive && styles.still]} onLayout={handleLayout}>
+    <View style={[StyleSheet.absoluteFill, !isInteractive && styles.nonInteractive]} onLayout={handleLayout}>
       <div ref={mountMap} role="region" aria-label={label} className="kievit-map" />
       {map && hasLayout && (
         <>
@@ -144,4 +144,4 @@ export function LeafletMap({
   );
 }
 
-const styles = StyleSheet.create({ still: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({ nonInteractive: { pointerEvents: 'none' } });

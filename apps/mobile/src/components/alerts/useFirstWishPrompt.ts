@@ -10,7 +10,7 @@ import { ask } from '@/stores/overlays';
 const PROMPTED_KEY = deviceKey('notifications-explained');
 
 /** The system offers its prompt only once or twice, so the app explains first. "Not now" leaves it unused. */
-async function promptForPermissionOnce(): Promise<void> {
+async function requestPermissionOnce(): Promise<void> {
   if ((await parts().notifier.getPermission()) !== 'requestable') return;
   if (await readStored<boolean>(PROMPTED_KEY)) return;
   await storeEssential(PROMPTED_KEY, true);
@@ -26,6 +26,6 @@ export function useFirstWishPrompt(): void {
   }).includes(true);
 
   useEffect(() => {
-    if (hasAddedWish) void promptForPermissionOnce();
+    if (hasAddedWish) void requestPermissionOnce();
   }, [hasAddedWish]);
 }

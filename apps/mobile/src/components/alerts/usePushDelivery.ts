@@ -17,7 +17,7 @@ function handlePush(push: ReceivedPush): void {
 }
 
 /** Android also unmounts the app when it destroys the activity; polling must continue in that case. */
-function stopIfSignedOut(): void {
+function stopNotificationsIfSignedOut(): void {
   if (useSession.getState().token) return;
   const { notifier } = parts();
   void notifier.dismissAll();
@@ -49,5 +49,5 @@ export function usePushDelivery(): void {
   }, [registration.isPending, isPolling]);
 
   useEffect(() => parts().pushGateway?.onReceive(handlePush), []);
-  useEffect(() => stopIfSignedOut, []);
+  useEffect(() => stopNotificationsIfSignedOut, []);
 }

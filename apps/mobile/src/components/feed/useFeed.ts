@@ -21,11 +21,11 @@ export function useFeed({ filter, friendId }: FeedSelection, isAtTop: boolean) {
     refetchOnReconnect: refetchPolicy,
   });
 
-  const refetchIfAtTop = useEffectEvent(() => {
+  const refetchFeedIfAtTop = useEffectEvent(() => {
     if (isAtTop) void query.refetch({ cancelRefetch: false });
   });
   useEffect(() => {
-    if (isFocused) refetchIfAtTop();
+    if (isFocused) refetchFeedIfAtTop();
   }, [isFocused, filter, friendId]);
 
   useEffect(() => {

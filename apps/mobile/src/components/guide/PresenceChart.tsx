@@ -24,7 +24,7 @@ export function PresenceChart({ species }: { species: SpeciesFacts }) {
   const peakMonth = findPeakMonth(species);
   const presentMonths = MONTHS.filter((month) => isPresentInMonth(species, month));
 
-  const getOutlook = () => {
+  const formatCurrentPresence = () => {
     if (isIrregular(species)) return t('presence.irregular');
     const month = format.month(currentMonth);
     return isPresentInMonth(species, currentMonth)
@@ -64,7 +64,7 @@ export function PresenceChart({ species }: { species: SpeciesFacts }) {
         ))}
       </Row>
       <Text type="secondary" color="quiet">
-        {getOutlook()} {peakText}
+        {formatCurrentPresence()} {peakText}
       </Text>
     </Column>
   );

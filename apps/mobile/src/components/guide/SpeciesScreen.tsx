@@ -46,7 +46,7 @@ function SpeciesDetail({ species, query }: { species: SpeciesSummary; query: Use
   const { t } = useTranslation('guide');
   const name = useFormat().species(species);
   const [titleOffset, setTitleOffset] = useState(Infinity);
-  const [isTitleScrolledAway, setIsTitleScrolledAway] = useState(false);
+  const [isTitleOffScreen, setIsTitleOffScreen] = useState(false);
   const description = query.data?.description ?? BUNDLED_DESCRIPTIONS[species.id];
   const sounds = query.data?.media.filter(({ kind }) => kind === 'sound') ?? [];
 
@@ -63,10 +63,10 @@ function SpeciesDetail({ species, query }: { species: SpeciesSummary; query: Use
     </>
   );
   return (
-    <Screen ground="card" list title={isTitleScrolledAway ? name : t('title')}>
+    <Screen ground="card" list title={isTitleOffScreen ? name : t('title')}>
       <ScrollView
         scrollEventThrottle={16}
-        onScroll={({ nativeEvent }) => setIsTitleScrolledAway(nativeEvent.contentOffset.y > titleOffset)}
+        onScroll={({ nativeEvent }) => setIsTitleOffScreen(nativeEvent.contentOffset.y > titleOffset)}
       >
         <SpeciesCarousel species={species} media={query.data?.media} actions={actions} />
         <Column

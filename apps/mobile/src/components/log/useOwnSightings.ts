@@ -43,7 +43,7 @@ export function useOwnSightings(searchText: string) {
   }, [allSightings, catalogue, changes, search.data, searchText]);
 
   const query = isSearching ? search : log;
-  /** True when only the sightings on this phone are listed, because the server could not be asked. */
+  /** True when only the sightings on this phone are listed, because the request is paused or has failed. */
   const isLocalOnly = query.data === undefined && (query.isPaused || query.isError);
   return { query, sightings, isLocalOnly };
 }

@@ -30,8 +30,8 @@ interface LocationPickerProps {
 const VIEW_RADIUS_KM = 1.2;
 /** On a wider view the pin is too imprecise to be confirmed. */
 const MAX_VIEW_WIDTH_KM = 60;
-/** Maps snap their centre to pixels. A shift below this share of the view's width is not a move. */
-const MIN_MOVE_SHARE = 0.005;
+/** Maps snap their centre to pixels. A shift below this fraction of the view's width is not a move. */
+const MIN_MOVE_FRACTION = 0.005;
 const PIN_ICON_SIZE = 48;
 /** The distance from the pin icon's centre to its tip. */
 const PIN_TIP_OFFSET = 19;
@@ -87,7 +87,7 @@ function LocationPicker({ initialPosition, onPick }: LocationPickerProps) {
     const center = getBoundsCenter(bounds);
     const widthKm = 2 * distanceKm(center, { lat: center.lat, lng: bounds.east });
     const isTooWide = widthKm > MAX_VIEW_WIDTH_KM;
-    const hasMoved = !location || distanceKm(location, center) > widthKm * MIN_MOVE_SHARE;
+    const hasMoved = !location || distanceKm(location, center) > widthKm * MIN_MOVE_FRACTION;
     setIsZoomedOut(isTooWide);
     if (hasMoved && !isTooWide) setLocation(nameLocation(center));
   }

@@ -4,7 +4,7 @@ import { stabilizePosition } from './radar-rules';
 import type { RadarData } from './useRadarData';
 import type { RadarSettings } from './useRadarSettings';
 
-/** While the search stays the same, a shorter move leaves the user's pan and zoom alone. */
+/** While the search stays the same, a shorter move keeps the user's pan and zoom. */
 const CAMERA_FOLLOW_KM = 3;
 const RANGE_MARGIN_FACTOR = 1.06;
 /** A pin stands above its position, so those on the Wadden Islands need room to the north. */
@@ -19,11 +19,14 @@ export function useRadarBounds(settings: RadarSettings, { result, isAwaitingCent
   const { mode, place, radiusKm } = settings;
   const center = settings.center ?? (result?.request.mode === 'nearby' ? result.request : null);
   const searchKey = [mode, radiusKm, place?.name, isAwaitingCenter].join();
-  const [framed, setFramed] = useState({ searchKey, center });
+  const [cameraTarget, setCameraTarget] = useState({ searchKey, center });
 
-  const isSameSearch = framed.searchKey === searchKey;
-  const cameraCenter = isSameSearch ? stabilizePosition(framed.center, center, CAMERA_FOLLOW_KM) : center;
-  if (!isSameSearch || cameraCenter !== framed.center) setFramed({ searchKey, center: cameraCenter });
+  const isSameSearch = cameraTarget.searchKey === searchKey;
+  const cameraCenter = isSameSearch
+    ? stabilizePosition(cameraTarget.center, center, CAMERA_FOLLOW_KM)
+    : center;
+  if (!isSameSearch || cameraCenter !== cameraTarget.center)
+    setCameraTarget({ searchKey, center: cameraCenter });
 
   return mode === 'nearby' && cameraCenter ? getRangeBounds(cameraCenter, radiusKm) : NATIONWIDE_BOUNDS;
 }

@@ -27,12 +27,12 @@ function StatusLine({ text, onUseGps }: { text: string; onUseGps?: () => unknown
 export function GpsStatus({ fix, isOverridden, onUseGps }: GpsStatusProps) {
   const { t } = useTranslation('sighting');
   const format = useFormat();
-  const lacksPermission = useLocation(
+  const isPermissionMissing = useLocation(
     ({ permission }) => permission === 'denied' || permission === 'undetermined',
   );
 
   if (isOverridden) return <StatusLine text={t('place.manual')} onUseGps={fix ? onUseGps : undefined} />;
-  if (!fix && lacksPermission)
+  if (!fix && isPermissionMissing)
     return <StatusLine text={t('place.denied')} onUseGps={askLocationPermission} />;
   if (!fix) return <StatusLine text={t('place.searching')} />;
   if (!isPrecise(fix)) return <Banner icon="locate" text={t('place.imprecise')} />;

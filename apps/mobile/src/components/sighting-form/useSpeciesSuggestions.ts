@@ -8,7 +8,7 @@ import { logQuery } from '@/services/logbook-cache';
 import { usePendingChanges } from '@/services/outbox';
 import { useNearbySpecies } from './useNearbySpecies';
 
-/** A later response would move the rows under a finger that is about to quick-save. It serves the next form. */
+/** A later response would reorder the rows just before a tap, so it is only cached for the next form. */
 const NEARBY_DEADLINE_MS = 1.5 * SECOND_MS;
 
 function useStableNearbyIds(): string[] | undefined {

@@ -71,7 +71,7 @@ export function NativeMap({
 
   return (
     <View
-      style={[StyleSheet.absoluteFill, !isInteractive && styles.still]}
+      style={[StyleSheet.absoluteFill, !isInteractive && styles.nonInteractive]}
       onLayout={({ nativeEvent }) => {
         if (nativeEvent.layout.height > 0) setHasLayout(true);
       }}
@@ -117,4 +117,4 @@ export function NativeMap({
   );
 }
 
-const styles = StyleSheet.create({ still: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({ nonInteractive: { pointerEvents: 'none' } });

@@ -4,7 +4,7 @@ import { parts } from '@/platform/parts';
 import { accountIdOf, useSession } from '@/stores/session';
 import { uploadPhoto } from '../api/photos';
 import { createSighting, deleteSighting, updateSighting } from '../api/sightings';
-import { cacheSyncedSighting, refreshAfterSync } from '../logbook-cache';
+import { cacheSyncedSighting, refreshQueriesAfterSync } from '../logbook-cache';
 import { keysStartingWith, readStored, storeEssential } from '../storage';
 import { ApiError, Outbox, systemClock, type OutboxStorage } from './core';
 
@@ -40,7 +40,7 @@ function createOutbox(accountId: string): Outbox {
     clock: systemClock,
     connectivity: onlineManager,
     onSynced: cacheSyncedSighting,
-    onBatchSynced: () => void refreshAfterSync(),
+    onBatchSynced: () => void refreshQueriesAfterSync(),
   });
 }
 

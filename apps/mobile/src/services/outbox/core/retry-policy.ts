@@ -2,7 +2,7 @@ import { SECOND_MS } from '@kievit/domain';
 import { ApiError, isRefusal } from '../../api/api-error.ts';
 
 export const MAX_FAILURE_COUNT = 5;
-export const MAX_BACKOFF_MS = 16 * SECOND_MS;
+const MAX_BACKOFF_MS = 16 * SECOND_MS;
 
 /** 2, 4, 8 and then 16 seconds, so that a queue syncs within 30 seconds of the server being reachable. */
 export const getBackoffMs = (failureCount: number) => Math.min(MAX_BACKOFF_MS, 2 ** failureCount * SECOND_MS);

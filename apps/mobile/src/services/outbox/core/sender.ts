@@ -129,7 +129,7 @@ export class Sender {
 
   private async syncEntry(entry: StoredEntry): Promise<void> {
     const sighting = await sendEntry(this.dependencies.transport, entry);
-    await this.runIfUnchanged(entry, async () => {
+    await this.runTaskIfUnchanged(entry, async () => {
       await this.dependencies.onSynced?.(entry.sighting.id, sighting);
       await this.store.removeEntry(entry);
     });
@@ -145,20 +145,20 @@ export class Sender {
         ? { ...entry.localPhoto, uploadedId: null }
         : entry.localPhoto;
     const status = hasFailed ? 'failed' : 'queued';
-    return this.runIfUnchanged(entry, async () => {
+    return this.runTaskIfUnchanged(entry, async () => {
       await this.store.saveEntry({ ...entry, localPhoto, status, failureCount, errorCode });
       if (!hasFailed) this.delayEntry(entry.sighting.id, getBackoffMs(failureCount));
     });
   }
 
   private moveEntryToEnd(entry: StoredEntry): Promise<void> {
-    return this.runIfUnchanged(entry, () =>
+    return this.runTaskIfUnchanged(entry, () =>
       this.store.saveEntry({ ...entry, sequence: this.store.getNextSequence() }),
     );
   }
 
   /** Skips `task` if the entry was edited, deleted or wiped while its request was in flight. */
-  private runIfUnchanged(entry: StoredEntry, task: () => Promise<void>): Promise<void> {
+  private runTaskIfUnchanged(entry: StoredEntry, task: () => Promise<void>): Promise<void> {
     return this.store.runExclusive(async () => {
       if (this.store.getEntry(entry.sighting.id)?.revision === entry.revision) await task();
     });
