@@ -2,6 +2,7 @@ import { appPaths } from '@kievit/domain';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import type { PickedPhoto } from '@/services/pick-photo';
+import { hideCurrentToast } from '@/stores/overlays';
 
 export interface FormPrefill {
   speciesId?: string;
@@ -26,6 +27,8 @@ function prepareFormRoute({ speciesId, photo }: FormPrefill) {
 
 /** Opens the form for a new sighting. */
 export function openSightingForm(prefill: FormPrefill = {}): void {
+  // The toast of the previous save would cover the form's visibility chips.
+  hideCurrentToast();
   router.push(prepareFormRoute(prefill));
 }
 

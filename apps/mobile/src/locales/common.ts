@@ -77,11 +77,11 @@ export const common = defineTexts({
     offline: {
       title: 'Je bent offline',
       text: 'Dit verschijnt zodra je weer verbinding hebt.',
-      banner: 'Je bent offline. Dit is wat het laatst is geladen.',
+      banner: 'Je bent offline. Dit kan verouderd zijn.',
     },
     failed: {
       title: 'Laden is niet gelukt',
-      banner: 'Vernieuwen lukte niet. Dit is wat het laatst is geladen.',
+      banner: 'Vernieuwen lukte niet. Dit kan verouderd zijn.',
     },
     missing: {
       title: 'De vogel is gevlogen',
@@ -93,7 +93,7 @@ export const common = defineTexts({
       title: 'Wijzigingen weggooien?',
       text: 'Wat je hebt ingevuld is nog niet opgeslagen.',
       confirm: 'Weggooien',
-      keep: 'Verdergaan',
+      keep: 'Behouden',
     },
     errors: {
       unreachable: 'Geen verbinding met Kievit. Controleer je internet en probeer het opnieuw.',

@@ -45,12 +45,12 @@ export const identify = defineTexts({
     },
   },
   nl: {
-    title: 'Herkennen',
+    title: 'Fotoherkenning',
     source: {
       title: 'Welke vogel is dit?',
       text: 'Laat Kievit een foto zien en krijg de drie waarschijnlijkste soorten.',
       singleBirdTip: 'Eén vogel, het liefst van opzij',
-      cropTip: 'Ver weg? Je kunt hierna inzoomen',
+      cropTip: 'Ver weg? Zoom straks in',
       privacyTip: 'Je foto blijft alleen bewaard bij een waarneming',
     },
     crop: {
@@ -84,7 +84,7 @@ export const identify = defineTexts({
     discard: {
       title: 'Foto weggooien?',
       text: 'De foto die je hebt gemaakt is nog niet opgeslagen.',
-      keep: 'Houden',
+      keep: 'Behouden',
     },
   },
 });

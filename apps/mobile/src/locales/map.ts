@@ -61,7 +61,7 @@ export const map = defineTexts({
     },
     picker: {
       label: 'Kaart om de plek op te kiezen',
-      hint: 'Versleep de kaart tot de speld op de plek staat.',
+      hint: 'Schuif de kaart tot de speld goed staat.',
       unchosen: 'Waar is het?',
       zoomIn: 'Zoek een plaats of zoom in op de kaart.',
       unnamed: 'Plek zonder naam',

@@ -8,7 +8,7 @@ export const signIn = defineTexts({
       placeholder: 'you@example.com',
       invalid: 'Enter a complete e-mail address.',
       submit: 'Send me a code',
-      hint: 'New here? The same code makes your account.',
+      hint: 'New here? This also creates your account.',
     },
     code: {
       label: 'Six-digit code',
@@ -37,8 +37,8 @@ export const signIn = defineTexts({
     location: {
       title: 'Which birds are near you?',
       radar: 'The radar shows rare birds and your wish birds around you.',
-      logging: 'A sighting gets its place by itself, so logging takes two taps.',
-      privacy: 'Kievit only looks while it is open. Others see a place only with a sighting that you share.',
+      logging: 'The place is filled in for you, so logging a bird takes two taps.',
+      privacy: 'Only while the app is open. Others see just the places of sightings that you share.',
       allow: 'Allow location',
       skip: 'Not now',
     },
@@ -50,7 +50,7 @@ export const signIn = defineTexts({
       placeholder: 'jij@voorbeeld.nl',
       invalid: 'Vul een volledig e-mailadres in.',
       submit: 'Stuur mij een code',
-      hint: 'Nieuw hier? Met dezelfde code maak je je account.',
+      hint: 'Nieuw? Je krijgt meteen een account.',
     },
     code: {
       label: 'Code van zes cijfers',
@@ -70,18 +70,17 @@ export const signIn = defineTexts({
     terms: 'Voorwaarden',
     name: {
       title: 'Hoe mogen we je noemen?',
-      text: 'Vrienden vinden je met deze naam. Hij staat ook bij de waarnemingen die je deelt.',
+      text: 'Met deze naam vinden vrienden je. Hij staat ook bij wat je deelt.',
       label: 'Je naam',
       invalid: 'Gebruik 2 tot 30 tekens.',
       submit: 'Verder',
       otherAccount: 'Ander account gebruiken',
     },
     location: {
-      title: 'Welke vogels zitten bij jou?',
-      radar: 'De radar toont zeldzame vogels en je wensvogels om je heen.',
-      logging: 'Een waarneming krijgt vanzelf haar plek, dus invoeren kost twee tikken.',
-      privacy:
-        'Kievit kijkt alleen als de app open is. Anderen zien een plek alleen bij een waarneming die je deelt.',
+      title: 'Wat zit er in de buurt?',
+      radar: 'De radar toont wensvogels en zeldzame soorten dichtbij.',
+      logging: 'De plek is al ingevuld, dus invoeren kost twee tikken.',
+      privacy: 'Alleen als de app open is. Anderen zien een plek pas als je de waarneming deelt.',
       allow: 'Locatie toestaan',
       skip: 'Niet nu',
     },

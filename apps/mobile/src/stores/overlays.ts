@@ -34,6 +34,10 @@ export function hideToast(toast: Toast): void {
   if (useOverlays.getState().toast === toast) useOverlays.setState({ toast: null });
 }
 
+export function hideCurrentToast(): void {
+  useOverlays.setState({ toast: null });
+}
+
 export function showToast(toast: Toast): void {
   useOverlays.setState({ toast });
   setTimeout(() => {

@@ -15,7 +15,6 @@ const WETLAND_WEIGHTS: GroupWeights = {
   swallows: 1,
   gulls: 0.4,
   larks: 0.7,
-  woodpeckers: 0.6,
 };
 const WOODLAND_WEIGHTS: GroupWeights = {
   tits: 1.2,
@@ -53,7 +52,7 @@ const SPECIALISTS: { pattern: RegExp; habitats: Habitat[] }[] = [
   },
   {
     pattern:
-      /^(Acrocephalus|Botaurus|Cettia|Haliaeetus|Panurus|Rallus|Locustella luscinioides|Luscinia svecica)/,
+      /^(Acrocephalus|Alcedo|Botaurus|Cettia|Haliaeetus|Panurus|Rallus|Locustella luscinioides|Luscinia svecica)/,
     habitats: ['lake', 'marsh'],
   },
   {

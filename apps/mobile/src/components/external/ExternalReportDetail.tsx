@@ -7,15 +7,13 @@ import { LocationMap } from '@/components/map/LocationMap';
 import { FactRow } from '@/components/sighting/SightingFacts';
 import { TitleCard } from '@/components/sighting/TitleCard';
 import { RarityBadge } from '@/components/species/RarityBadge';
-import { SpeciesPicture } from '@/components/species/SpeciesPicture';
+import { SpeciesHeroPicture } from '@/components/species/SpeciesHeroPicture';
 import { WishButton } from '@/components/species/WishButton';
 import { Card, Column, IconButton, Row, Tag, Text } from '@/components/ui';
 import { useSpecies } from '@/hooks/useCatalogue';
 import { useFormat } from '@/hooks/useFormat';
 import { useLifeList } from '@/hooks/useLists';
-import { colors, radius, space } from '@/theme';
-
-const PICTURE_SIZE = 380;
+import { space } from '@/theme';
 
 export function ExternalReportDetail({ report }: { report: ExternalReport }) {
   const { t } = useTranslation(['alerts', 'sighting', 'species']);
@@ -40,8 +38,8 @@ export function ExternalReportDetail({ report }: { report: ExternalReport }) {
 
   return (
     <View>
-      <View style={styles.frame}>
-        <SpeciesPicture species={species} size={PICTURE_SIZE} style={styles.picture} />
+      <View style={styles.hero}>
+        <SpeciesHeroPicture speciesId={speciesId} />
       </View>
       <Column gap={space.grid} style={styles.cards}>
         <TitleCard title={name} actions={actions}>
@@ -77,16 +75,7 @@ export function ExternalReportDetail({ report }: { report: ExternalReport }) {
 }
 
 const styles = StyleSheet.create({
-  // Tinted like a sighting's picture, because a white plate would merge with the card that overlaps it.
-  frame: {
-    height: 260,
-    marginHorizontal: space.grid - space.gutter,
-    overflow: 'hidden',
-    borderRadius: radius.photo,
-    isolation: 'isolate',
-    backgroundColor: colors.cream,
-  },
-  picture: { width: '100%', height: '100%', paddingBottom: space.gutter, mixBlendMode: 'multiply' },
+  hero: { marginHorizontal: space.grid - space.gutter },
   cards: { paddingHorizontal: space.margin - space.gutter },
   summary: { marginTop: -4, paddingHorizontal: space.card, paddingBottom: space.card },
   facts: { gap: 14 },

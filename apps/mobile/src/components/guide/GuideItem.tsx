@@ -4,6 +4,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { RarityBadge, useRarityLabel } from '@/components/species/RarityBadge';
+import { SpeciesName } from '@/components/species/SpeciesName';
 import { SpeciesPicture } from '@/components/species/SpeciesPicture';
 import { WishButton } from '@/components/species/WishButton';
 import { Column, Row, Tag, Text, Touchable } from '@/components/ui';
@@ -39,9 +40,7 @@ export const GuideItem = memo(function GuideItem({ species, isSeen, layout }: Gu
       >
         <SpeciesPicture species={species} size={PICTURE_SIZES[layout]} style={layoutStyles.picture} />
         <Column gap={1} style={layoutStyles.names}>
-          <Text type="bird" numberOfLines={2}>
-            {name}
-          </Text>
+          <SpeciesName name={name} numberOfLines={3} />
           {layout === 'row' && (
             <Text type="secondary" color="quiet" numberOfLines={1}>
               {secondaryName}

@@ -7,8 +7,13 @@ import { Card, Column, Icon, ListRow, RowsCard, Sheet, Text, Touchable } from '@
 import { i18n } from '@/locales';
 import { showToast } from '@/stores/overlays';
 
-const formatLicence = ({ licence, edited }: SpeciesMedia) =>
-  edited ? `${licence} · ${i18n.t('guide:credits.edited')}` : licence;
+const translateLicence = (licence: string) =>
+  licence === 'Public domain' ? i18n.t('guide:credits.publicDomain') : licence;
+
+function formatLicence({ licence, edited }: SpeciesMedia): string {
+  const name = translateLicence(licence);
+  return edited ? `${name} · ${i18n.t('guide:credits.edited')}` : name;
+}
 
 export const formatCredit = (media: SpeciesMedia) => `${media.author} · ${formatLicence(media)}`;
 
@@ -45,7 +50,7 @@ function CreditDetails({ media }: { media: SpeciesMedia }) {
     <>
       <Card style={styles.fields}>
         <CreditField label={t('credits.author')} value={media.author} />
-        <CreditField label={t('credits.licence')} value={media.licence} />
+        <CreditField label={t('credits.licence')} value={translateLicence(media.licence)} />
         {media.edited && <CreditField label={t('credits.changes')} value={changes} />}
         {media.note !== '' && <CreditField label={t('credits.note')} value={media.note} />}
       </Card>

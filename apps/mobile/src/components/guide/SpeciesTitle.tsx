@@ -2,6 +2,7 @@ import type { SpeciesFacts } from '@kievit/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { RarityBadge } from '@/components/species/RarityBadge';
+import { SpeciesName } from '@/components/species/SpeciesName';
 import { Column, Row, Tag, Text } from '@/components/ui';
 import { useLifeList } from '@/hooks/useLists';
 import { useSpeciesNames } from './useSpeciesNames';
@@ -12,9 +13,14 @@ export function SpeciesTitle({ species }: { species: SpeciesFacts }) {
   const isSeen = useLifeList()?.has(species.id);
   return (
     <Column gap={3}>
-      <Text type="birdLarge" role="heading" centered maxFontSizeMultiplier={1.3} style={styles.name}>
-        {name}
-      </Text>
+      <SpeciesName
+        name={name}
+        type="birdLarge"
+        role="heading"
+        centered
+        maxFontSizeMultiplier={1.3}
+        style={styles.name}
+      />
       <Text color="quiet" centered>
         {secondaryName}
       </Text>

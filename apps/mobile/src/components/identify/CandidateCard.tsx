@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RarityBadge } from '@/components/species/RarityBadge';
+import { SpeciesName } from '@/components/species/SpeciesName';
 import { SpeciesPicture } from '@/components/species/SpeciesPicture';
 import { Column, Icon, IconButton, Row, Text, Touchable } from '@/components/ui';
 import { useSpecies } from '@/hooks/useCatalogue';
@@ -40,9 +41,7 @@ export function CandidateCard({ candidate, isBest, isSelected, onSelect }: Candi
         <SpeciesPicture species={species} size={64} prefer="photo" />
         <Column grow gap={2}>
           <Row gap={6}>
-            <Text type="bird" style={styles.name}>
-              {name}
-            </Text>
+            <SpeciesName name={name} style={styles.name} />
             {isBest && <Icon name="crown" size={18} color="amberText" fill="amber" />}
           </Row>
           <Text type="scientific" color="quiet" numberOfLines={1}>

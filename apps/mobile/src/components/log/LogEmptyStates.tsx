@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { SpeciesFan } from '@/components/species/SpeciesFan';
 import { Button, EmptyState } from '@/components/ui';
 import { openSightingForm } from '@/lib/open-sighting-form';
+
+const GARDEN_BIRD_IDS = ['parus-major', 'erithacus-rubecula', 'passer-domesticus'] as const;
 
 /** Pass `year` when only that year is empty. */
 export function NoSightings({ year }: { year?: number }) {
@@ -10,7 +13,7 @@ export function NoSightings({ year }: { year?: number }) {
       ? { title: t('empty.title'), text: t('empty.text') }
       : { title: t('emptyYear.title', { year }), text: t('emptyYear.text') };
   return (
-    <EmptyState bird="herons" {...texts}>
+    <EmptyState picture={<SpeciesFan speciesIds={GARDEN_BIRD_IDS} />} {...texts}>
       <Button icon="plus" label={t('empty.action')} onPress={() => openSightingForm()} />
     </EmptyState>
   );

@@ -3,14 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Column, Row, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useLists } from '@/hooks/useLists';
 import { useMe } from '@/hooks/useMe';
 import { space } from '@/theme';
 import { AddSightingButton } from './AddSightingButton';
+import { LatestLifer } from './LatestLifer';
 
 /** Without the status bar. A small phone gets less, to leave room for the first sightings. */
 export const useHeroHeight = () => Math.min(230, useWindowDimensions().height * 0.28);
 
+/** On a shorter life list the latest lifer is among the first cards anyway. */
+const MIN_SPECIES_FOR_LATEST_LIFER = 20;
 const DAY_PARTS = ['night', 'morning', 'afternoon', 'evening'] as const;
 const getDayPart = () => DAY_PARTS[Math.floor(toAmsterdam(Date.now()).hour / 6)] ?? 'morning';
 
@@ -20,6 +24,8 @@ export function LogHero({ hasAddButton }: { hasAddButton: boolean }) {
   const minHeight = useHeroHeight();
   const { displayName } = useMe();
   const { lists } = useLists();
+  const isShortScreen = useIsShortScreen();
+  const latestLifer = lists && lists.life.length >= MIN_SPECIES_FOR_LATEST_LIFER ? lists.life[0] : undefined;
   return (
     <Column justify="space-between" gap={8} style={[styles.hero, { minHeight }]}>
       <Column accessible role="heading">
@@ -30,6 +36,7 @@ export function LogHero({ hasAddButton }: { hasAddButton: boolean }) {
           {displayName}
         </Text>
       </Column>
+      {latestLifer && !isShortScreen && <LatestLifer entry={latestLifer} />}
       <Row align="flex-end">
         <Column grow accessible>
           <Text type="total" color="azureText">

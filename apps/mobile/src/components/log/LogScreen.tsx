@@ -1,10 +1,12 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Column, SearchField, Segments } from '@/components/ui';
+import { Column, Segments } from '@/components/ui';
+import { DeferredSearchField } from '@/components/ui/DeferredSearchField';
+import { useLists } from '@/hooks/useLists';
 import { space } from '@/theme';
 import { AddSightingButton } from './AddSightingButton';
 import { FailedEntriesBanner } from './FailedEntriesBanner';
@@ -23,10 +25,11 @@ export function LogScreen() {
   const scrollOffset = useSharedValue(0);
   const [segment, setSegment] = useState<Segment>('sightings');
   const [isPastHero, setIsPastHero] = useState(false);
-  const [inputText, setInputText] = useState('');
-  const searchText = useDeferredValue(inputText.trim());
+  const [searchText, setSearchText] = useState('');
   // A search hides the hero, so that its results fit above the keyboard.
-  const hasHero = inputText === '';
+  const hasHero = searchText === '';
+  const isLogEmpty = useLists().lists?.life.length === 0;
+  const hasSearch = !isLogEmpty || searchText !== '';
 
   function updateScrollOffset(offset: number): void {
     scrollOffset.set(offset);
@@ -46,12 +49,14 @@ export function LogScreen() {
         value={segment}
         onChange={selectSegment}
       />
-      <SearchField
-        label={segment === 'sightings' ? t('search') : t('searchList')}
-        outline="sky"
-        value={inputText}
-        onChangeText={setInputText}
-      />
+      {hasSearch && (
+        <DeferredSearchField
+          label={segment === 'sightings' ? t('search') : t('searchList')}
+          outline="sky"
+          defaultValue={searchText}
+          onSearch={setSearchText}
+        />
+      )}
       <FailedEntriesBanner />
     </Column>
   );

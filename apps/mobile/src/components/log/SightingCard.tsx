@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { clamp } from 'react-native-reanimated';
 import { SightingPicture } from '@/components/photos/SightingPicture';
+import { SpeciesName } from '@/components/species/SpeciesName';
 import { Column, Row, Tag, Text, Touchable } from '@/components/ui';
 import { useSpecies } from '@/hooks/useCatalogue';
 import { useFormat } from '@/hooks/useFormat';
@@ -56,15 +57,7 @@ export const SightingCard = memo(function SightingCard({ sighting }: { sighting:
           </Row>
         </View>
         <Column gap={1} style={styles.caption}>
-          {/* A long Dutch compound shrinks instead of breaking inside the word. */}
-          <Text
-            type="bird"
-            numberOfLines={name.includes(' ') ? 2 : 1}
-            adjustsFontSizeToFit
-            minimumFontScale={0.7}
-          >
-            {name}
-          </Text>
+          <SpeciesName name={name} numberOfLines={3} />
           {placeName !== null && (
             <Text type="caption" color="quiet" numberOfLines={1}>
               {placeName}
@@ -94,6 +87,6 @@ const styles = StyleSheet.create({
   pictureFrame: { overflow: 'hidden', borderRadius: 5, borderTopLeftRadius: 15, borderTopRightRadius: 15 },
   picture: { position: 'absolute', width: '100%', height: '100%', borderRadius: 0 },
   tags: { position: 'absolute', top: 6, right: 6 },
-  caption: { paddingHorizontal: 7, paddingTop: 8, paddingBottom: 4 },
+  caption: { paddingHorizontal: 5, paddingTop: 8, paddingBottom: 4 },
   status: { minHeight: 22 },
 });

@@ -21,7 +21,7 @@ export const MAX_OPEN_CALLOUTS = 5;
 /** The centre of a cluster's count badge: `x` to the right of the pin's tip and `y` above it. */
 export const BADGE_OFFSET: Point = { x: 23, y: 57 };
 
-const CALLOUT_WIDTH = { min: 96, max: 181, padding: 34 };
+const CALLOUT_WIDTH = { min: 96, max: 236, padding: 34 };
 const CALLOUT_HEIGHT = { titleOnly: 36, detailLine: 15 };
 const CALLOUT_SHADOW_MARGIN = 6;
 const CHARACTER_WIDTH = { title: 7.9, detail: 5.6 };

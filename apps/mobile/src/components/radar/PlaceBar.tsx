@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon, IconButton, Row, Text, Touchable } from '@/components/ui';
@@ -10,7 +11,8 @@ interface PlaceBarProps {
   onClear: () => void;
 }
 
-export function PlaceBar({ place, onSearch, onClear }: PlaceBarProps) {
+/** `children` are controls at the end of the bar. */
+export function PlaceBar({ place, onSearch, onClear, children }: PropsWithChildren<PlaceBarProps>) {
   const { t } = useTranslation(['radar', 'map']);
   return (
     <Row gap={0} style={styles.bar}>
@@ -30,6 +32,7 @@ export function PlaceBar({ place, onSearch, onClear }: PlaceBarProps) {
         </Text>
       </Touchable>
       {place && <IconButton icon="close" look="bare" size={36} label={t('place.clear')} onPress={onClear} />}
+      {children}
     </Row>
   );
 }

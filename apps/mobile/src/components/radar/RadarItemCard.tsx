@@ -13,6 +13,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDescribeSighting } from '@/components/map/useDescribeSighting';
 import { SightingPicture } from '@/components/photos/SightingPicture';
 import { RarityBadge } from '@/components/species/RarityBadge';
+import { SpeciesName } from '@/components/species/SpeciesName';
 import { Button, Column, Icon, Row, Tag, Text, Touchable } from '@/components/ui';
 import { useSpecies } from '@/hooks/useCatalogue';
 import { useFormat } from '@/hooks/useFormat';
@@ -36,6 +37,8 @@ const BEARING_DEGREES: Record<CompassPoint, number> = {
   w: 270,
   nw: 315,
 };
+const PICTURE_SIZE = 89;
+
 /** Within GPS error a direction has no meaning. */
 const SAME_SPOT_KM = 0.025;
 
@@ -72,7 +75,7 @@ export const RadarItemCard = memo(function RadarItemCard({ item, referencePositi
     <View style={styles.card}>
       <Touchable label={label} onPress={() => router.push(appPaths.radarItem(item))} style={styles.summary}>
         <Column grow gap={6}>
-          <Text type="bird">{title}</Text>
+          <SpeciesName name={title} />
           <Row wrap gap={4}>
             <RarityBadge species={{ rarity: item.rarity, status: species.status }} />
             {isWished && <Tag icon="star" label={t('species:wishBird')} fill="cream" color="amberText" />}
@@ -89,7 +92,7 @@ export const RadarItemCard = memo(function RadarItemCard({ item, referencePositi
             </Text>
           </Column>
         </Column>
-        <SightingPicture sighting={item} size={89} />
+        <SightingPicture sighting={item} size={PICTURE_SIZE} style={styles.picture} />
       </Touchable>
       <Row wrap gap={0} style={styles.footer}>
         <Row wrap style={styles.facts}>
@@ -115,7 +118,15 @@ export const RadarItemCard = memo(function RadarItemCard({ item, referencePositi
 
 const styles = StyleSheet.create({
   card: { borderRadius: radius.card, backgroundColor: colors.card },
-  summary: { flexDirection: 'row', gap: 10, paddingHorizontal: space.card, paddingTop: space.card },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: 10,
+    paddingHorizontal: space.card,
+    paddingTop: space.card,
+  },
+  // Shrinks on a narrow screen, to leave room for a long Dutch name.
+  picture: { width: '26%', maxWidth: PICTURE_SIZE, height: 'auto', aspectRatio: 1 },
   footer: { paddingLeft: space.card, paddingRight: space.gap },
   facts: { flexShrink: 1 },
   action: { marginLeft: 'auto' },

@@ -13,6 +13,7 @@ import { ConnectionBanner, EmptyBanner, LocationBanner } from './RadarBanners';
 import { RadarFilters } from './RadarFilters';
 import { RadarMap } from './RadarMap';
 import { RadarSheet } from './RadarSheet';
+import { RadiusButton } from './RadiusButton';
 import { getRangeBounds, useRadarBounds } from './useRadarBounds';
 import { useRadarData } from './useRadarData';
 import { useRadarSettings } from './useRadarSettings';
@@ -84,15 +85,13 @@ export function RadarScreen() {
             setToolbar({ height: layout.height, hasPermissionBanner: !settings.canShowNearby });
         }}
       >
-        <PlaceBar
-          place={settings.place}
-          onSearch={openPlaceSheet}
-          onClear={() => settings.selectPlace(null)}
-        />
+        <PlaceBar place={settings.place} onSearch={openPlaceSheet} onClear={() => settings.selectPlace(null)}>
+          {settings.mode === 'nearby' && <RadiusButton settings={settings} />}
+        </PlaceBar>
         <RadarFilters settings={settings} />
         <LocationBanner settings={settings} onChoosePlace={openPlaceSheet} />
         <ConnectionBanner data={data} />
-        {!isListOpen && <EmptyBanner settings={settings} data={data} />}
+        {!isListOpen && settings.canShowNearby && <EmptyBanner settings={settings} data={data} />}
       </View>
       <RadarSheet
         settings={settings}

@@ -21,7 +21,7 @@ const TAP_SLOP = 8;
 export function RadarSheetHeader({ settings, data, isOpen, onToggle, onLayout }: RadarSheetHeaderProps) {
   const { t } = useTranslation(['radar', 'common', 'log']);
   const format = useFormat();
-  const { mode, radiusKm, place, locationStatus } = settings;
+  const { mode, radiusKm, locationStatus } = settings;
   const { query, result, isFallback, isAwaitingCenter } = data;
   const isLoading = query.isLoading || (isAwaitingCenter && locationStatus === 'pending');
   // Unlike a Pressable, a tap gesture fails as soon as the touch turns into a drag of the sheet.
@@ -38,7 +38,7 @@ export function RadarSheetHeader({ settings, data, isOpen, onToggle, onLayout }:
       return t('list.truncated', { itemCount: result.items.length, total: result.total });
     }
     if (result && isFallback && !isLoading) return format.age(result.fetchedAt);
-    return place && mode === 'nearby' ? t('list.periodAround', { name: place.name }) : t('list.period');
+    return t('list.period');
   }
 
   return (

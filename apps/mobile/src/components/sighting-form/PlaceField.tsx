@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { LocationPickerSheet } from '@/components/map/LocationPickerSheet';
-import { Banner, fieldOutline, Icon, Labelled, Text, Touchable } from '@/components/ui';
+import { Banner, ErrorLine, fieldOutline, Icon, Labelled, Text, Touchable } from '@/components/ui';
 import { formatCoordinates } from '@/lib/format-coordinates';
 import type { NamedLocation } from '@/lib/sighting-draft';
 import { space } from '@/theme';
@@ -23,7 +23,7 @@ export function PlaceField({ location, hasError, status, onChange }: PlaceFieldP
   const error = hasError ? t('errors.place') : undefined;
 
   return (
-    <Labelled label={t('place.label')} error={error}>
+    <Labelled label={t('place.label')}>
       <Touchable
         label={name === null ? t('place.choose') : t('place.adjustFrom', { name })}
         onPress={() => setIsPickerOpen(true)}
@@ -44,6 +44,7 @@ export function PlaceField({ location, hasError, status, onChange }: PlaceFieldP
           </Text>
         )}
       </Touchable>
+      <ErrorLine>{error}</ErrorLine>
       {status}
       {location && !isInNetherlands(location) && <Banner icon="warning" text={t('place.abroad')} />}
       <LocationPickerSheet

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { SpeciesName } from '@/components/species/SpeciesName';
 import { SpeciesPicture } from '@/components/species/SpeciesPicture';
 import { Column, fieldOutline, Labelled, Text, Touchable } from '@/components/ui';
 import { useSpecies } from '@/hooks/useCatalogue';
@@ -19,7 +20,7 @@ export function SpeciesField({ speciesId, onPress }: { speciesId: string; onPres
       >
         <SpeciesPicture species={species} size={48} />
         <Column grow>
-          <Text type="bird">{name}</Text>
+          <SpeciesName name={name} />
           <Text type="scientific" color="quiet" numberOfLines={1}>
             {species.sciName}
           </Text>

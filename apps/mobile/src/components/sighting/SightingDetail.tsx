@@ -2,7 +2,7 @@ import { appPaths } from '@kievit/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SyncBadge } from '@/components/log/SyncBadge';
 import { SightingReactions } from '@/components/reactions/SightingReactions';
 import { ReportSheet } from '@/components/safety/ReportSheet';
@@ -25,6 +25,7 @@ import { useMe } from '@/hooks/useMe';
 import type { LocalSighting } from '@/lib/logbook';
 import { openEditForm, openSightingForm } from '@/lib/open-sighting-form';
 import { space } from '@/theme';
+import { HeroScrollView } from './HeroScrollView';
 import { SightingFacts } from './SightingFacts';
 import { SightingHero } from './SightingHero';
 import { SyncNotice } from './SyncNotice';
@@ -74,8 +75,7 @@ export function SightingDetail({ sighting, query, showComments, onDelete }: Sigh
         )
       }
     >
-      {/* Taps in the comment sheet, which is a descendant, must not just dismiss the keyboard. */}
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <HeroScrollView title={name}>
         <SightingHero sighting={sighting} speciesName={name} isOwn={isOwn} />
         <Column gap={space.grid} style={styles.cards}>
           <TitleCard title={name} actions={actions}>
@@ -118,7 +118,7 @@ export function SightingDetail({ sighting, query, showComments, onDelete }: Sigh
             <Button look="link" icon="flag" label={t('detail.report')} onPress={() => setIsReporting(true)} />
           )}
         </Column>
-      </ScrollView>
+      </HeroScrollView>
       <ReportSheet
         subject={isReporting ? { kind: 'sighting', id } : null}
         onClose={() => setIsReporting(false)}

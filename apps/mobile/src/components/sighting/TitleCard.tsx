@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { Row, Text } from '@/components/ui';
+import { SpeciesName } from '@/components/species/SpeciesName';
+import { Row } from '@/components/ui';
 import { colors, radius, space } from '@/theme';
 
 /** How far the two tabs reach over the picture above the card. */
@@ -22,9 +23,7 @@ export function TitleCard({ title, actions, children }: PropsWithChildren<TitleC
       <View style={styles.background} />
       <Row gap={0} align="stretch" style={styles.tabs}>
         <View style={styles.titleTab}>
-          <Text type="birdLarge" role="heading">
-            {title}
-          </Text>
+          <SpeciesName name={title} type="birdLarge" role="heading" />
         </View>
         <Row gap={0} align="flex-start" style={styles.rightTab}>
           <View aria-hidden>

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Column, Emblem, IconTile, Row, Text } from '@/components/ui';
+import { Button, Column, IconTile, Row, Text } from '@/components/ui';
 import { askLocationPermission } from '@/services/location';
 import { noteLocationExplained } from '@/services/session';
+import { RadarArtwork } from './WelcomeArtwork';
 import { WelcomeFrame } from './WelcomeFrame';
 
 const REASONS = [
@@ -14,7 +15,7 @@ export function LocationScreen() {
   const { t } = useTranslation('signIn');
   return (
     <WelcomeFrame
-      emblem={<Emblem icon="pin" />}
+      artwork={<RadarArtwork />}
       title={t('location.title')}
       buttons={
         <>

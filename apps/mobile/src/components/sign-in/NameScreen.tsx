@@ -3,10 +3,11 @@ import { displayNameSchema, LIMITS } from '@kievit/domain';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Button, Emblem, Field, Text } from '@/components/ui';
+import { Button, Field, Text } from '@/components/ui';
 import { useUpdateMe } from '@/hooks/useMe';
 import { errorText } from '@/lib/error-text';
 import { signOut } from '@/services/session';
+import { FlockArtwork } from './WelcomeArtwork';
 import { WelcomeFrame } from './WelcomeFrame';
 
 const resolver = zodResolver(z.object({ displayName: displayNameSchema }));
@@ -24,7 +25,7 @@ export function NameScreen() {
 
   return (
     <WelcomeFrame
-      emblem={<Emblem bird="tits" />}
+      artwork={<FlockArtwork />}
       title={t('name.title')}
       buttons={
         <>

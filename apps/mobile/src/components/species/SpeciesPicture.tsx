@@ -38,7 +38,8 @@ export const SpeciesPicture = memo(function SpeciesPicture({
 }: SpeciesPictureProps) {
   const { failedUrls, addFailedUrl } = useFailedUrls();
   const photo = prefer === 'photo' ? species.photoUrls[0] : undefined;
-  const path = photo ?? listPlateUrls(species)[0];
+  // A plate is not legible at the size of a pin, so the drawing replaces a missing photo.
+  const path = prefer === 'photo' ? photo : listPlateUrls(species)[0];
   const frame = StyleSheet.flatten<ViewStyle>([styles.frame, { width: size, height: size }, style]);
 
   if (!path || failedUrls.includes(path)) {
