@@ -38,3 +38,24 @@ export async function expectAccessible(page: Page): Promise<void> {
   );
   expect(tooSmall).toEqual([]);
 }
+
+/** Fails on text or a control that crosses a side of the viewport, except in a map or a horizontal scroll view. */
+export async function expectNoHorizontalOverflow(page: Page): Promise<void> {
+  const candidates = page.locator('[dir=auto], [role], input, textarea').filter({ visible: true });
+  const listOverflowingElements = () =>
+    candidates.evaluateAll((elements: HTMLElement[]) => {
+      function isInPannableView({ parentElement: parent }: HTMLElement): boolean {
+        if (!parent) return false;
+        const isPannable =
+          parent.matches('.leaflet-container') || getComputedStyle(parent).overflowX === 'auto';
+        return isPannable || isInPannableView(parent);
+      }
+      return elements
+        .filter((element) => {
+          const { left, right } = element.getBoundingClientRect();
+          return (left < -1 || right > window.innerWidth + 1) && !isInPannableView(element);
+        })
+        .map((element) => element.ariaLabel ?? element.textContent);
+    });
+  await expect.poll(listOverflowingElements).toEqual([]);
+}
