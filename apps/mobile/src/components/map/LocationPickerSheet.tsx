@@ -7,10 +7,11 @@ import {
   type LatLng,
 } from '@kievit/domain';
 import { searchPlaces } from '@kievit/domain/catalogue';
-import { useDeferredValue, useMemo, useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Column, Icon, SearchField, Sheet, Text } from '@/components/ui';
+import { useDelayedValue } from '@/hooks/useDelayedValue';
 import { useWatchPosition } from '@/hooks/useWatchPosition';
 import { getBoundsCenter } from '@/lib/map-geometry';
 import { nameLocation, type NamedLocation } from '@/lib/sighting-draft';
@@ -72,7 +73,7 @@ function LocationPicker({ initialPosition, onPick }: LocationPickerProps) {
   const [location, setLocation] = useState(() => startPosition && nameLocation(startPosition));
   const [isZoomedOut, setIsZoomedOut] = useState(false);
   const [searchText, setSearchText] = useState('');
-  const query = useDeferredValue(searchText.trim());
+  const query = useDelayedValue(searchText.trim());
   const places = useMemo(() => (query ? searchPlaces(query) : null), [query]);
   useWatchPosition();
 

@@ -1,10 +1,11 @@
 import { PLACES, searchPlaces } from '@kievit/domain/catalogue';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { requestPosition } from '@/components/map/LocateButton';
 import { PlaceList } from '@/components/map/PlaceList';
 import { ListRow, SearchField, Sheet, Text } from '@/components/ui';
+import { useDelayedValue } from '@/hooks/useDelayedValue';
 import { useMe } from '@/hooks/useMe';
 import { useSheetAutoFocus } from '@/hooks/useSheetAutoFocus';
 import { getHome } from '@/lib/user';
@@ -63,7 +64,7 @@ function PlaceSearch({ onSelect }: PlaceSearchProps) {
   const { t } = useTranslation('map');
   const inputRef = useSheetAutoFocus();
   const [searchText, setSearchText] = useState('');
-  const query = useDeferredValue(searchText.trim());
+  const query = useDelayedValue(searchText.trim());
   const places = useMemo(() => (query ? searchPlaces(query) : SUGGESTED_PLACES), [query]);
   return (
     <>

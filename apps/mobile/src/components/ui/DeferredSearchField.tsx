@@ -1,11 +1,13 @@
-import { startTransition, useState, type ComponentProps } from 'react';
+import { useState, type ComponentProps } from 'react';
+import { useDebouncedCallback } from 'use-debounce';
+import { RENDER_DELAY_MS } from '@/hooks/useDelayedValue';
 import { SearchField } from './Field';
 
 interface DeferredSearchFieldProps extends Omit<
   ComponentProps<typeof SearchField>,
   'value' | 'onChangeText'
 > {
-  /** Receives the trimmed text inside a transition, so that the next keystroke interrupts the render. */
+  /** Receives the trimmed text a frame after the keystroke. See `useDelayedValue`. */
   onSearch: (searchText: string) => void;
 }
 
@@ -16,10 +18,11 @@ export function DeferredSearchField({
   ...fieldProps
 }: DeferredSearchFieldProps) {
   const [inputText, setInputText] = useState(defaultValue);
+  const scheduleSearch = useDebouncedCallback(onSearch, RENDER_DELAY_MS);
 
   function handleChangeText(text: string): void {
     setInputText(text);
-    startTransition(() => onSearch(text.trim()));
+    scheduleSearch(text.trim());
   }
 
   return <SearchField {...fieldProps} value={inputText} onChangeText={handleChangeText} />;
