@@ -1,6 +1,7 @@
 import {
   amsterdamYear,
   foldName,
+  startOfAmsterdamYear,
   type ListEntry,
   type Lists,
   type Page,
@@ -15,11 +16,14 @@ type DatedSighting = Pick<Sighting, 'id' | 'speciesId' | 'observedAt'>;
 /** The new state of each changed sighting by id; null for a deleted one. */
 export type ChangesById<Item> = ReadonlyMap<string, Item | null>;
 
+function compareDescending(a: string, b: string): number {
+  if (a === b) return 0;
+  return a > b ? -1 : 1;
+}
+
 /** The server's order. `observedAt` is always in UTC, so the strings compare chronologically. */
 function compareNewestFirst(a: DatedSighting, b: DatedSighting): number {
-  if (a.observedAt !== b.observedAt) return a.observedAt > b.observedAt ? -1 : 1;
-  if (a.id === b.id) return 0;
-  return a.id > b.id ? -1 : 1;
+  return compareDescending(a.observedAt, b.observedAt) || compareDescending(a.id, b.id);
 }
 
 const listSavedSightings = <Item>(changes: ChangesById<Item>) =>
@@ -74,9 +78,7 @@ function buildList(candidates: ListEntry[]): ListEntry[] {
     if (!earliest || candidate.firstSeenAt < earliest.firstSeenAt)
       earliestBySpecies.set(candidate.speciesId, candidate);
   }
-  return [...earliestBySpecies.values()].sort(
-    (a, b) => Date.parse(b.firstSeenAt) - Date.parse(a.firstSeenAt),
-  );
+  return [...earliestBySpecies.values()].sort((a, b) => compareDescending(a.firstSeenAt, b.firstSeenAt));
 }
 
 /**
@@ -100,9 +102,14 @@ export function mergeLists(
   const candidates = [...entries, ...replacements.map(toListEntry)]
     .filter(({ sightingId }) => !changes.has(sightingId))
     .concat(listSavedSightings(changes).map(toListEntry));
+  // Comparing with the bounds avoids an Intl call per entry, which is slow on Hermes.
+  const yearStart = startOfAmsterdamYear(lists.year).toISOString();
+  const yearEnd = startOfAmsterdamYear(lists.year + 1).toISOString();
   return {
     year: lists.year,
-    annual: buildList(candidates.filter(({ firstSeenAt }) => amsterdamYear(firstSeenAt) === lists.year)),
+    annual: buildList(
+      candidates.filter(({ firstSeenAt }) => firstSeenAt >= yearStart && firstSeenAt < yearEnd),
+    ),
     life: buildList(candidates),
   };
 }

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import { AlertsRunner } from '@/components/alerts/AlertsRunner';
+import { LifeListProvider } from '@/components/log/LifeListProvider';
 import { OutboxRunner } from '@/components/log/OutboxRunner';
 import { PendingInvite } from '@/components/people/PendingInvite';
 import { CatalogueProvider } from '@/hooks/useCatalogue';
@@ -11,7 +12,9 @@ export default function SignedInLayout() {
   useKeepMeFresh();
   return (
     <CatalogueProvider>
-      <Stack screenOptions={{ headerShown: false }} />
+      <LifeListProvider>
+        <Stack screenOptions={{ headerShown: false }} />
+      </LifeListProvider>
       <OutboxRunner />
       <AlertsRunner />
       <PendingInvite />

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { useFormat } from '@/hooks/useFormat';
-import { useLifeList, useLists } from '@/hooks/useLists';
+import { useLifeList, useListsQuery } from '@/hooks/useLists';
 import { useWishedIds, wishesQuery } from '@/hooks/useWishes';
 import {
   filterSpecies,
@@ -19,7 +19,7 @@ export function useGuideResults(searchText: string, filters: SpeciesFilters, sor
   const wishedIds = useWishedIds();
   const wishes = useQuery(wishesQuery);
   const lifeList = useLifeList();
-  const lists = useLists().query;
+  const lists = useListsQuery();
   const month = getCurrentMonth();
 
   const matches = useMemo(

@@ -3,7 +3,6 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useNearbySpecies } from '@/components/sighting-form/useNearbySpecies';
 import { useVisibilityPreference } from '@/components/sighting-form/useVisibilityPreference';
-import { useLists } from '@/hooks/useLists';
 import { i18n } from '@/locales';
 import { logQuery } from '@/services/logbook-cache';
 import { useOutbox } from '@/services/outbox';
@@ -15,7 +14,6 @@ export function OutboxRunner() {
 
   // Loaded up front, so that the Log tab and the form open at once, and offline even on their first use.
   useInfiniteQuery(logQuery);
-  useLists();
   useNearbySpecies();
   useVisibilityPreference();
 
