@@ -1,16 +1,13 @@
-import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { LatLng } from '@kievit/domain';
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 import pg from 'pg';
-import sirv from 'sirv';
 import { createScratchDatabase } from '../../dev/server/src/databases.ts';
 import { UTRECHT, type Account, type ApiClient } from '../support/api-client.ts';
-import { CHECKOUT, spawnDevServer } from '../support/server-process.ts';
+import { buildContextOptions, servePreview } from '../support/preview.ts';
+import { spawnDevServer } from '../support/server-process.ts';
 
 export { expect };
 export * from '../support/api-client.ts';
@@ -41,11 +38,9 @@ interface TestFixtures {
 export const test = base.extend<TestFixtures, WorkerFixtures>({
   appUrl: [
     async ({}, provide) => {
-      if (process.env.APP_URL) return provide(process.env.APP_URL);
-      const files = createServer(sirv(join(CHECKOUT, 'dev/browser/dist'), { single: true, etag: true }));
-      await once(files.listen(0, '127.0.0.1'), 'listening');
-      await provide(`http://localhost:${(files.address() as AddressInfo).port}`);
-      files.close();
+      const preview = await servePreview();
+      await provide(preview.url);
+      preview.close();
     },
     { scope: 'worker' },
   ],
@@ -79,20 +74,9 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     const phones: BrowserContext[] = [];
     const crashes: string[] = [];
     await provide(async (account, { path = '/', position = UTRECHT, permissions = [] } = {}) => {
-      const stored = {
-        'kievit-dev/api-url': api.url,
-        ...(account && {
-          'kievit-dev/token': account.token ?? '',
-          'kievit/device/user': JSON.stringify(await account.get('/me')),
-          'kievit/device/location-explained': 'true',
-        }),
-      };
-      const localStorage = Object.entries(stored).map(([name, value]) => ({ name, value }));
-      const phone = await browser.newContext({
-        baseURL: appUrl,
-        storageState: { cookies: [], origins: [{ origin: appUrl, localStorage }] },
-        geolocation: position ? { latitude: position.lat, longitude: position.lng, accuracy: 10 } : undefined,
-      });
+      const phone = await browser.newContext(
+        await buildContextOptions({ appUrl, apiUrl: api.url, account, position }),
+      );
       phones.push(phone);
       // What is not granted is denied.
       await phone.grantPermissions(position ? ['geolocation', ...permissions] : permissions);
