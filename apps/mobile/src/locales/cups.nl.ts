@@ -7,7 +7,7 @@ export const cupsNl: typeof cupsEn = {
   anonymous: 'Anoniem',
   types: {
     mostSpecies: { name: 'Meeste soorten', rule: 'Eén punt voor elke soort.' },
-    rarest: { name: 'Zeldzaamheden', rule: 'Hoe zeldzamer, hoe meer punten: 1 tot 5 per soort.' },
+    rarest: { name: 'Zeldzaamheden', rule: '1 tot 5 punten per soort: hoe zeldzamer, hoe meer.' },
   },
   unit: {
     mostSpecies_one: 'soort',

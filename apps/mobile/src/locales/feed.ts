@@ -44,7 +44,7 @@ export const feed = defineTexts({
     empty: {
       noFriends: {
         title: 'Birding is better together',
-        text: 'Add a few friends, and the birds that they see show up here.',
+        text: 'Follow what your friends see, compare your lists and challenge them to a cup.',
       },
       all: { title: 'All quiet out there', text: 'As soon as a friend shares a sighting, it shows up here.' },
       highlights: {
@@ -110,7 +110,10 @@ export const feed = defineTexts({
       yearTotal_other: 'Jaarsoorten',
     },
     empty: {
-      noFriends: { title: 'Samen zie je meer', text: 'Voeg vrienden toe, dan zie je hier wat zij zien.' },
+      noFriends: {
+        title: 'Samen zie je meer',
+        text: 'Volg wat je vrienden zien, vergelijk jullie lijsten en daag ze uit in een cup.',
+      },
       all: {
         title: 'Het is stil in het veld',
         text: 'Zodra een vriend een waarneming deelt, zie je die hier.',

@@ -6,6 +6,7 @@ import { SightingPicture } from '@/components/photos/SightingPicture';
 import { SpeciesName } from '@/components/species/SpeciesName';
 import { Column, Row, Text } from '@/components/ui';
 import { useSpecies } from '@/hooks/useCatalogue';
+import { useWishedIds } from '@/hooks/useWishes';
 import { radius, space } from '@/theme';
 import { FeedMarks, useFeedMarks } from './FeedMarks';
 import { SightingLink } from './SightingLink';
@@ -24,10 +25,10 @@ function getWideAspectRatio({ photo }: FeedItem): number {
   return clamp(photo.width / photo.height, PHOTO_ASPECT_RATIO.min, PHOTO_ASPECT_RATIO.max);
 }
 
-/** A photo, a rare species or a scarce lifer gets a full-width picture, which makes it stand out in the feed. */
-function isFeatured({ photoId, first }: FeedItem, rarity: number): boolean {
+/** A photo, a wish bird, a rare species or a scarce lifer gets a full-width picture. */
+function isFeatured({ photoId, first }: FeedItem, rarity: number, isWished: boolean): boolean {
   const minRarity = first === 'life' ? RARE_FROM.nearby : RARE_FROM.nationwide;
-  return photoId !== null || rarity >= minRarity;
+  return photoId !== null || isWished || rarity >= minRarity;
 }
 
 export function SightingSummary({ item }: { item: FeedItem }) {
@@ -37,7 +38,8 @@ export function SightingSummary({ item }: { item: FeedItem }) {
   const { width } = useWindowDimensions();
   const isCompact = useIsCompact();
   const hasLongWord = speciesName.split(/[ -]/).some((word) => word.length > LARGE_TYPE_MAX_WORD_LENGTH);
-  const hasWidePicture = isFeatured(item, species.rarity);
+  const isWished = useWishedIds().has(species.id);
+  const hasWidePicture = isFeatured(item, species.rarity, isWished);
   const hasLargeName = hasWidePicture || !(isCompact || hasLongWord);
 
   return (

@@ -1,10 +1,11 @@
 import { foldName, type SpeciesSummary } from '@kievit/domain';
 import type { NameMappings, UnmatchedName } from '@kievit/domain/imports';
 import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, SearchField, Section, Sheet, Text } from '@/components/ui';
+import { useDelayedValue } from '@/hooks/useDelayedValue';
 import { space } from '@/theme';
 import { MappingSheet, useMappingSheet } from './MappingSheet';
 import { UnmatchedNameRow } from './UnmatchedNameRow';
@@ -30,7 +31,7 @@ function NameSearch({
 }) {
   const { t } = useTranslation('imports');
   const [searchText, setSearchText] = useState('');
-  const query = useDeferredValue(foldName(searchText));
+  const query = useDelayedValue(foldName(searchText));
   const matchingNames = useMemo(
     () => names.filter(({ commonName, sourceName }) => foldName(commonName + sourceName).includes(query)),
     [names, query],

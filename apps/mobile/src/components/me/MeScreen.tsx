@@ -22,7 +22,7 @@ export function MeScreen() {
     <View style={[styles.screen, { paddingTop: top }]}>
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.emblem}>
-          <Artwork drawing={EMBLEM} width={132} />
+          <Artwork drawing={EMBLEM} width={120} />
         </View>
         <ProfileHeader />
         <Column gap={space.gap}>
@@ -42,5 +42,5 @@ export function MeScreen() {
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.card },
   content: { gap: space.margin, padding: space.margin, paddingTop: 76, overflow: 'hidden' },
-  emblem: { position: 'absolute', top: 0, right: -22, opacity: 0.7, pointerEvents: 'none' },
+  emblem: { position: 'absolute', top: -4, right: -16, opacity: 0.7, pointerEvents: 'none' },
 });

@@ -13,7 +13,7 @@ import { Avatar } from './Avatar';
 
 const MAX_QR_CODE_SIZE = 200;
 /** Keeps the card above the footer on a short screen. */
-const QR_CODE_HEIGHT_FRACTION = 0.26;
+const QR_CODE_HEIGHT_FRACTION = 0.24;
 const AVATAR_SIZE = 72;
 
 export function InviteScreen() {

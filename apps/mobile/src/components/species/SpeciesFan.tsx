@@ -47,5 +47,6 @@ const styles = StyleSheet.create({
   picture: { borderRadius: radius.dialogButton },
   left: { marginTop: 16, transform: [{ rotate: '-8deg' }] },
   center: { zIndex: 1, marginHorizontal: -14 },
-  right: { marginTop: 16, transform: [{ rotate: '8deg' }] },
+  // Drawings face left. Mirroring keeps this bird's head clear of the center card.
+  right: { marginTop: 16, transform: [{ rotate: '8deg' }, { scaleX: -1 }] },
 });
