@@ -1,17 +1,20 @@
 import { PermissionStatus, useCameraPermissions } from 'expo-image-picker';
 import { useTranslation } from 'react-i18next';
+import { runTaskWithDraftBackup } from '@/services/draft-backup';
 import { pickPhoto, type PhotoOrigin, type PickedPhoto } from '@/services/pick-photo';
 import { showToast } from '@/stores/overlays';
+import { useMe } from './useMe';
 
-export function usePhotoPicker(onPicked: (photo: PickedPhoto) => void) {
+export function usePhotoPicker(onPicked: (photo: PickedPhoto, origin: PhotoOrigin) => void) {
   const { t } = useTranslation();
+  const accountId = useMe().id;
   const [camera, requestCamera] = useCameraPermissions();
 
-  async function pick(origin: PhotoOrigin): Promise<void> {
+  async function openPicker(origin: PhotoOrigin): Promise<void> {
     if (origin === 'camera' && !(await requestCamera()).granted) return;
     try {
-      const photo = await pickPhoto(origin);
-      if (photo) onPicked(photo);
+      const photo = await runTaskWithDraftBackup(accountId, () => pickPhoto(origin));
+      if (photo) onPicked(photo, origin);
     } catch {
       showToast({ text: t('errors.photo_unreadable'), tone: 'error' });
     }
@@ -19,5 +22,5 @@ export function usePhotoPicker(onPicked: (photo: PickedPhoto) => void) {
 
   // Android also reports `denied` after a one-time grant has expired, when it would prompt again.
   const isCameraDenied = camera?.status === PermissionStatus.DENIED && !camera.canAskAgain;
-  return { pick, isCameraDenied };
+  return { openPicker, isCameraDenied };
 }

@@ -1,8 +1,8 @@
 import { appPaths } from '@kievit/domain';
-import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import type { PickedPhoto } from '@/services/pick-photo';
 import { hideCurrentToast } from '@/stores/overlays';
+import { createRoutePayload } from './route-payload';
 
 export interface FormPrefill {
   speciesId?: string;
@@ -14,15 +14,11 @@ type PrefillListener = (prefill: FormPrefill) => void;
 /** The forms that have opened Identify and wait for its result, topmost last. */
 let prefillListeners: PrefillListener[] = [];
 
-/** The route carries only a key, because a deep link must not be able to name a local file. */
-let prefillPhoto: { key: string; photo: PickedPhoto } | undefined;
-
-export const getPrefillPhoto = (key: string | undefined) =>
-  prefillPhoto && prefillPhoto.key === key ? prefillPhoto.photo : null;
+export const prefillPhotoPayload = createRoutePayload<PickedPhoto>();
 
 function prepareFormRoute({ speciesId, photo }: FormPrefill) {
-  prefillPhoto = photo && { key: randomUUID(), photo };
-  return { pathname: '/sighting/new', params: { speciesId, photoKey: prefillPhoto?.key } };
+  const photoKey = photo && prefillPhotoPayload.storeValue(photo);
+  return { pathname: '/sighting/new', params: { speciesId, photoKey } };
 }
 
 /** Opens the form for a new sighting. */

@@ -1,7 +1,13 @@
 import { LIMITS } from '@kievit/domain';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { launchCameraAsync, launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
+import { ImageManipulator } from 'expo-image-manipulator';
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  type ImagePickerAsset,
+} from 'expo-image-picker';
 import { readPhotoMetadata, type PhotoMetadata } from '@/lib/photo-metadata';
+import { saveJpeg } from './save-jpeg';
 
 export type PhotoOrigin = 'camera' | 'gallery';
 
@@ -16,21 +22,23 @@ export interface PickedPhoto extends PhotoMetadata {
 async function convertForUpload({ uri, width, height, fileSize = Infinity, mimeType }: ImagePickerAsset) {
   const isSmall = fileSize <= LIMITS.photoDownscaleBytes && width * height <= LIMITS.photoPixels;
   if (isSmall && mimeType === 'image/jpeg') return { uri, width, height };
-  const context = ImageManipulator.manipulate(uri);
-  if (Math.max(width, height) > LIMITS.photoEdge) {
-    context.resize(width >= height ? { width: LIMITS.photoEdge } : { height: LIMITS.photoEdge });
-  }
-  const image = await context.renderAsync();
-  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
-  // Both hold a native bitmap, which would otherwise stay allocated until the next garbage collection.
-  context.release();
-  image.release();
-  return { uri: saved.uri, width: saved.width, height: saved.height };
+  return saveJpeg(ImageManipulator.manipulate(uri), { width, height }, LIMITS.photoEdge);
+}
+
+async function convertAsset(asset: ImagePickerAsset | undefined): Promise<PickedPhoto | null> {
+  return asset ? { ...(await convertForUpload(asset)), ...readPhotoMetadata(asset.exif ?? {}) } : null;
 }
 
 /** Resolves with null when the user cancels. */
 export async function pickPhoto(origin: PhotoOrigin): Promise<PickedPhoto | null> {
   const launch = origin === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
-  const asset = (await launch({ mediaTypes: 'images', exif: origin === 'gallery' })).assets?.[0];
-  return asset ? { ...(await convertForUpload(asset)), ...readPhotoMetadata(asset.exif ?? {}) } : null;
+  const { assets } = await launch({ mediaTypes: 'images', exif: origin === 'gallery' });
+  return convertAsset(assets?.[0]);
+}
+
+/** Returns, once, the photo that the picker delivered after Android had destroyed the app's activity. */
+export async function takePendingPhoto(): Promise<PickedPhoto | null> {
+  const result = await getPendingResultAsync();
+  if (result && 'code' in result) throw new Error(`getPendingResultAsync returned error ${result.code}`);
+  return convertAsset(result?.assets?.[0]);
 }

@@ -3,6 +3,7 @@ import { AlertsRunner } from '@/components/alerts/AlertsRunner';
 import { LifeListProvider } from '@/components/log/LifeListProvider';
 import { OutboxRunner } from '@/components/log/OutboxRunner';
 import { PendingInvite } from '@/components/people/PendingInvite';
+import { useDraftRecovery } from '@/components/sighting-form/useDraftRecovery';
 import { CatalogueProvider } from '@/hooks/useCatalogue';
 import { useKeepMeFresh } from '@/hooks/useMe';
 
@@ -10,6 +11,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 export default function SignedInLayout() {
   useKeepMeFresh();
+  useDraftRecovery();
   return (
     <CatalogueProvider>
       <LifeListProvider>

@@ -1,10 +1,11 @@
 import { Stack, useLocalSearchParams, useNavigation } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirmLeaving } from '@/hooks/useConfirmLeaving';
 import type { CropTransform } from '@/lib/crop-geometry';
-import { getInitialPhoto } from '@/lib/open-identify';
+import { identifyPhotoPayload } from '@/lib/open-identify';
 import { continueInSightingForm } from '@/lib/open-sighting-form';
+import { addDraftSource, hasDraftSource } from '@/services/draft-backup';
 import type { PhotoOrigin, PickedPhoto } from '@/services/pick-photo';
 import { ask } from '@/stores/overlays';
 import { CropStep, type Crop } from './CropStep';
@@ -21,11 +22,17 @@ export function IdentifyScreen() {
   const navigation = useNavigation();
   const { photoKey } = useLocalSearchParams<{ photoKey?: string }>();
   const [step, setStep] = useState((): Step => {
-    const photo = getInitialPhoto(photoKey);
+    const photo = identifyPhotoPayload.getValue(photoKey);
     return photo ? { name: 'crop', photo } : { name: 'source' };
   });
   // The system camera does not add its photo to the gallery, so this screen holds the only copy.
   const [hasCameraPhoto, setHasCameraPhoto] = useState(false);
+
+  // Without a form below this screen, a photo that is recovered after a restart opens in a new form.
+  useEffect(() => {
+    if (hasDraftSource()) return;
+    return addDraftSource(() => ({ sightingId: null, values: {} }));
+  }, []);
 
   const confirmDiscard = () =>
     ask({

@@ -23,8 +23,7 @@ interface SourceStepProps {
 export function SourceStep({ onPicked, onChooseByHand }: SourceStepProps) {
   const { t } = useTranslation(['identify', 'photos']);
   const isOnline = useIsOnline();
-  const camera = usePhotoPicker((photo) => onPicked(photo, 'camera'));
-  const gallery = usePhotoPicker((photo) => onPicked(photo, 'gallery'));
+  const { openPicker, isCameraDenied } = usePhotoPicker(onPicked);
   const viewfinderSize = Math.min(MAX_VIEWFINDER_SIZE, useWindowDimensions().height / 4);
 
   return (
@@ -34,14 +33,14 @@ export function SourceStep({ onPicked, onChooseByHand }: SourceStepProps) {
       leave="close"
       footer={
         <Column gap={8}>
-          {!camera.isCameraDenied && (
-            <Button icon="camera" label={t('photos:camera')} onPress={() => camera.pick('camera')} />
+          {!isCameraDenied && (
+            <Button icon="camera" label={t('photos:camera')} onPress={() => openPicker('camera')} />
           )}
           <Button
-            look={camera.isCameraDenied ? 'main' : 'outline'}
+            look={isCameraDenied ? 'main' : 'outline'}
             icon="picture"
             label={t('photos:gallery')}
-            onPress={() => gallery.pick('gallery')}
+            onPress={() => openPicker('gallery')}
           />
         </Column>
       }
@@ -53,7 +52,7 @@ export function SourceStep({ onPicked, onChooseByHand }: SourceStepProps) {
           action={{ label: t('chooseByHand'), onPress: onChooseByHand }}
         />
       )}
-      {camera.isCameraDenied && <Banner icon="camera" text={t('photos:cameraDenied')} />}
+      {isCameraDenied && <Banner icon="camera" text={t('photos:cameraDenied')} />}
       <Column align="center" justify="center" gap={20} style={styles.hero}>
         <Column align="center" justify="center" style={{ width: viewfinderSize, height: viewfinderSize }}>
           <Artwork drawing={drawSpecies('luscinia-svecica', 'thrushes')} width="82%" height="82%" />

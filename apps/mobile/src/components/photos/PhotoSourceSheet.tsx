@@ -23,7 +23,7 @@ export function PhotoSourceSheet({
   children,
 }: PropsWithChildren<PhotoSourceSheetProps>) {
   const { t } = useTranslation('photos');
-  const { pick, isCameraDenied } = usePhotoPicker((photo) => {
+  const { openPicker, isCameraDenied } = usePhotoPicker((photo) => {
     onPicked(photo);
     setTimeout(onClose, PICKER_DISMISSAL_MS);
   });
@@ -32,9 +32,9 @@ export function PhotoSourceSheet({
       {isCameraDenied && <Banner icon="camera" text={t('cameraDenied')} />}
       <RowsCard>
         {!isCameraDenied && (
-          <ListRow icon="camera" iconFill="mist" label={t('camera')} onPress={() => pick('camera')} />
+          <ListRow icon="camera" iconFill="mist" label={t('camera')} onPress={() => openPicker('camera')} />
         )}
-        <ListRow icon="picture" label={t('gallery')} onPress={() => pick('gallery')} />
+        <ListRow icon="picture" label={t('gallery')} onPress={() => openPicker('gallery')} />
         {children}
       </RowsCard>
     </Sheet>

@@ -12,6 +12,7 @@ import { buildChanges, buildEditDraft, getPickedPhoto, type ValidDraft } from '@
 import { useOutbox } from '@/services/outbox';
 import { showToast } from '@/stores/overlays';
 import { SightingForm } from './SightingForm';
+import { useDraftBackup } from './useDraftBackup';
 import { useSightingDraft } from './useSightingDraft';
 
 function EditSightingForm({ sighting }: { sighting: LocalSighting }) {
@@ -21,6 +22,10 @@ function EditSightingForm({ sighting }: { sighting: LocalSighting }) {
   const draftState = useSightingDraft(() => buildEditDraft(sighting));
   const { initialDraft, draft, changedFields } = draftState;
   const markSaved = useConfirmLeaving(changedFields.length > 0);
+  useDraftBackup(() => ({
+    sightingId: sighting.id,
+    values: Object.fromEntries(changedFields.map((name) => [name, draft[name]])),
+  }));
 
   async function saveDraft(validDraft: ValidDraft): Promise<boolean> {
     if (changedFields.length > 0) {

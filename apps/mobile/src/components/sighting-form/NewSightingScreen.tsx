@@ -5,7 +5,7 @@ import { useCatalogue } from '@/hooks/useCatalogue';
 import { useConfirmLeaving } from '@/hooks/useConfirmLeaving';
 import { waitForPreciseFix } from '@/lib/gps-policy';
 import { goBack } from '@/lib/navigation';
-import { getPrefillPhoto } from '@/lib/open-sighting-form';
+import { prefillPhotoPayload } from '@/lib/open-sighting-form';
 import { showStorageError } from '@/lib/outbox-messages';
 import {
   buildNewDraft,
@@ -22,6 +22,7 @@ import {
 import { GpsStatus } from './GpsStatus';
 import { SightingForm } from './SightingForm';
 import { useCreateSighting } from './useCreateSighting';
+import { useDraftBackup } from './useDraftBackup';
 import { useFormFix } from './useFormFix';
 import { useSightingDraft } from './useSightingDraft';
 import { useVisibilityPreference } from './useVisibilityPreference';
@@ -37,7 +38,7 @@ export function NewSightingScreen() {
   const draftState = useSightingDraft(() =>
     buildNewDraft(
       catalogue.all.find(({ id }) => id === params.speciesId)?.id,
-      getPrefillPhoto(params.photoKey),
+      prefillPhotoPayload.getValue(params.photoKey),
     ),
   );
   const { form, initialDraft, draft, updateDraft, changedFields } = draftState;
@@ -50,6 +51,9 @@ export function NewSightingScreen() {
   const gpsLocation = useMemo(() => fix && nameLocation(fix), [fix]);
   const displayedLocation = draft.location ?? gpsLocation;
   const defaultVisibility = getDefaultVisibility(preference, displayedLocation, openedAt);
+
+  // The backup includes the GPS position, because the app may restart somewhere else.
+  useDraftBackup(() => ({ sightingId: null, values: { ...draft, location: displayedLocation } }));
 
   const [quickSaveSpeciesId, setQuickSaveSpeciesId] = useState<string | null>(null);
   const [hasQuickSaveTimedOut, setHasQuickSaveTimedOut] = useState(false);

@@ -68,7 +68,7 @@ export function SightingForm(props: SightingFormProps) {
     setIsChangingSpecies(false);
   }
 
-  function revealErrors(fieldErrors: FieldErrors<SightingDraft> = {}): void {
+  function scrollToErrors(fieldErrors: FieldErrors<SightingDraft> = {}): void {
     setIsSaving(false);
     if (fieldErrors.observedAt) scrollRef.current?.scrollTo({ y: 0 });
     else scrollRef.current?.scrollToEnd();
@@ -76,7 +76,7 @@ export function SightingForm(props: SightingFormProps) {
 
   async function saveValidDraft(validDraft: ValidDraft): Promise<void> {
     try {
-      if (!(await onSave(validDraft))) revealErrors();
+      if (!(await onSave(validDraft))) scrollToErrors();
     } catch {
       setIsSaving(false);
       showStorageError();
@@ -86,7 +86,7 @@ export function SightingForm(props: SightingFormProps) {
   async function handleSavePress(): Promise<void> {
     Keyboard.dismiss();
     setIsSaving(true);
-    await form.handleSubmit(saveValidDraft, revealErrors)();
+    await form.handleSubmit(saveValidDraft, scrollToErrors)();
   }
 
   const photoField = (
@@ -118,12 +118,7 @@ export function SightingForm(props: SightingFormProps) {
           </>
         }
       >
-        <SpeciesPicker
-          header={photoField}
-
-          quickSave={availableQuickSave}
-          onSelect={selectSpecies}
-        />
+        <SpeciesPicker header={photoField} quickSave={availableQuickSave} onSelect={selectSpecies} />
       </Screen>
     );
   }

@@ -1,14 +1,19 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { listChangedFields, sightingDraftSchema, type SightingDraft } from '@/lib/sighting-draft';
+import { recoveredValuesPayload } from './useDraftRecovery';
 
 const resolver = zodResolver(sightingDraftSchema);
 
 /** The form state that the new and the edit screen share. `buildInitialDraft` runs once. */
 export function useSightingDraft(buildInitialDraft: () => SightingDraft) {
   const [initialDraft] = useState(buildInitialDraft);
-  const form = useForm({ resolver, defaultValues: initialDraft, shouldFocusError: false });
+  const { draftKey } = useLocalSearchParams<{ draftKey?: string }>();
+  // Recovered values are not part of `initialDraft`, so they count as unsaved changes.
+  const defaultValues = { ...initialDraft, ...recoveredValuesPayload.getValue(draftKey) };
+  const form = useForm({ resolver, defaultValues, shouldFocusError: false });
   const draft = useWatch({ control: form.control }) as SightingDraft;
 
   function updateDraft(values: Partial<SightingDraft>): void {
