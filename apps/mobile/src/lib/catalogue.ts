@@ -47,6 +47,4 @@ export function indexCatalogue(all: readonly SpeciesSummary[]) {
   };
 }
 
-export type Catalogue = ReturnType<typeof indexCatalogue>;
-
 export const BUNDLED_CATALOGUE = indexCatalogue(BUNDLED_SPECIES.map((facts) => ({ ...facts, ...NO_MEDIA })));

@@ -28,7 +28,7 @@ function isStoredDataChange(event: QueryCacheNotifyEvent): boolean {
  * Saves the cache after a change to stored data, until the returned function is called. The library's own
  * subscription also saves when any query or mutation starts, before the tap that started it is rendered.
  */
-function saveOnChange(persister: Persister): () => void {
+function saveCacheOnChange(persister: Persister): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function saveCache(): void {
@@ -80,7 +80,7 @@ export async function openOfflineCache(accountId: string): Promise<() => Promise
     hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
   }).catch(() => undefined);
   await queryClient.invalidateQueries({ refetchType: 'none' });
-  const stopSaving = saveOnChange(persister);
+  const stopSaving = saveCacheOnChange(persister);
 
   return () => {
     isOpen = false;

@@ -15,7 +15,6 @@ export const colors = {
   amberText: '#855400',
   orange: '#F7A265',
   coral: '#F77965',
-  coralText: '#B02E19',
   heart: '#FF234F',
   heartText: '#C4002B',
   danger: '#B80000',

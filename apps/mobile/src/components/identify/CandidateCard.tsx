@@ -12,7 +12,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { formatConfidence } from '@/lib/format-confidence';
 import { colors, radius } from '@/theme';
 
-/** A scarce or rare candidate gets its badge, as a reason to look twice. */
+/** A scarce or rare candidate shows its rarity badge, because such a match is more likely to be wrong. */
 const MIN_BADGE_RARITY = 3;
 
 interface CandidateCardProps {

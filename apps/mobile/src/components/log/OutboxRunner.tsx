@@ -19,7 +19,7 @@ export function OutboxRunner() {
 
   useEffect(() => {
     outbox.openQueue().catch(() => showToast({ text: i18n.t('log:outbox.unreadable'), tone: 'error' }));
-    // Timers stop in the background, so a sighting that waits for one would stay unsent in a pocket.
+    // Timers stop in the background, so a delayed entry would stay unsent until the app is resumed.
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'background') outbox.flushQueue();
     });

@@ -5,8 +5,6 @@ import { ClusteredMap } from './ClusteredMap';
 import type { MapSighting } from './map-sighting';
 import { useMapCamera } from './useMapCamera';
 
-export type { MapSighting };
-
 interface SightingsMapProps<Item> {
   label: string;
   /** By descending priority: a cluster shows the picture of its first member. */

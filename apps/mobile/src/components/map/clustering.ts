@@ -95,9 +95,9 @@ export function createClusterIndex<Item extends LatLng>(items: readonly Item[]) 
 
     const { bounds } = viewport;
     const memberBounds = getEnclosingBounds(members, 0);
-    const latShare = (memberBounds.north - memberBounds.south) / (bounds.north - bounds.south);
-    const lngShare = (memberBounds.east - memberBounds.west) / (bounds.east - bounds.west);
-    const scaleToFit = EXPANSION_MARGIN_FACTOR * Math.max(latShare, lngShare);
+    const latFraction = (memberBounds.north - memberBounds.south) / (bounds.north - bounds.south);
+    const lngFraction = (memberBounds.east - memberBounds.west) / (bounds.east - bounds.west);
+    const scaleToFit = EXPANSION_MARGIN_FACTOR * Math.max(latFraction, lngFraction);
     const scaleToSplit = 2 ** (viewport.zoom - splitZoom);
     return {
       items: members,

@@ -17,7 +17,7 @@ export const PIN_DIAMETER = 60;
 export const PIN_TAIL_HEIGHT = 7;
 /** The pin with its tail and shadow. */
 export const PIN_SIZE: Size = { width: 72, height: 73 };
-export const MAX_OPEN_CALLOUTS = 5;
+const MAX_OPEN_CALLOUTS = 5;
 /** The centre of a cluster's count badge: `x` to the right of the pin's tip and `y` above it. */
 export const BADGE_OFFSET: Point = { x: 23, y: 57 };
 

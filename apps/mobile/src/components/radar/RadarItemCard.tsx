@@ -40,7 +40,7 @@ const BEARING_DEGREES: Record<CompassPoint, number> = {
 const PICTURE_SIZE = 89;
 
 /** Within GPS error a direction has no meaning. */
-const SAME_SPOT_KM = 0.025;
+const SAME_POSITION_KM = 0.025;
 
 function DistanceLabel({ item, referencePosition }: RadarItemCardProps) {
   const { t } = useTranslation(['radar', 'common']);
@@ -50,14 +50,14 @@ function DistanceLabel({ item, referencePosition }: RadarItemCardProps) {
 
   const km = distanceKm(origin, item);
   const direction = compassPoint(origin, item);
-  const isSameSpot = km < SAME_SPOT_KM && !item.rounded;
+  const isSamePosition = km < SAME_POSITION_KM && !item.rounded;
   const distance = `${item.rounded ? '± ' : ''}${format.distance(km)} ${t(`common:compass.${direction}`)}`;
   return (
     <Row gap={5}>
-      <View style={!isSameSpot && { transform: [{ rotate: `${BEARING_DEGREES[direction]}deg` }] }}>
-        <Icon name={isSameSpot ? 'locate' : 'direction'} size={16} color="azureText" fill="sky" />
+      <View style={!isSamePosition && { transform: [{ rotate: `${BEARING_DEGREES[direction]}deg` }] }}>
+        <Icon name={isSamePosition ? 'locate' : 'direction'} size={16} color="azureText" fill="sky" />
       </View>
-      <Text type="label">{isSameSpot ? t('here') : distance}</Text>
+      <Text type="label">{isSamePosition ? t('here') : distance}</Text>
     </Row>
   );
 }

@@ -1,4 +1,3 @@
-import { BlurView } from 'expo-blur';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, shadows } from '@/theme';
@@ -8,8 +7,8 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 export interface IconButtonProps extends Omit<TouchableProps, 'children'>, Pick<IconProps, 'color' | 'fill'> {
   icon: IconProps['name'];
-  /** `glass` lies over a picture or a wash, `floating` over the map. */
-  look?: 'bare' | 'round' | 'glass' | 'floating' | 'sky' | 'soft';
+  /** `floating` is for a button above a picture or the map. */
+  look?: 'bare' | 'round' | 'floating' | 'sky' | 'soft';
   /** The diameter of the circle. */
   size?: number;
   badge?: number;
@@ -34,7 +33,6 @@ export function IconButton({
       {...rest}
     >
       <View style={[styles.centre, styles.circle, { width: size, height: size }, styles[look]]}>
-        {look === 'glass' && <BlurView intensity={40} tint="light" style={StyleSheet.absoluteFill} />}
         <Icon name={icon} size={Math.round(size * 0.55)} color={color} fill={fill} />
       </View>
       <CountBadge count={badge} style={styles.badge} />
@@ -48,7 +46,6 @@ const styles = StyleSheet.create({
   badge: { position: 'absolute', top: -1, right: -2 },
   bare: {},
   round: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.hairline },
-  glass: { backgroundColor: colors.glass, overflow: 'hidden' },
   floating: { backgroundColor: colors.card, boxShadow: shadows.floating },
   sky: { backgroundColor: colors.sky },
   soft: { backgroundColor: colors.haze },

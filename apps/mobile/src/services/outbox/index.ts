@@ -6,7 +6,7 @@ import { toPerson } from '@/lib/user';
 import { getOutbox } from './account-outbox';
 import type { OutboxEntry } from './core';
 
-export type { EditableFields, OutboxEntry, SightingSnapshot } from './core';
+export type { EditableFields, OutboxEntry } from './core';
 
 /** The signed-in account's outbox. */
 export const useOutbox = () => getOutbox(useMe().id);

@@ -1,4 +1,4 @@
 export { ApiError } from '../../api/api-error.ts';
 export * from './dependencies.ts';
-export type { EditableFields, OutboxEntry, PhotoInput, SightingSnapshot } from './entry.ts';
+export type { EditableFields, OutboxEntry, SightingSnapshot } from './entry.ts';
 export * from './outbox.ts';
