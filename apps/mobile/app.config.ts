@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withAndroidManifest } from 'expo/config-plugins';
 
 const APP_IDENTIFIER = 'nl.kievit.app';
 const ICON_BACKGROUND_COLOR = '#83B7FF';
@@ -100,4 +101,10 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// The callback runs only when the Android project is generated, so an iOS build needs no key.
+export default withAndroidManifest(config, (androidConfig) => {
+  if (!process.env.ANDROID_MAPS_API_KEY) {
+    throw new Error('ANDROID_MAPS_API_KEY is not set. The Android map crashes without it.');
+  }
+  return androidConfig;
+});

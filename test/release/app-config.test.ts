@@ -81,3 +81,9 @@ it('rejects an EXPO_PUBLIC_API_URL that is not https', async () => {
     'EXPO_PUBLIC_API_URL must be an https:// URL',
   );
 });
+
+it('rejects an Android build without ANDROID_MAPS_API_KEY', async () => {
+  await expect(runExpoCli(INTROSPECT_ARGS, { ANDROID_MAPS_API_KEY: '' })).rejects.toThrow(
+    'ANDROID_MAPS_API_KEY is not set',
+  );
+});
