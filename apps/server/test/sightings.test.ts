@@ -80,6 +80,17 @@ describe('saving', () => {
 });
 
 describe('the logbook', () => {
+  it('names the second sighting of a species in own lists', async () => {
+    const anna = await api.signUp();
+    await anna.log({ observedAt: '2025-03-01T10:00:00.000Z' });
+    const second = await anna.log({ observedAt: '2024-06-01T10:00:00.000Z' });
+    await anna.log({ observedAt: '2024-03-01T10:00:00.000Z' });
+    expect(await anna.get<Lists>('/me/lists?year=2025')).toMatchObject({
+      annual: [{ secondSightingId: null, secondSeenAt: null }],
+      life: [{ secondSightingId: second.id, secondSeenAt: second.observedAt }],
+    });
+  });
+
   it('derives both lists by Amsterdam years, and drops a species with its only sighting', async () => {
     const anna = await api.signUp();
     await anna.log({ speciesId: BIRD.lapwing, observedAt: '2024-12-31T22:30:00.000Z' });

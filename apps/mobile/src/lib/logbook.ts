@@ -70,6 +70,12 @@ const toListEntry = ({ id, speciesId, observedAt }: DatedSighting): ListEntry =>
   sightingId: id,
 });
 
+function listSecondSightings(entries: ListEntry[]): DatedSighting[] {
+  return entries.flatMap(({ speciesId, secondSightingId: id, secondSeenAt: observedAt }) =>
+    id && observedAt ? [{ id, speciesId, observedAt }] : [],
+  );
+}
+
 /** Keeps the earliest entry of each species, with the latest addition first. */
 function buildList(candidates: ListEntry[]): ListEntry[] {
   const earliestBySpecies = new Map<string, ListEntry>();
@@ -83,7 +89,7 @@ function buildList(candidates: ListEntry[]): ListEntry[] {
 
 /**
  * Applies `changes` to the server's lists. If the first sighting of a species changed, the earliest other one
- * from `getCachedSightings` replaces it.
+ * replaces it: the entry's second sighting, or one from `getCachedSightings`.
  */
 export function mergeLists(
   lists: Lists,
@@ -97,7 +103,9 @@ export function mergeLists(
   );
   const replacements =
     affectedSpeciesIds.size > 0
-      ? getCachedSightings().filter(({ speciesId }) => affectedSpeciesIds.has(speciesId))
+      ? [...listSecondSightings(entries), ...getCachedSightings()].filter(({ speciesId }) =>
+          affectedSpeciesIds.has(speciesId),
+        )
       : [];
   const candidates = [...entries, ...replacements.map(toListEntry)]
     .filter(({ sightingId }) => !changes.has(sightingId))

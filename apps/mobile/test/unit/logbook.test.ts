@@ -69,6 +69,29 @@ describe('mergeLists', () => {
     );
   });
 
+  describe('without cached sightings', () => {
+    const secondSeenAt = '2020-05-01T00:00:00.000Z';
+    const entry = {
+      speciesId: 'owl',
+      sightingId: 'a',
+      firstSeenAt: '2019-05-01T00:00:00.000Z',
+      secondSightingId: 'b',
+      secondSeenAt,
+    };
+    const deleteSightings = (...ids: string[]) =>
+      mergeLists({ ...EMPTY_LISTS, life: [entry] }, new Map(ids.map((id) => [id, null])), () => []);
+
+    it('replaces a deleted first sighting with the second', () => {
+      expect(deleteSightings('a').life).toEqual([
+        { speciesId: 'owl', sightingId: 'b', firstSeenAt: secondSeenAt },
+      ]);
+    });
+
+    it('ignores a second sighting that is also deleted', () => {
+      expect(deleteSightings('a', 'b').life).toEqual([]);
+    });
+  });
+
   it('counts a queued sighting of 31 December 23:30 UTC in the next year', () => {
     expect(buildLists([buildSighting('a', 'owl', '2026-12-31T23:30:00Z')]).annual).toHaveLength(1);
   });

@@ -102,6 +102,9 @@ const listEntrySchema = z.object({
   speciesId: speciesIdSchema,
   firstSeenAt: instantSchema,
   sightingId: idSchema,
+  /** In own lists only: the sighting that replaces the first if that is deleted offline, or null without one. */
+  secondSightingId: idSchema.nullish(),
+  secondSeenAt: instantSchema.nullish(),
 });
 export type ListEntry = z.infer<typeof listEntrySchema>;
 
