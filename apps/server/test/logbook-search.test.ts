@@ -16,10 +16,16 @@ const ROWS = [
   ...Array.from({ length: PAGE_SIZE + 5 }, () => ({ placeName: 'De Slufter' })),
   ...Array.from({ length: RECENT_ROW_COUNT }, () => ({ placeName: 'Utrecht' })),
 ];
+/** Gives `PAGE_SIZE` matches in the recent rows, and one more before them. */
+const NOTE_INTERVAL = Math.ceil(RECENT_ROW_COUNT / PAGE_SIZE);
 const getObservedAt = (rowIndex: number) => new Date(Date.UTC(2020, 0) + rowIndex * HOUR_MS).toISOString();
 await importRows(
   account,
-  ROWS.map((row, rowIndex) => ({ ...row, observedAt: getObservedAt(rowIndex) })),
+  ROWS.map((row, rowIndex) => ({
+    note: rowIndex % NOTE_INTERVAL === 2 ? 'Zingend' : '',
+    ...row,
+    observedAt: getObservedAt(rowIndex),
+  })),
 );
 
 const searchLog = (query: string) => account.get<Page<Sighting>>(`/me/sightings?${query}`);
@@ -49,4 +55,10 @@ it('pages through old matches without gaps or repeats', async () => {
   expect([...firstPage.items, ...secondPage.items].map(({ observedAt }) => observedAt)).toEqual(
     expectedTimes,
   );
+});
+
+it('continues past the recent rows for a term that nearly fills the page', async () => {
+  const { nextCursor } = await searchLog('q=zingend');
+  const { items } = await searchLog(`q=zingend&cursor=${nextCursor ?? ''}`);
+  expect(items.map(({ observedAt }) => observedAt)).toEqual([getObservedAt(2)]);
 });

@@ -4,7 +4,7 @@ import { Injectable } from '@nestjs/common';
 import { IsNull, LessThan, LessThanOrEqual } from 'typeorm';
 import { Clock } from '../core/clock.ts';
 import { Jobs } from '../core/jobs.ts';
-import { Database, sql } from '../database/database.ts';
+import { Database, raw, sql } from '../database/database.ts';
 import { olderThan, PAGE_SIZE, toPage } from '../http/paging.ts';
 import { notFound } from '../http/refusal.ts';
 import { isNotificationVisible } from './notification-visibility.ts';
@@ -15,6 +15,9 @@ import { isInQuietHours, isPushEnabled } from './push-conditions.ts';
 const RETENTION_MS = 90 * DAY_MS;
 /** The app shows larger counts as "99+". */
 const MAX_UNREAD_COUNT = 100;
+
+/** A literal: with a LIMIT parameter PostgreSQL replans every call, which takes longer than these queries run. */
+const buildLimit = (rowCount: number) => raw(`LIMIT ${rowCount}`);
 
 @Injectable()
 export class InboxService {
@@ -31,7 +34,7 @@ export class InboxService {
   async listEntries(userId: string, cursor?: string): Promise<Page<InboxEntry>> {
     const page = sql`
       SELECT * FROM notification n WHERE ${isInboxEntry(userId)} AND ${olderThan(cursor, sql`n.created_at, n.id`)}
-      ORDER BY n.created_at DESC, n.id DESC LIMIT ${PAGE_SIZE + 1}`;
+      ORDER BY n.created_at DESC, n.id DESC ${buildLimit(PAGE_SIZE + 1)}`;
     const rows = await this.database.prepared<EntryRow>(selectEntries(userId, page));
     return toPage(rows.map(toInboxEntry), ({ createdAt, id }) => [createdAt, id]);
   }
@@ -43,14 +46,14 @@ export class InboxService {
       SELECT n.* FROM notification n JOIN app_user recipient ON recipient.id = n.user_id
       WHERE n.user_id = ${userId} AND n.push_state = 'sent' AND n.read_at IS NULL
         AND ${isPushEnabled(now)} AND NOT ${isInQuietHours(now)} AND ${isNotificationVisible(userId, 'n')}
-      ORDER BY n.created_at DESC, n.id DESC LIMIT ${PAGE_SIZE}`;
+      ORDER BY n.created_at DESC, n.id DESC ${buildLimit(PAGE_SIZE)}`;
     const rows = await this.database.prepared<EntryRow>(selectEntries(userId, due));
     return { items: rows.map(toInboxEntry), nextCursor: null };
   }
 
   async countUnread(userId: string): Promise<UnreadCount> {
     const rows = await this.database.prepared(sql`
-      SELECT 1 FROM notification n WHERE n.read_at IS NULL AND ${isInboxEntry(userId)} LIMIT ${MAX_UNREAD_COUNT}`);
+      SELECT 1 FROM notification n WHERE n.read_at IS NULL AND ${isInboxEntry(userId)} ${buildLimit(MAX_UNREAD_COUNT)}`);
     return { count: rows.length };
   }
 

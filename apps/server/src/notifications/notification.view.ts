@@ -20,9 +20,12 @@ const selectSiblingLikes = (viewer: Viewer) => sql`
   WHERE n.kind = 'like' AND sibling.kind = 'like' AND sibling.sighting_id = n.sighting_id
     AND sibling.id <> n.id AND ${isNotificationVisible(viewer, 'sibling')}`;
 
-/** Whether notification `n` is an inbox entry of `userId`. The latest like of a sighting represents all its likes. */
+/**
+ * Whether notification `n` is an inbox entry of `userId`. The latest like of a sighting represents all its likes.
+ * The subquery hides `userId` from the planner, so that all users share one cached plan.
+ */
 export const isInboxEntry = (userId: string) => sql`
-  n.user_id = ${userId} AND ${isNotificationVisible(userId, 'n')}
+  n.user_id = (SELECT ${userId}::uuid) AND ${isNotificationVisible(userId, 'n')}
   AND (n.kind <> 'like' OR NOT EXISTS (
     ${selectSiblingLikes(userId)} AND (sibling.created_at, sibling.id) > (n.created_at, n.id)))`;
 

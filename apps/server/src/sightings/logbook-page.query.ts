@@ -22,6 +22,7 @@ interface SearchTerms {
 }
 
 export const RECENT_ROW_COUNT = 2000;
+const EXTENDED_ROW_COUNT = 16_000;
 
 /** Condition that the viewer may see the `sighting` row aliased `s`, which must belong to `ownerId`. */
 export function isVisibleInLogbook({ ownerId, viewerId, isPublicOnly }: Reading): Sql {
@@ -60,11 +61,17 @@ export async function searchPageIds(
   const isSpeciesMatch = speciesIds.length > 0 ? sql`species_id = ANY (${speciesIds}::text[])` : sql`false`;
   const isTextMatch = foldedText ? sql`search_text LIKE ${`%${foldedText}%`}` : sql`false`;
 
-  const recentIds = await readIds(
-    queries,
-    sql`SELECT id FROM (${selectNewest(request, selectOwnSightings(request), RECENT_ROW_COUNT)}) recent
-      WHERE ${isSpeciesMatch} OR ${isTextMatch} ORDER BY observed_at DESC, id DESC LIMIT ${PAGE_SIZE + 1}`,
-  );
+  const searchRecentRows = (rowCount: number) =>
+    readIds(
+      queries,
+      sql`SELECT id FROM (${selectNewest(request, selectOwnSightings(request), rowCount)}) recent
+        WHERE ${isSpeciesMatch} OR ${isTextMatch} ORDER BY observed_at DESC, id DESC LIMIT ${PAGE_SIZE + 1}`,
+    );
+  let recentIds = await searchRecentRows(RECENT_ROW_COUNT);
+  // From a quarter of a page on, a longer scan is likely to fill the page and reads less than all matches.
+  if (recentIds.length >= PAGE_SIZE / 4 && recentIds.length <= PAGE_SIZE) {
+    recentIds = await searchRecentRows(EXTENDED_ROW_COUNT);
+  }
   if (recentIds.length > PAGE_SIZE) return recentIds;
 
   // ARRAY[user_id] matches only the index sighting_by_text. OFFSET 0 rules out a scan in time order.
