@@ -22,6 +22,10 @@ import {
 } from './logbook-page.query.ts';
 import { selectSightings, toSighting, type SightingRow } from './sighting.view.ts';
 
+/** Equals `toISOString`. It saves parsing and printing a Date for each of hundreds of list entries. */
+const formatInstant = (instant: Sql) =>
+  sql`to_char(${instant} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
 /** One person's sightings and lists, as far as the viewer may see them. */
 @Injectable()
 export class LogbookService {
@@ -74,13 +78,19 @@ export class LogbookService {
 
   /** One index probe per taxon, so the cost depends on the length of the list and not on the sighting count. */
   private listFirstSightings(reading: Reading, period: Sql): Promise<ListEntry[]> {
-    // PostgreSQL formats the time, which saves parsing and printing a Date for each of hundreds of entries.
+    const secondSightingColumns =
+      reading.ownerId === reading.viewerId
+        ? sql`, second_id AS "secondSightingId", ${formatInstant(sql`second_observed_at`)} AS "secondSeenAt"`
+        : empty;
     return this.database.prepared<ListEntry>(sql`
       SELECT sp.id AS "speciesId", first.id AS "sightingId",
-        to_char(first.observed_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "firstSeenAt"
+        ${formatInstant(sql`first.observed_at`)} AS "firstSeenAt" ${secondSightingColumns}
       FROM species sp CROSS JOIN LATERAL (
-        SELECT s.id, s.observed_at FROM sighting s
+        SELECT s.id, s.observed_at,
+          lead(s.id) OVER by_time AS second_id, lead(s.observed_at) OVER by_time AS second_observed_at
+        FROM sighting s
         WHERE s.user_id = ${reading.ownerId} AND s.species_id = sp.id ${period} AND ${isVisibleInLogbook(reading)}
+        WINDOW by_time AS (ORDER BY s.observed_at)
         ORDER BY s.observed_at LIMIT 1) first
       ORDER BY first.observed_at DESC, sp.taxon_order`);
   }
