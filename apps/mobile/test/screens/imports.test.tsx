@@ -1,8 +1,9 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
-import { screen, waitFor } from 'expo-router/testing-library';
+import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
 import { advanceTimers, pressButton } from '../support/actions';
+import { fakeServer, refusal } from '../support/fake-server';
 import { openApp } from '../support/open-app';
 
 const mockReadBytes = jest.fn<Promise<Uint8Array>, []>();
@@ -37,6 +38,15 @@ it("decodes a UTF-8 file with a byte order mark using Expo's TextDecoder", async
 it("rejects a Latin-1 file using Expo's TextDecoder", async () => {
   await pickFile(Uint8Array.from(CSV, (character) => character.charCodeAt(0)));
   expect(await screen.findByRole('alert')).toHaveTextContent(/not saved as UTF-8/);
+});
+
+it("keeps the preview's choices after the server has rejected the import", async () => {
+  await pickFile(Uint8Array.from(new TextEncoder().encode(CSV)));
+  fakeServer.routes['POST /imports'] = () => Promise.reject(refusal(413, 'too_large'));
+  fireEvent.press(await screen.findByRole('radio', { name: 'Friends' }));
+  await pressButton('Confirm import');
+  await pressButton('Back to the file');
+  expect(await screen.findByRole('radio', { name: 'Friends' })).toBeChecked();
 });
 
 it('opens the share sheet with the downloaded export', async () => {

@@ -16,7 +16,7 @@ const sourceParamSchema = sourceKindSchema.catch('recordingSiteA');
 export function NewImportScreen() {
   const { t } = useTranslation('imports');
   const sourceKind = sourceParamSchema.parse(useLocalSearchParams().source);
-  const { fileState, pickFile, selectDateOrder } = useImportFile(sourceKind);
+  const { fileState, pickFile, selectDateOrder, updateOptions } = useImportFile(sourceKind);
   const { submission, uploadProgress } = useSubmitImport();
 
   if (submission.isSuccess) return <Redirect href={`/imports/${submission.data.id}`} />;
@@ -36,6 +36,8 @@ export function NewImportScreen() {
         key={fileState.file.id}
         file={fileState.file}
         selectedSourceKind={sourceKind}
+        options={fileState.options}
+        onOptionsChange={updateOptions}
         onPickFile={pickFile}
         onConfirm={submission.mutate}
       />

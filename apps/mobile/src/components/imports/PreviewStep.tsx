@@ -4,11 +4,9 @@ import {
   listUnmatchedNames,
   summarizeRows,
   type ImportDraft,
-  type ImportVisibility,
-  type NameMappings,
   type SourceKind,
 } from '@kievit/domain/imports';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, Row, RowsCard, Screen, Section, Text, TotalTile } from '@/components/ui';
 import { askToDiscard, useConfirmLeaving } from '@/hooks/useConfirmLeaving';
@@ -24,23 +22,30 @@ import { DraftSkippedRows } from './SkippedRowLists';
 import { SkipReasons } from './SkipReasons';
 import type { TaxonNames } from './taxon-label';
 import { UnmatchedNames } from './UnmatchedNames';
-import type { SelectedFile } from './useImportFile';
+import type { ImportOptions, SelectedFile } from './useImportFile';
 
 interface PreviewStepProps {
   file: SelectedFile;
   selectedSourceKind: SourceKind;
+  options: ImportOptions;
+  onOptionsChange: (changes: Partial<ImportOptions>) => void;
   onPickFile: () => Promise<void>;
   onConfirm: (draft: ImportDraft) => void;
 }
 
 const PREVIEW_ROW_COUNT = 20;
 
-export function PreviewStep({ file, selectedSourceKind, onPickFile, onConfirm }: PreviewStepProps) {
+export function PreviewStep({
+  file,
+  selectedSourceKind,
+  options: { mappings, visibility },
+  onOptionsChange,
+  onPickFile,
+  onConfirm,
+}: PreviewStepProps) {
   const { t } = useTranslation('imports');
   const format = useFormat();
   const isOnline = useIsOnline();
-  const [mappings, setMappings] = useState<NameMappings>(new Map());
-  const [visibility, setVisibility] = useState<ImportVisibility>('private');
   const { openMappingSheet, mappingSheetProps } = useMappingSheet();
   useConfirmLeaving(mappings.size > 0);
 
@@ -50,11 +55,11 @@ export function PreviewStep({ file, selectedSourceKind, onPickFile, onConfirm }:
   const canConfirm = summary.sightingCount > 0 || unmatchedNames.length > 0;
 
   function mapName({ sourceName }: TaxonNames, species: SpeciesSummary): void {
-    setMappings(new Map(mappings).set(sourceName, species.id));
+    onOptionsChange({ mappings: new Map(mappings).set(sourceName, species.id) });
   }
 
   function unmapName({ sourceName }: TaxonNames): void {
-    setMappings(new Map([...mappings].filter(([mappedName]) => mappedName !== sourceName)));
+    onOptionsChange({ mappings: new Map([...mappings].filter(([mappedName]) => mappedName !== sourceName)) });
   }
 
   async function handleFilePress(): Promise<void> {
@@ -99,7 +104,7 @@ export function PreviewStep({ file, selectedSourceKind, onPickFile, onConfirm }:
       />
       <ImportVisibilityField
         value={visibility}
-        onChange={setVisibility}
+        onChange={(value) => onOptionsChange({ visibility: value })}
         restrictedCount={summary.restrictedCount}
       />
       <Section

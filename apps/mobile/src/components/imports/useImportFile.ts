@@ -2,6 +2,8 @@ import {
   assertFileSize,
   readImportFile,
   type DateOrder,
+  type ImportVisibility,
+  type NameMappings,
   type ParsedFile,
   type SourceKind,
 } from '@kievit/domain/imports';
@@ -17,17 +19,25 @@ export interface SelectedFile extends ParsedFile {
   fileName: string;
 }
 
+/** The user's choices in the preview. They outlive the preview, which unmounts during a submission. */
+export interface ImportOptions {
+  mappings: NameMappings;
+  visibility: ImportVisibility;
+}
+
+const DEFAULT_OPTIONS: ImportOptions = { mappings: new Map(), visibility: 'private' };
+
 export type FileState =
   | { status: 'empty' }
   | { status: 'reading'; fileName: string; progress: number }
   | { status: 'failed'; fileName: string; error: unknown; bytes?: Uint8Array }
-  | { status: 'ready'; file: SelectedFile };
+  | { status: 'ready'; file: SelectedFile; options: ImportOptions };
 
 /** Picks a file and parses it on the device. */
 export function useImportFile(sourceKind: SourceKind) {
   const catalogue = useCatalogue().all;
   const [fileState, setFileState] = useState<FileState>({ status: 'empty' });
-  const isBusy = useRef(false);
+  const isPickingRef = useRef(false);
 
   async function parseFile(fileName: string, bytes: Uint8Array, dateOrder?: DateOrder): Promise<void> {
     const onProgress = (progress: number) => setFileState({ status: 'reading', fileName, progress });
@@ -39,7 +49,11 @@ export function useImportFile(sourceKind: SourceKind) {
         onProgress,
         now: new Date(),
       });
-      setFileState({ status: 'ready', file: { ...parsedFile, id: randomUUID(), fileName } });
+      setFileState({
+        status: 'ready',
+        file: { ...parsedFile, id: randomUUID(), fileName },
+        options: DEFAULT_OPTIONS,
+      });
     } catch (error) {
       setFileState({ status: 'failed', fileName, error, bytes });
     }
@@ -62,10 +76,10 @@ export function useImportFile(sourceKind: SourceKind) {
 
   /** Ignores a second tap, for which the native picker would reject while it is open. */
   async function pickFile(): Promise<void> {
-    if (isBusy.current) return;
-    isBusy.current = true;
+    if (isPickingRef.current) return;
+    isPickingRef.current = true;
     await pickAndParseFile();
-    isBusy.current = false;
+    isPickingRef.current = false;
   }
 
   async function selectDateOrder(dateOrder: DateOrder): Promise<void> {
@@ -74,5 +88,11 @@ export function useImportFile(sourceKind: SourceKind) {
     }
   }
 
-  return { fileState, pickFile, selectDateOrder };
+  function updateOptions(changes: Partial<ImportOptions>): void {
+    setFileState((state) =>
+      state.status === 'ready' ? { ...state, options: { ...state.options, ...changes } } : state,
+    );
+  }
+
+  return { fileState, pickFile, selectDateOrder, updateOptions };
 }
