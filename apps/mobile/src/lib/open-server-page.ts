@@ -1,7 +1,7 @@
-import { Linking } from 'react-native';
 import { i18n } from '@/locales';
 import { serverUrl } from '@/services/api/client';
+import { openLink } from './open-link';
 
 /** The stores need these texts on the web, so the app shows the same pages. */
 export const openServerPage = (page: 'privacy' | 'terms') =>
-  Linking.openURL(serverUrl(`/${page}?language=${i18n.language}`));
+  openLink(serverUrl(`/${page}?language=${i18n.language}`));

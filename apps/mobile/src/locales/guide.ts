@@ -106,7 +106,6 @@ export const guide = defineTexts({
       drawingAuthor: 'Our own drawing',
       drawingLicence: '© Kievit · made by an AI model',
       texts: 'The texts were written by an AI model and may contain mistakes. Monthly figures: eBird.',
-      linkFailed: 'This link could not be opened.',
     },
   },
   nl: {
@@ -214,7 +213,6 @@ export const guide = defineTexts({
       drawingAuthor: 'Eigen tekening',
       drawingLicence: '© Kievit · gemaakt door een AI-model',
       texts: 'De teksten zijn geschreven door een AI-model en kunnen fouten bevatten. Maandcijfers: eBird.',
-      linkFailed: 'Deze link kon niet worden geopend.',
     },
   },
 });

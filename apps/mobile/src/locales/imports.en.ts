@@ -51,7 +51,6 @@ export const importsEn = {
     chooseAnother: 'Choose another file',
     limits: 'CSV or ZIP, up to {{rowLimit, number}} rows. An export from Kievit works too.',
     reading: 'Reading your file',
-    linkFailed: 'The website could not be opened. Go there in your browser.',
   },
   problems: {
     title: 'This file cannot be imported',

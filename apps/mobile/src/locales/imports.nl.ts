@@ -53,7 +53,6 @@ export const importsNl: typeof importsEn = {
     chooseAnother: 'Kies een ander bestand',
     limits: 'CSV of ZIP, tot {{rowLimit, number}} rijen. Een export uit Kievit kan ook.',
     reading: 'Je bestand wordt gelezen',
-    linkFailed: 'De website openen lukte niet. Ga er in je browser naartoe.',
   },
   problems: {
     title: 'Dit bestand is niet te importeren',

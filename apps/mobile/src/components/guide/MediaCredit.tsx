@@ -2,10 +2,10 @@ import type { SpeciesMedia } from '@kievit/domain';
 import { getLicenceUrl } from '@kievit/domain/guide';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card, Column, Icon, ListRow, RowsCard, Sheet, Text, Touchable } from '@/components/ui';
+import { openLink } from '@/lib/open-link';
 import { i18n } from '@/locales';
-import { showToast } from '@/stores/overlays';
 
 const translateLicence = (licence: string) =>
   licence === 'Public domain' ? i18n.t('guide:credits.publicDomain') : licence;
@@ -29,15 +29,12 @@ function CreditField({ label, value }: { label: string; value: string }) {
 }
 
 function ExternalLinkRow({ label, url }: { label: string; url: string }) {
-  const { t } = useTranslation('guide');
-  const openLink = () =>
-    Linking.openURL(url).catch(() => showToast({ text: t('credits.linkFailed'), tone: 'error' }));
   return (
     <ListRow
       role="link"
       label={label}
       end={<Icon name="external" size={18} color="azureText" />}
-      onPress={openLink}
+      onPress={() => openLink(url)}
     />
   );
 }

@@ -1,13 +1,12 @@
 import { LIMITS } from '@kievit/domain';
 import type { SourceKind } from '@kievit/domain/imports';
-import { openURL } from 'expo-linking';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SpeciesPicture } from '@/components/species/SpeciesPicture';
 import { Button, Card, Row, Screen, Text } from '@/components/ui';
 import { useSpecies } from '@/hooks/useCatalogue';
-import { showToast } from '@/stores/overlays';
+import { openLink } from '@/lib/open-link';
 import { colors, radius } from '@/theme';
 import { FileTile } from './FileTile';
 import { SOURCES } from './sources';
@@ -26,8 +25,6 @@ export function FileStep({ sourceKind, onPickFile, children }: PropsWithChildren
   const species = useSpecies(speciesId);
   const pictureSize = Math.round(useWindowDimensions().height * PICTURE_HEIGHT_FRACTION);
   const { name, steps, link } = t(`sources.${sourceKind}`, { returnObjects: true });
-  const openWebsite = () =>
-    openURL(url).catch(() => showToast({ text: t('file.linkFailed'), tone: 'error' }));
 
   const footer = (
     <FileTile
@@ -54,7 +51,7 @@ export function FileStep({ sourceKind, onPickFile, children }: PropsWithChildren
             <Text style={styles.flexibleText}>{step}</Text>
           </Row>
         ))}
-        <Button small look="outline" icon="external" role="link" label={link} onPress={openWebsite} />
+        <Button small look="outline" icon="external" role="link" label={link} onPress={() => openLink(url)} />
       </Card>
     </Screen>
   );

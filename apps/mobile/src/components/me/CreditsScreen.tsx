@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { Banner, Icon, ListRow, RowsCard, Screen, ScreenIntro, Section } from '@/components/ui';
+import { openLink } from '@/lib/open-link';
 import { CREDIT_SECTIONS, type CreditSource } from './credit-sources';
 
 function CreditRow({ source: { name, url, usage, licence, terms } }: { source: CreditSource }) {
@@ -12,7 +12,7 @@ function CreditRow({ source: { name, url, usage, licence, terms } }: { source: C
       label={name}
       detail={detailLines.filter(Boolean).join('\n')}
       end={<Icon name="external" size={18} color="quiet" />}
-      onPress={() => Linking.openURL(url)}
+      onPress={() => openLink(url)}
     />
   );
 }
