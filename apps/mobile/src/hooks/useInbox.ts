@@ -12,6 +12,7 @@ import { useEffect } from 'react';
 import { allItems } from '@/components/ui';
 import { fetchInbox, fetchUnreadCount, markInboxRead } from '@/services/api/notifications';
 import { BY_CURSOR, keptOffline } from '@/services/query-client';
+import { FRIEND_COUNTS_KEY } from '@/services/query-keys';
 
 export const INBOX_POLL_INTERVAL_MS = 20 * SECOND_MS;
 
@@ -58,7 +59,7 @@ export function useUnreadCountPolling(): void {
   });
   useEffect(() => {
     if (unreadCount === 0) return;
-    for (const queryKey of [inboxQuery.queryKey, ['friend-counts']]) {
+    for (const queryKey of [inboxQuery.queryKey, FRIEND_COUNTS_KEY]) {
       void client.invalidateQueries({ queryKey }, { cancelRefetch: false });
     }
   }, [client, unreadCount]);

@@ -1,11 +1,10 @@
-import { amsterdamYear, type ListEntry } from '@kievit/domain';
+import type { ListEntry } from '@kievit/domain';
 import { useQuery } from '@tanstack/react-query';
 import { createContext, use, useMemo } from 'react';
+import { getCurrentYear } from '@/lib/current-date';
 import { mergeLists } from '@/lib/logbook';
 import { buildListsQuery, deriveNewYearLists, getCachedSightings } from '@/services/logbook-cache';
 import { usePendingChanges } from '@/services/outbox';
-
-export const getCurrentYear = () => amsterdamYear(Date.now());
 
 /** The server's lists, without the outbox. */
 export const useListsQuery = (year = getCurrentYear()) =>

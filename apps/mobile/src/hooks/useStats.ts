@@ -1,11 +1,8 @@
-import { amsterdamYear } from '@kievit/domain';
 import { useQuery } from '@tanstack/react-query';
 import { fetchStats } from '@/services/api/me';
 import { keptOffline } from '@/services/query-client';
 
 const OFFLINE_YEAR_COUNT = 20;
-
-export const getCurrentYear = () => amsterdamYear(Date.now());
 
 export const useStats = (year: number) =>
   useQuery({

@@ -2,6 +2,7 @@ import { MINUTE_MS, type Wish } from '@kievit/domain';
 import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { fetchWishes, fetchWishReports, setWish } from '@/services/api/wishes';
 import { keptOffline } from '@/services/query-client';
+import { FEED_KEY, RADAR_KEY } from '@/services/query-keys';
 
 export const wishesQuery = queryOptions({
   queryKey: ['wishes'],
@@ -45,8 +46,9 @@ export function useSetWish() {
     onError: (_error, change) => updateCache({ ...change, wished: !change.wished }),
     onSettled: () => {
       if (client.isMutating({ mutationKey: wishesQuery.queryKey }) > 1) return;
-      for (const key of ['wishes', 'wish-reports', 'radar', 'feed'])
-        void client.invalidateQueries({ queryKey: [key] });
+      for (const queryKey of [wishesQuery.queryKey, wishReportsQuery.queryKey, RADAR_KEY, FEED_KEY]) {
+        void client.invalidateQueries({ queryKey });
+      }
     },
   }).mutate;
 }

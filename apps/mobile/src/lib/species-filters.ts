@@ -1,7 +1,6 @@
 import {
   foldedWords,
   speciesName,
-  toAmsterdam,
   type Language,
   type SpeciesFacts,
   type SpeciesGroup,
@@ -21,8 +20,6 @@ export const NO_FILTERS: SpeciesFilters = {
   isWished: false,
   isPresentThisMonth: false,
 };
-
-export const getCurrentMonth = () => toAmsterdam(Date.now()).month;
 
 interface FilterContext {
   wishedIds: ReadonlySet<string>;

@@ -1,5 +1,6 @@
-import { amsterdamYear, SECOND_MS, type Lists, type Page, type Sighting } from '@kievit/domain';
+import { SECOND_MS, type Lists, type Page, type Sighting } from '@kievit/domain';
 import { infiniteQueryOptions, queryOptions, type InfiniteData, type QueryKey } from '@tanstack/react-query';
+import { getCurrentYear } from '@/lib/current-date';
 import { mergeLists, updatePages } from '@/lib/logbook';
 import { fetchLists, fetchOwnSightings, fetchSighting } from './api/sightings';
 import { BY_CURSOR, keptOffline, queryClient } from './query-client';
@@ -53,14 +54,14 @@ export const buildLogSearchQuery = (searchText: string) =>
 
 export const buildListsQuery = (year: number) =>
   queryOptions({
-    queryKey: [year === amsterdamYear(Date.now()) ? LISTS_KEY : PAST_LISTS_KEY, year],
+    queryKey: [year === getCurrentYear() ? LISTS_KEY : PAST_LISTS_KEY, year],
     queryFn: () => fetchLists(year),
     ...keptOffline(2),
   });
 
 /** Derives this year's lists from last year's cache, for a phone that is offline when the year changes. */
 export function deriveNewYearLists(): Lists | undefined {
-  const year = amsterdamYear(Date.now());
+  const year = getCurrentYear();
   const previous = queryClient.getQueryData<Lists>([LISTS_KEY, year - 1]);
   if (!previous) return undefined;
   const cachedById = new Map(getCachedSightings().map((sighting) => [sighting.id, sighting]));

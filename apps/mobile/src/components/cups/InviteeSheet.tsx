@@ -1,17 +1,16 @@
-import { foldName, type Person } from '@kievit/domain';
+import type { Person } from '@kievit/domain';
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { peoplePaths } from '@/components/people/people-paths';
 import { PressablePersonRow } from '@/components/people/PersonRow';
+import { useFriendSearch } from '@/components/people/useFriendSearch';
 import { Banner, Button, Column, EmptyState, QueryFallback, SearchField, Sheet, Text } from '@/components/ui';
 import { useFriends } from '@/hooks/useFriends';
 import { space } from '@/theme';
 import { SelectionMark } from './SelectionMark';
-
-const SEARCH_MIN_FRIEND_COUNT = 8;
 
 interface SelectionProps {
   selectedIds: string[];
@@ -40,10 +39,7 @@ function FriendChecklist({
   onChange,
 }: SelectionProps & { friends: Person[] }) {
   const { t } = useTranslation('cups');
-  const [searchText, setSearchText] = useState('');
-  const matchingFriends = friends.filter(({ displayName }) =>
-    foldName(displayName).includes(foldName(searchText)),
-  );
+  const { searchText, setSearchText, hasSearchField, matchingFriends } = useFriendSearch(friends);
   const isFull = selectedIds.length >= maxSelectedCount;
   const isAllSelected = selectedIds.length === friends.length;
   const canSelectAll = searchText === '' && friends.length > 1 && friends.length <= maxSelectedCount;
@@ -67,7 +63,7 @@ function FriendChecklist({
 
   return (
     <>
-      {friends.length >= SEARCH_MIN_FRIEND_COUNT && (
+      {hasSearchField && (
         <SearchField label={t('invite.search')} value={searchText} onChangeText={setSearchText} />
       )}
       {isFull && <Banner text={t('errors.cup_full')} />}

@@ -4,13 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import type { OpenReactionSheet } from '@/components/reactions/useReactionSheet';
 import { useFormat } from '@/hooks/useFormat';
+import { joinDetails } from '@/lib/join-details';
 import { colors, radius, space } from '@/theme';
 import type { FeedSelection } from './feed-query';
 import { FeedCardActions } from './FeedCardActions';
 import { ObserverLink } from './ObserverLink';
 import { OutingPreview } from './OutingPreview';
 import { SightingSummary } from './SightingSummary';
-import { joinDetails, useSightingTexts } from './useSightingTexts';
+import { useSightingTexts } from './useSightingTexts';
 
 interface FeedCardProps extends FeedSelection {
   /** Sorted with the best bird first. */

@@ -1,9 +1,9 @@
-import { foldName, type Person } from '@kievit/domain';
+import type { Person } from '@kievit/domain';
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PressablePersonRow } from '@/components/people/PersonRow';
+import { useFriendSearch } from '@/components/people/useFriendSearch';
 import { Icon, IconTile, QueryFallback, SearchField, Text } from '@/components/ui';
 import { useFriends } from '@/hooks/useFriends';
 import { space } from '@/theme';
@@ -13,8 +13,6 @@ interface FriendPickerProps {
   /** `null` selects all friends. */
   onSelect: (friend: Person | null) => void;
 }
-
-const SEARCH_MIN_FRIEND_COUNT = 8;
 
 function FriendOption({ friend, selectedId, onSelect }: FriendPickerProps & { friend: Person | null }) {
   const { t } = useTranslation('feed');
@@ -36,18 +34,18 @@ function FriendOption({ friend, selectedId, onSelect }: FriendPickerProps & { fr
 export function FriendPicker(props: FriendPickerProps) {
   const { t } = useTranslation('feed');
   const query = useFriends();
-  const [searchText, setSearchText] = useState('');
+  const { searchText, setSearchText, hasSearchField, matchingFriends } = useFriendSearch(query.data ?? []);
   if (!query.data) return <QueryFallback query={query} />;
 
   return (
     <>
-      {query.data.length >= SEARCH_MIN_FRIEND_COUNT && (
+      {hasSearchField && (
         <View style={styles.search}>
           <SearchField label={t('friendFilter.search')} value={searchText} onChangeText={setSearchText} />
         </View>
       )}
       <FlashList
-        data={query.data.filter(({ displayName }) => foldName(displayName).includes(foldName(searchText)))}
+        data={matchingFriends}
         keyExtractor={({ id }) => id}
         contentContainerStyle={styles.list}
         keyboardShouldPersistTaps="handled"

@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, CountBadge, IconTile, Text, Touchable } from '@/components/ui';
-import { useIncomingRequestCount } from '@/hooks/useFriendRequests';
+import { useIncomingRequestCount } from '@/hooks/useFriends';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { space } from '@/theme';
-import { useIsCompact } from './useIsCompact';
 
 const ENTRIES = [
   { name: 'requests', path: appPaths.friendRequests, icon: 'addPerson', fill: 'sky' },

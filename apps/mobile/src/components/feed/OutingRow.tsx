@@ -6,10 +6,11 @@ import { LikeButton } from '@/components/reactions/LikeButton';
 import { SpeciesName } from '@/components/species/SpeciesName';
 import { Column, Row, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
+import { joinDetails } from '@/lib/join-details';
 import { colors, radius, space } from '@/theme';
 import { FeedMarks, useFeedMarks } from './FeedMarks';
 import { SightingLink } from './SightingLink';
-import { joinDetails, useSightingTexts } from './useSightingTexts';
+import { useSightingTexts } from './useSightingTexts';
 
 export function OutingRow({ item, hasPlace }: { item: FeedItem; hasPlace: boolean }) {
   const { t } = useTranslation('reactions');

@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { EmptyState, QueryFallback, Screen, StaleBanner } from '@/components/ui';
 import { space } from '@/theme';
-import { getFeedQueryOptions } from './feed-query';
+import { buildFeedQuery } from './feed-query';
 import { OutingList } from './OutingList';
 import { useFeedGroups } from './useFeedGroups';
 
@@ -22,7 +22,7 @@ const paramsSchema = z.object({
 export function OutingScreen() {
   const { t } = useTranslation(['feed', 'common']);
   const { id, ...selection } = paramsSchema.parse(useLocalSearchParams());
-  const query = useInfiniteQuery(getFeedQueryOptions(selection));
+  const query = useInfiniteQuery(buildFeedQuery(selection));
   const outing = useFeedGroups(query.data?.pages).find((group) => group.some((item) => item.id === id));
 
   return (

@@ -2,8 +2,9 @@ import { appPaths, type Sighting } from '@kievit/domain';
 import { router } from 'expo-router';
 import { Touchable, type TouchableProps } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
+import { joinDetails } from '@/lib/join-details';
 import type { FeedMark } from './FeedMarks';
-import { joinDetails, useSightingTexts } from './useSightingTexts';
+import { useSightingTexts } from './useSightingTexts';
 
 type SightingLinkProps = Pick<TouchableProps, 'style' | 'children'> & {
   sighting: Sighting;

@@ -6,11 +6,11 @@ import { SightingPicture } from '@/components/photos/SightingPicture';
 import { SpeciesName } from '@/components/species/SpeciesName';
 import { Column, Row, Text } from '@/components/ui';
 import { useSpecies } from '@/hooks/useCatalogue';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useWishedIds } from '@/hooks/useWishes';
 import { radius, space } from '@/theme';
 import { FeedMarks, useFeedMarks } from './FeedMarks';
 import { SightingLink } from './SightingLink';
-import { useIsCompact } from './useIsCompact';
 import { useSightingTexts } from './useSightingTexts';
 
 const THUMBNAIL_SIZE = { regular: 112, compact: 84 };

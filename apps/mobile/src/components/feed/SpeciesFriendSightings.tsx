@@ -7,22 +7,21 @@ import { PersonSummary } from '@/components/people/PersonRow';
 import { SightingPicture } from '@/components/photos/SightingPicture';
 import {
   allItems,
-  Banner,
   Button,
   Column,
   Icon,
-  Loader,
   RowsCard,
+  SectionFallback,
   SectionHeading,
   Text,
 } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useFriendCounts } from '@/hooks/useFriends';
-import { errorText } from '@/lib/error-text';
+import { joinDetails } from '@/lib/join-details';
 import { fetchSpeciesFriendSightings } from '@/services/api/feed';
 import { BY_CURSOR, keptOffline } from '@/services/query-client';
 import { SightingLink } from './SightingLink';
-import { joinDetails, useSightingTexts } from './useSightingTexts';
+import { useSightingTexts } from './useSightingTexts';
 
 const COLLAPSED_ROW_COUNT = 3;
 
@@ -53,14 +52,8 @@ function FriendSightingList({ speciesId }: { speciesId: string }) {
   });
 
   if (!query.data) {
-    if (query.isPaused) return <Text color="quiet">{t('species.offline')}</Text>;
-    if (!query.error || query.isFetching) return <Loader />;
     return (
-      <Banner
-        icon="warning"
-        text={errorText(query.error)}
-        action={{ label: t('common:retry'), onPress: query.refetch }}
-      />
+      <SectionFallback query={query} offlineContent={<Text color="quiet">{t('species.offline')}</Text>} />
     );
   }
   if (query.data.length === 0) return <Text color="quiet">{t('species.empty')}</Text>;

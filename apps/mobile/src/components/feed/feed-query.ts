@@ -9,19 +9,19 @@ import {
 import { infiniteQueryOptions, type InfiniteData } from '@tanstack/react-query';
 import { fetchFeedPage } from '@/services/api/feed';
 import { keptOffline, queryClient } from '@/services/query-client';
+import { FEED_KEY } from '@/services/query-keys';
 
 export interface FeedSelection {
   filter: FeedFilter;
   friendId?: string;
 }
 
-const FEED_KEY = ['feed'];
 const RETAINED_BATCH_COUNT = 3;
 
 export const fetchSelectedPage = ({ filter, friendId }: FeedSelection, query?: Partial<FeedQuery>) =>
   fetchFeedPage({ filter, friendIds: friendId ? [friendId] : undefined, ...query });
 
-export function getFeedQueryOptions(selection: FeedSelection) {
+export function buildFeedQuery(selection: FeedSelection) {
   const isUnfiltered = selection.filter === 'all' && !selection.friendId;
   return infiniteQueryOptions({
     queryKey: [...FEED_KEY, selection],
@@ -39,7 +39,7 @@ export function getFeedQueryOptions(selection: FeedSelection) {
 
 /** A refetch requests every cached batch in sequence; trimming keeps it short after a long scroll. */
 export function trimFeed(selection: FeedSelection): void {
-  queryClient.setQueryData(getFeedQueryOptions(selection).queryKey, (feed) => {
+  queryClient.setQueryData(buildFeedQuery(selection).queryKey, (feed) => {
     if (!feed || feed.pages.length <= RETAINED_BATCH_COUNT) return undefined;
     return {
       pages: feed.pages.slice(0, RETAINED_BATCH_COUNT),

@@ -3,7 +3,7 @@ import { countNewItems } from '@kievit/domain/feed';
 import { onlineManager, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
-import { fetchSelectedPage, getFeedQueryOptions, trimFeed, type FeedSelection } from './feed-query';
+import { fetchSelectedPage, buildFeedQuery, trimFeed, type FeedSelection } from './feed-query';
 import { useFeedGroups } from './useFeedGroups';
 
 const POLL_INTERVAL_MS = 30 * SECOND_MS;
@@ -16,7 +16,7 @@ export function useFeed({ filter, friendId }: FeedSelection, isAtTop: boolean) {
   const isFocused = useIsFocused();
   const refetchPolicy = isFocused && isAtTop ? 'always' : false;
   const query = useInfiniteQuery({
-    ...getFeedQueryOptions({ filter, friendId }),
+    ...buildFeedQuery({ filter, friendId }),
     refetchOnWindowFocus: refetchPolicy,
     refetchOnReconnect: refetchPolicy,
   });

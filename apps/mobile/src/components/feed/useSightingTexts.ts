@@ -15,5 +15,3 @@ export function useSightingTexts({ speciesId, count, placeName, rounded, observe
     accessibilityLabel: t('sightingBy', { species: speciesName, name: observer.displayName }),
   };
 }
-
-export const joinDetails = (details: (string | null)[]) => details.filter(Boolean).join(' · ');

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Column, Row, SectionHeading, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
-import { getCurrentMonth } from '@/lib/species-filters';
+import { getCurrentMonth } from '@/lib/current-date';
 import { colors, radius } from '@/theme';
 
 const MIN_BAR_HEIGHT = 4;

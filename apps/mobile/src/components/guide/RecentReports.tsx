@@ -8,6 +8,7 @@ import { Button, Column, ListRow, RowsCard, SectionFallback, SectionHeading, Tex
 import { useCurrentMinute } from '@/hooks/useCurrentMinute';
 import { useFormat } from '@/hooks/useFormat';
 import { useWishedIds } from '@/hooks/useWishes';
+import { joinDetails } from '@/lib/join-details';
 import { fetchSpeciesReports } from '@/services/api/species';
 import { ReportsMapButton } from './ReportsMapButton';
 
@@ -31,7 +32,7 @@ function ReportRow({ report }: { report: SpeciesReport }) {
     <ListRow
       icon="pin"
       label={getPlaceLabel()}
-      detail={details.filter(Boolean).join(' · ')}
+      detail={joinDetails(details)}
       onPress={() => router.push(appPaths.radarItem(report))}
     />
   );

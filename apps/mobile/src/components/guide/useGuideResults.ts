@@ -4,13 +4,8 @@ import { useCatalogue } from '@/hooks/useCatalogue';
 import { useFormat } from '@/hooks/useFormat';
 import { useLifeList, useListsQuery } from '@/hooks/useLists';
 import { useWishedIds, wishesQuery } from '@/hooks/useWishes';
-import {
-  filterSpecies,
-  getCurrentMonth,
-  sortSpecies,
-  type SortOrder,
-  type SpeciesFilters,
-} from '@/lib/species-filters';
+import { getCurrentMonth } from '@/lib/current-date';
+import { filterSpecies, sortSpecies, type SortOrder, type SpeciesFilters } from '@/lib/species-filters';
 
 /** Searches, filters and sorts on the device. Search results are ordered by relevance instead of `sortOrder`. */
 export function useGuideResults(searchText: string, filters: SpeciesFilters, sortOrder: SortOrder) {

@@ -2,7 +2,7 @@ import { amsterdamYear, type ListEntry } from '@kievit/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChoiceSheet } from '@/components/ui';
-import { getCurrentYear } from '@/hooks/useLists';
+import { getCurrentYear } from '@/lib/current-date';
 
 interface YearChipProps {
   year: number;

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Divider, EmptyState, ListRow } from '@/components/ui';
+import { joinDetails } from '@/lib/join-details';
 import { colors, space } from '@/theme';
 
 interface PlaceListProps {
@@ -27,7 +28,7 @@ export function PlaceList({ places, onSelect, header }: PlaceListProps) {
     return (
       <ListRow
         label={place.name}
-        detail={[t(`places.kinds.${place.kind}`), region].filter(Boolean).join(' · ')}
+        detail={joinDetails([t(`places.kinds.${place.kind}`), region])}
         {...KIND_ICONS[place.kind]}
         end={null}
         onPress={() => {

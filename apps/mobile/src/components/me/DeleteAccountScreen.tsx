@@ -16,7 +16,8 @@ import {
 } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useMe } from '@/hooks/useMe';
-import { getCurrentYear, useStats } from '@/hooks/useStats';
+import { useStats } from '@/hooks/useStats';
+import { getCurrentYear } from '@/lib/current-date';
 import { deleteAccount } from '@/services/account-deletion';
 import { ask, showToast } from '@/stores/overlays';
 

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Artwork, Column, StaleBanner, Text } from '@/components/ui';
-import { getCurrentYear, useStats } from '@/hooks/useStats';
+import { useStats } from '@/hooks/useStats';
+import { getCurrentYear } from '@/lib/current-date';
 import { colors, space } from '@/theme';
+import { MeHeader } from './MeHeader';
 import { MeMenu } from './MeMenu';
-import { ProfileHeader } from './ProfileHeader';
 import { SpeciesChart } from './SpeciesChart';
 import { Totals } from './Totals';
 
@@ -24,7 +25,7 @@ export function MeScreen() {
         <View style={styles.emblem}>
           <Artwork drawing={EMBLEM} width={120} />
         </View>
-        <ProfileHeader />
+        <MeHeader />
         <Column gap={space.gap}>
           <StaleBanner query={statsQuery} />
           <Totals currentYear={currentYear} />

@@ -12,6 +12,7 @@ import { Banner, Button, EmptyState, FigureIntro, QueryFallback, Screen, StaleBa
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { useLifeList } from '@/hooks/useLists';
 import { useMe } from '@/hooks/useMe';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useSetWish, useWishedIds, wishesQuery, wishReportsQuery } from '@/hooks/useWishes';
 import { space } from '@/theme';
 import { buildWishListEntries } from './wish-list-entries';
@@ -25,12 +26,7 @@ function WishList({ wishes }: { wishes: Wish[] }) {
   const lifeList = useLifeList();
   const reports = useQuery(wishReportsQuery);
   const entries = useMemo(() => buildWishListEntries(wishes, reports.data), [wishes, reports.data]);
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  function handleRefresh() {
-    setIsRefreshing(true);
-    void reports.refetch().finally(() => setIsRefreshing(false));
-  }
+  const refreshProps = usePullToRefresh(reports);
 
   const header = (
     <>
@@ -59,8 +55,7 @@ function WishList({ wishes }: { wishes: Wish[] }) {
       keyExtractor={({ speciesId }) => speciesId}
       renderItem={({ item }) => <WishCard entry={item} isSeen={lifeList?.has(item.speciesId) ?? false} />}
       ListHeaderComponent={header}
-      refreshing={isRefreshing && !reports.isPaused}
-      onRefresh={handleRefresh}
+      {...refreshProps}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.list}
     />

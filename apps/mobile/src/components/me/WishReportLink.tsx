@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, Icon, Text, Touchable } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
+import { joinDetails } from '@/lib/join-details';
 import { useLocation } from '@/services/location';
 import { colors, radius } from '@/theme';
 
@@ -19,7 +20,7 @@ export function WishReportLink({ report, speciesName }: { report: WishReport; sp
   const timeText = t('wishes.lastReported', { age: format.age(observedAt) });
   const placeText = placeName && rounded ? t('wishes.near', { place: placeName }) : placeName;
   const distanceText = position && format.distance(distanceKm(position, report));
-  const locationText = [placeText, distanceText].filter(Boolean).join(' · ');
+  const locationText = joinDetails([placeText, distanceText]);
   const isHighlighted = isRecent(report);
 
   return (

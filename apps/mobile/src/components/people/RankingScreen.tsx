@@ -17,6 +17,7 @@ import {
 import { useMe } from '@/hooks/useMe';
 import { fetchFriendRanking } from '@/services/api/friends';
 import { BY_CURSOR, keptOffline } from '@/services/query-client';
+import { FRIEND_RANKING_KEY } from '@/services/query-keys';
 import { space } from '@/theme';
 import { FindFriendsPrompt } from './FindFriendsPrompt';
 import { peoplePaths } from './people-paths';
@@ -52,7 +53,7 @@ function OwnRank({ ranking: { items, year } }: { ranking: FriendRanking }) {
 export function RankingScreen() {
   const { t } = useTranslation(['people', 'safety']);
   const query = useInfiniteQuery({
-    queryKey: ['friend-ranking'],
+    queryKey: FRIEND_RANKING_KEY,
     queryFn: fetchFriendRanking,
     ...BY_CURSOR,
     ...keptOffline(),

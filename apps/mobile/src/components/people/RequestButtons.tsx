@@ -1,7 +1,7 @@
 import type { Person } from '@kievit/domain';
 import { useTranslation } from 'react-i18next';
-import { useIsCompact } from '@/components/feed/useIsCompact';
 import { Button, IconButton } from '@/components/ui';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import {
   acceptFriendRequest,
   cancelFriendRequest,

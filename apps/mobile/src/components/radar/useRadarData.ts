@@ -4,10 +4,11 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo } from 'react';
 import { fetchRadar, type RadarRequest, type RadarResult } from '@/services/api/radar';
 import { keptOffline, queryClient } from '@/services/query-client';
+import { RADAR_KEY } from '@/services/query-keys';
 import { selectFallbackResult } from './radar-rules';
 import type { RadarSettings } from './useRadarSettings';
 
-const QUERY_KEY = ['radar', 'results'];
+const QUERY_KEY = [...RADAR_KEY, 'results'];
 const MAX_CACHED_RESULTS = 5;
 
 function buildRequest({ mode, filter, center, radiusKm }: RadarSettings): RadarRequest | null {

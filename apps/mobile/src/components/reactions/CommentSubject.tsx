@@ -1,9 +1,10 @@
 import type { Sighting } from '@kievit/domain';
 import { StyleSheet } from 'react-native';
-import { joinDetails, useSightingTexts } from '@/components/feed/useSightingTexts';
+import { useSightingTexts } from '@/components/feed/useSightingTexts';
 import { SightingPicture } from '@/components/photos/SightingPicture';
 import { SpeciesName } from '@/components/species/SpeciesName';
 import { Column, Row, Text } from '@/components/ui';
+import { joinDetails } from '@/lib/join-details';
 import { space } from '@/theme';
 
 /** Identifies the sighting above its comments, because the sheet covers the card that opened it. */

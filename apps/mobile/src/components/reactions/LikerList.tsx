@@ -7,6 +7,7 @@ import { allItems, EmptyState, Icon, PagedList } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { fetchLikes } from '@/services/api/reactions';
 import { BY_CURSOR } from '@/services/query-client';
+import { getLikesKey } from '@/services/query-keys';
 import { space } from '@/theme';
 
 interface LikerListProps {
@@ -18,7 +19,7 @@ export function LikerList({ sightingId, onPersonPress }: LikerListProps) {
   const { t } = useTranslation('reactions');
   const format = useFormat();
   const query = useInfiniteQuery({
-    queryKey: ['likes', sightingId],
+    queryKey: getLikesKey(sightingId),
     queryFn: ({ pageParam }) => fetchLikes(sightingId, pageParam),
     select: allItems<Like>,
     staleTime: 0,

@@ -6,7 +6,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Sheet } from '@/components/ui';
 import { CommentThread } from './CommentThread';
 import { LikerList } from './LikerList';
-import { getReactionsQueryOptions } from './reactions-query';
+import { buildReactionsQuery } from './reactions-query';
 
 export interface ReactionSheetProps {
   sighting: Sighting;
@@ -22,7 +22,7 @@ export function ReactionSheet({ sighting, content, isOpen, onClose }: ReactionSh
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   // A notification can open another screen, which this modal would otherwise cover.
   const isFocused = useIsFocused();
-  const { data: counts } = useQuery({ ...getReactionsQueryOptions(sighting.id), enabled: isOpen });
+  const { data: counts } = useQuery({ ...buildReactionsQuery(sighting.id), enabled: isOpen });
 
   function openProfile(personId: string) {
     onClose();

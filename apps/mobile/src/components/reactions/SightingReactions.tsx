@@ -9,7 +9,7 @@ import { useSpecies } from '@/hooks/useCatalogue';
 import { useFormat } from '@/hooks/useFormat';
 import { colors, space } from '@/theme';
 import { LikeButton } from './LikeButton';
-import { getReactionsQueryOptions } from './reactions-query';
+import { buildReactionsQuery } from './reactions-query';
 import { ReactionSheet } from './ReactionSheet';
 import { useReactionSheet } from './useReactionSheet';
 
@@ -27,7 +27,7 @@ export function SightingReactions({ sighting, showComments }: SightingReactionsP
   const format = useFormat();
   const species = format.species(useSpecies(sighting.speciesId));
   const isShared = sighting.syncState === 'synced' && sighting.visibility !== 'private';
-  const { data: reactions } = useQuery({ ...getReactionsQueryOptions(sighting.id), enabled: isShared });
+  const { data: reactions } = useQuery({ ...buildReactionsQuery(sighting.id), enabled: isShared });
   const { openSheet, sheetProps } = useReactionSheet(
     showComments ? { sighting, content: 'comments' } : undefined,
   );

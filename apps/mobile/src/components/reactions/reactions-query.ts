@@ -4,7 +4,7 @@ import { updateFeedCounts } from '@/components/feed/feed-query';
 import { fetchReactions } from '@/services/api/reactions';
 import { keptOffline, queryClient } from '@/services/query-client';
 
-export const getReactionsQueryOptions = (sightingId: string) =>
+export const buildReactionsQuery = (sightingId: string) =>
   queryOptions({
     queryKey: ['reactions', sightingId],
     queryFn: async ({ signal }) => {
@@ -18,7 +18,7 @@ export const getReactionsQueryOptions = (sightingId: string) =>
 
 /** Writes to both caches that hold a sighting's counts: its own query and the feed. */
 export function setCachedReactions(sightingId: string, changes: ReactionCounts & Partial<Reactions>): void {
-  queryClient.setQueryData(getReactionsQueryOptions(sightingId).queryKey, (reactions) => ({
+  queryClient.setQueryData(buildReactionsQuery(sightingId).queryKey, (reactions) => ({
     recentLikers: [],
     ...reactions,
     ...changes,
@@ -28,7 +28,7 @@ export function setCachedReactions(sightingId: string, changes: ReactionCounts &
 
 /** Unlike invalidation, this also fetches when only a feed card displays the counts. */
 export async function refetchReactions(sightingId: string): Promise<void> {
-  const options = getReactionsQueryOptions(sightingId);
+  const options = buildReactionsQuery(sightingId);
   await queryClient.cancelQueries({ queryKey: options.queryKey });
   // After a failure, the cached counts remain until the next fetch.
   await queryClient.query(options).catch(noop);

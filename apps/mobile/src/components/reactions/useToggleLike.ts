@@ -1,7 +1,8 @@
 import type { ReactionCounts } from '@kievit/domain/feed';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { addLike, removeLike } from '@/services/api/reactions';
-import { getReactionsQueryOptions, refetchReactions, setCachedReactions } from './reactions-query';
+import { getLikesKey } from '@/services/query-keys';
+import { buildReactionsQuery, refetchReactions, setCachedReactions } from './reactions-query';
 
 interface LikeToggle {
   sightingId: string;
@@ -25,7 +26,7 @@ export function useToggleLike() {
     mutationFn: ({ sightingId, previousCounts }: LikeToggle) =>
       previousCounts.liked ? removeLike(sightingId) : addLike(sightingId),
     onMutate: async ({ sightingId, previousCounts: { liked, likeCount, commentCount } }) => {
-      await queryClient.cancelQueries({ queryKey: getReactionsQueryOptions(sightingId).queryKey });
+      await queryClient.cancelQueries({ queryKey: buildReactionsQuery(sightingId).queryKey });
       setCachedReactions(sightingId, {
         liked: !liked,
         likeCount: likeCount + (liked ? -1 : 1),
@@ -34,7 +35,7 @@ export function useToggleLike() {
     },
     onSuccess: (reactions, { sightingId }) => {
       if (isLastToggle(sightingId)) setCachedReactions(sightingId, reactions);
-      void queryClient.invalidateQueries({ queryKey: ['likes', sightingId] });
+      void queryClient.invalidateQueries({ queryKey: getLikesKey(sightingId) });
     },
     onError: (_error, { sightingId, previousCounts }) => {
       if (!isLastToggle(sightingId)) return;

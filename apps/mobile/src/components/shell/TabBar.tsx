@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CountBadge, Icon, Text, Touchable } from '@/components/ui';
-import { useIncomingRequestCount } from '@/hooks/useFriendRequests';
+import { useIncomingRequestCount } from '@/hooks/useFriends';
 import { colors } from '@/theme';
 
 export const TABS = [

@@ -1,4 +1,3 @@
-import { toAmsterdam } from '@kievit/domain';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { NoSuchSpecies } from '@/components/species/SpeciesSearchSheet';
 import { DeferredSearchField, Divider, Text } from '@/components/ui';
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { useFormat } from '@/hooks/useFormat';
+import { getCurrentMonth } from '@/lib/current-date';
 import type { PickerRow } from '@/lib/species-suggestions';
 import { space } from '@/theme';
 import { QuickSaveButton, type QuickSave } from './QuickSaveButton';
@@ -25,7 +25,7 @@ export function SpeciesPicker({ header, quickSave, onSelect }: SpeciesPickerProp
   const format = useFormat();
   const catalogue = useCatalogue();
   const listRef = useRef<FlashListRef<PickerRow>>(null);
-  const [month] = useState(() => toAmsterdam(Date.now()).month);
+  const [month] = useState(getCurrentMonth);
   const [searchText, setSearchText] = useState('');
   const suggestions = useSpeciesSuggestions();
   const rows = useMemo(

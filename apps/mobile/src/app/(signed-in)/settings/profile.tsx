@@ -1,1 +1,1 @@
-export { ProfileScreen as default } from '@/components/me/ProfileScreen';
+export { EditProfileScreen as default } from '@/components/me/EditProfileScreen';

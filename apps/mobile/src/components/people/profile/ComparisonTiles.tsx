@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Row, Text, Touchable } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
+import { toPerson } from '@/lib/user';
 import { colors, radius, space } from '@/theme';
 import { AvatarStack } from '../AvatarStack';
 
@@ -22,8 +23,7 @@ interface ComparisonTilesProps {
 /** The size of each comparison group. The selected tile determines which group is listed. */
 export function ComparisonTiles({ person, comparison, selectedGroup, onSelect }: ComparisonTilesProps) {
   const { t } = useTranslation('people');
-  const me = useMe();
-  const viewer = { ...me, displayName: me.displayName ?? '' };
+  const viewer = toPerson(useMe());
   const peopleByGroup = { onlyThem: [person], both: [person, viewer], onlyYou: [viewer] };
   return (
     <Row gap={space.gap} align="stretch" role="radiogroup" aria-label={t('profile.tabs.comparison')}>

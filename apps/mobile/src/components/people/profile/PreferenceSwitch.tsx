@@ -2,6 +2,7 @@ import type { FriendPreferences } from '@kievit/domain/people';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { SwitchRow, type ListRowProps } from '@/components/ui';
 import { updateFriendPreferences } from '@/services/api/friends';
+import { FEED_KEY, FRIEND_RANKING_KEY } from '@/services/query-keys';
 import { buildProfileQuery } from './profile-queries';
 
 interface PreferenceSwitchProps extends Pick<ListRowProps, 'label' | 'detail' | 'icon' | 'iconFill'> {
@@ -26,8 +27,8 @@ export function PreferenceSwitch({ friendId, preference, savedValue, ...rowProps
         buildProfileQuery(friendId).queryKey,
         (profile) => profile && { ...profile, preferences },
       );
-      void queryClient.invalidateQueries({ queryKey: ['feed'] });
-      void queryClient.invalidateQueries({ queryKey: ['friend-ranking'] });
+      void queryClient.invalidateQueries({ queryKey: FEED_KEY });
+      void queryClient.invalidateQueries({ queryKey: FRIEND_RANKING_KEY });
     },
   });
   return <SwitchRow value={isPending ? pendingValue : savedValue} onChange={mutate} {...rowProps} />;

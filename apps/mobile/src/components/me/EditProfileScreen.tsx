@@ -23,7 +23,7 @@ import {
 
 const resolver = zodResolver(profileFormSchema);
 
-export function ProfileScreen() {
+export function EditProfileScreen() {
   const { t } = useTranslation(['me', 'common', 'signIn']);
   const user = useMe();
   const [initialValues] = useState(() => getProfileFormValues(user));

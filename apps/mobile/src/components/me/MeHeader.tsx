@@ -7,7 +7,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useMe } from '@/hooks/useMe';
 import { AvatarBadge } from './AvatarBadge';
 
-export function ProfileHeader() {
+export function MeHeader() {
   const { t } = useTranslation('me');
   const format = useFormat();
   const user = useMe();

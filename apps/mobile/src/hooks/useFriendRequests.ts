@@ -1,3 +1,0 @@
-import { useFriendCounts } from './useFriends';
-
-export const useIncomingRequestCount = () => useFriendCounts().data?.incoming ?? 0;
