@@ -1,6 +1,3 @@
-import { existsSync } from 'node:fs';
-import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import { addDays, amsterdamDay, DAY_MS } from '@kievit/domain';
 import { storedPosition } from '@kievit/server/access/precision';
 import { Database, sql } from '@kievit/server/database/database';
@@ -9,6 +6,7 @@ import { searchTextOf, SightingEntity } from '@kievit/server/sightings/sighting.
 import type { DevServer } from '../dev-server.ts';
 import type { Birder } from './birders.ts';
 import { buildOuting } from './outings.ts';
+import { loadDemoPhoto } from './photos.ts';
 import { seededChance } from './random.ts';
 
 const HISTORY_DAYS = 400;
@@ -16,17 +14,13 @@ const PHOTOS_PER_BIRDER = 3;
 
 type DemoSighting = ReturnType<typeof buildOuting>[number];
 
-/** The guide's photos stand in for the birders' own, where the content folder has them. */
 async function attachPhotos({ app, settings }: DevServer, sightings: DemoSighting[]): Promise<void> {
-  const pictured = sightings
-    .map((sighting) => ({
-      ...sighting,
-      file: join(settings.CONTENT_DIR, 'media/photos', `${sighting.speciesId}.webp`),
-    }))
-    .filter(({ id, note, file }) => seededChance(id).happens(note ? 0.8 : 0.1) && existsSync(file));
+  const candidates = sightings.filter(({ id, note }) => seededChance(id).happens(note ? 0.8 : 0.1));
   await Promise.all(
-    pictured.slice(-PHOTOS_PER_BIRDER).map(async ({ id, userId, file }) => {
-      const photo = await app.get(PhotosService).store(userId, await readFile(file));
+    candidates.slice(-PHOTOS_PER_BIRDER).map(async ({ id, userId, speciesId }) => {
+      const photo = await app
+        .get(PhotosService)
+        .store(userId, await loadDemoPhoto(settings.CONTENT_DIR, speciesId));
       await app.get(Database).manager.update(SightingEntity, id, { photoId: photo.id });
     }),
   );
