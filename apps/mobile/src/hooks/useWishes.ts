@@ -1,6 +1,7 @@
 import { MINUTE_MS, type Wish } from '@kievit/domain';
 import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { fetchWishes, fetchWishReports, setWish } from '@/services/api/wishes';
+import { findFirstUnconfirmedChange } from '@/services/optimistic-rollback';
 import { keptOffline } from '@/services/query-client';
 import { FEED_KEY, RADAR_KEY } from '@/services/query-keys';
 
@@ -43,7 +44,13 @@ export function useSetWish() {
       await client.cancelQueries({ queryKey: wishesQuery.queryKey, exact: true });
       updateCache(change);
     },
-    onError: (_error, change) => updateCache({ ...change, wished: !change.wished }),
+    onError: (_error, { speciesId }) => {
+      const firstChange = findFirstUnconfirmedChange<WishChange>(
+        wishesQuery.queryKey,
+        (change) => change.speciesId === speciesId,
+      );
+      if (firstChange) updateCache({ speciesId, wished: !firstChange.wished });
+    },
     onSettled: () => {
       if (client.isMutating({ mutationKey: wishesQuery.queryKey }) > 1) return;
       for (const queryKey of [wishesQuery.queryKey, wishReportsQuery.queryKey, RADAR_KEY, FEED_KEY]) {

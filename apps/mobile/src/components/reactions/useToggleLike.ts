@@ -1,6 +1,7 @@
 import type { ReactionCounts } from '@kievit/domain/feed';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { addLike, removeLike } from '@/services/api/reactions';
+import { findFirstUnconfirmedChange } from '@/services/optimistic-rollback';
 import { getLikesKey } from '@/services/query-keys';
 import { buildReactionsQuery, refetchReactions, setCachedReactions } from './reactions-query';
 
@@ -37,9 +38,13 @@ export function useToggleLike() {
       if (isLastToggle(sightingId)) setCachedReactions(sightingId, reactions);
       void queryClient.invalidateQueries({ queryKey: getLikesKey(sightingId) });
     },
-    onError: (_error, { sightingId, previousCounts }) => {
+    onError: (_error, { sightingId }) => {
       if (!isLastToggle(sightingId)) return;
-      setCachedReactions(sightingId, previousCounts);
+      const firstToggle = findFirstUnconfirmedChange<LikeToggle>(
+        MUTATION_KEY,
+        (toggle) => toggle.sightingId === sightingId,
+      );
+      if (firstToggle) setCachedReactions(sightingId, firstToggle.previousCounts);
       // The server may have committed before the response was lost.
       void refetchReactions(sightingId);
     },
