@@ -3,7 +3,7 @@
  * `…Spot` subqueries and read only its columns, so a rounded sighting's true point and place name never
  * leave the database. The database function `is_sensitive` holds the rule on rarity 5 and the nest.
  */
-import { cellCentre, cellOf, EARTH_RADIUS_KM, type LatLng } from '@kievit/domain';
+import { cellCentre, cellOf, type LatLng } from '@kievit/domain';
 import { nearestPlace } from '@kievit/domain/catalogue';
 import { LRUCache } from 'lru-cache';
 import { raw, sql, type Sql } from '../database/database.ts';
@@ -44,18 +44,6 @@ export function radarSpot(viewer: Viewer, alias: string): Sql {
   const r = raw(alias);
   return spotOf(r, sql`${r}.sensitive OR (${r}.near_home AND ${isStranger(viewer, sql`${r}.user_id`)})`);
 }
-
-type SqlPoint = Record<keyof LatLng, Sql | number>;
-
-/** Equals `sin(radians(degrees) / 2) ^ 2`, for which PostgreSQL raises an underflow error at a tiny angle. */
-const buildHaversine = (degrees: Sql) => sql`(1 - cosd(${degrees})) / 2`;
-
-/** The haversine distance, for filtering in the database. */
-export const distanceKmSql = (from: SqlPoint, to: SqlPoint) => sql`(
-  ${raw(String(2 * EARTH_RADIUS_KM))} * asin(least(1, sqrt(
-    ${buildHaversine(sql`${to.lat}::float8 - ${from.lat}::float8`)}
-    + cosd(${from.lat}::float8) * cosd(${to.lat}::float8)
-      * ${buildHaversine(sql`${to.lng}::float8 - ${from.lng}::float8`)}))))`;
 
 const cellNames = new LRUCache<number, string>({
   max: 100_000,

@@ -27,6 +27,10 @@ export const maySeePerson = (viewer: Viewer, personId: Sql) => sql`(
       SELECT inactive.id FROM app_user inactive
       WHERE inactive.hidden_at IS NOT NULL OR inactive.deletion_requested_at IS NOT NULL)))`;
 
+/** Selects the ids of the viewer's friends, excluding accounts that are hidden or being deleted. */
+export const selectVisibleFriendIds = (viewerId: string) =>
+  sql`SELECT friend.id FROM (${friendIds(viewerId)}) friend WHERE ${maySeePerson(viewerId, sql`friend.id`)}`;
+
 /** `alias` names a row of `sighting` in the query. */
 export function maySeeSighting(viewer: Viewer, alias: string): Sql {
   const s = raw(alias);

@@ -1,8 +1,8 @@
 import { DAY_MS, NETHERLANDS, RARE_FROM } from '@kievit/domain';
-import { distanceKmSql, radarSpot } from '../access/precision.ts';
+import { radarSpot } from '../access/precision.ts';
 import { maySeeRadarItem } from '../access/visibility.ts';
 import { sql, type Sql } from '../database/database.ts';
-import { isWithinBounds } from '../database/geo-sql.ts';
+import { distanceKmSql, isWithinBounds } from '../database/geo-sql.ts';
 
 /** The end of the period in which a user gets no further alert for the same species. */
 export const getDeduplicationEnd = (now: Date) => new Date(now.getTime() + DAY_MS);

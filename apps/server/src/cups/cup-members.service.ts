@@ -1,12 +1,12 @@
 import { LIMITS } from '@kievit/domain';
 import { Injectable } from '@nestjs/common';
 import { In, Not } from 'typeorm';
+import { selectVisibleFriendIds } from '../access/visibility.ts';
 import { Clock } from '../core/clock.ts';
 import { Events } from '../core/events.ts';
 import { Database, type Transaction } from '../database/database.ts';
 import { conflict, invalid } from '../http/refusal.ts';
 import { NotificationEntity } from '../notifications/notification.entity.ts';
-import { selectVisibleFriendIds } from '../people/related-person.view.ts';
 import { assertCupOpen, lockCup, lockMembership } from './cup-lock.ts';
 import { CupMemberEntity } from './cup-member.entity.ts';
 import { CupEntity } from './cup.entity.ts';

@@ -2,7 +2,14 @@ import { hash } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import type { PoolClient } from 'pg';
 import sql, { type Sql } from 'sql-template-tag';
-import { DataSource, type EntityManager, type QueryRunner } from 'typeorm';
+import {
+  DataSource,
+  type EntityManager,
+  type EntityTarget,
+  type ObjectLiteral,
+  type QueryDeepPartialEntity,
+  type QueryRunner,
+} from 'typeorm';
 
 export { empty, join, raw, type Sql } from 'sql-template-tag';
 export { sql };
@@ -28,6 +35,21 @@ export abstract class Queries {
 
   async row<Row>(query: Sql): Promise<Row | undefined> {
     return (await this.rows<Row>(query))[0];
+  }
+
+  /** Inserts `rows` with ON CONFLICT DO NOTHING. */
+  async insertIfAbsent<Entity extends ObjectLiteral>(
+    entity: EntityTarget<Entity>,
+    rows: QueryDeepPartialEntity<Entity>[],
+  ): Promise<void> {
+    await this.manager
+      .createQueryBuilder()
+      .insert()
+      .into(entity)
+      .values(rows)
+      .orIgnore()
+      .updateEntity(false)
+      .execute();
   }
 
   /** For hot queries that take longer to plan than to run. Each distinct text stays on the connection. */

@@ -1,12 +1,11 @@
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { Controller, Get, Res } from '@nestjs/common';
-import { ApiOkResponse, ApiOperation, ApiProduces } from '@nestjs/swagger';
+import { ApiOperation } from '@nestjs/swagger';
 import type { Response } from 'express';
 import { UserId } from '../auth/session.guard.ts';
+import { ApiFileResponse } from '../http/openapi.ts';
 import { ExportsService } from './exports.service.ts';
-
-const BINARY_SCHEMA = { type: 'string', format: 'binary' };
 
 /** Unlike `StreamableFile`, `pipeline` destroys the socket on an error, so a truncated file never looks complete. */
 async function sendAttachment(response: Response, fileName: string, content: Readable): Promise<void> {
@@ -24,19 +23,14 @@ export class ExportsController {
 
   @Get('export.csv')
   @ApiOperation({ summary: 'Export own sightings as CSV' })
-  @ApiProduces('text/csv')
-  @ApiOkResponse({ description: "The caller's sightings, oldest first", schema: BINARY_SCHEMA })
+  @ApiFileResponse('text/csv')
   async downloadCsv(@UserId() userId: string, @Res() response: Response) {
     await sendAttachment(response, 'kievit.csv', await this.exportsService.createCsvStream(userId));
   }
 
   @Get('export.zip')
   @ApiOperation({ summary: 'Export the whole account as a ZIP archive' })
-  @ApiProduces('application/zip')
-  @ApiOkResponse({
-    description: 'All data stored about the caller, as JSON and photos',
-    schema: BINARY_SCHEMA,
-  })
+  @ApiFileResponse('application/zip')
   async downloadArchive(@UserId() userId: string, @Res() response: Response) {
     await sendAttachment(response, 'kievit.zip', await this.exportsService.createArchiveStream(userId));
   }

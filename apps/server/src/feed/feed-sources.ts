@@ -1,5 +1,5 @@
 import type { Instant } from '@kievit/domain';
-import { friendIds, maySeePerson } from '../access/visibility.ts';
+import { selectVisibleFriendIds } from '../access/visibility.ts';
 import { sql, type Sql } from '../database/database.ts';
 
 /** The time key of the feed indexes. Filter and sort on it, with bounds from `toUtcTimestamp`. */
@@ -21,9 +21,7 @@ export function selectFollowedIds(viewerId: string, selectedIds?: string[]): Sql
   const isSelected = selectedIds
     ? sql`friend.id = ANY (${selectedIds}::uuid[])`
     : sql`friend.id NOT IN (SELECT friend_id FROM friend_preference WHERE user_id = ${viewerId} AND muted)`;
-  return sql`
-    SELECT friend.id FROM (${friendIds(viewerId)}) friend
-    WHERE ${isSelected} AND ${maySeePerson(viewerId, sql`friend.id`)}`;
+  return sql`SELECT friend.id FROM (${selectVisibleFriendIds(viewerId)}) friend WHERE ${isSelected}`;
 }
 
 /**

@@ -40,13 +40,7 @@ export class BlocksService {
         deletionRequestedAt: IsNull(),
       });
       if (!isExistingUser) throw notFound('user');
-      await tx.manager
-        .createQueryBuilder()
-        .insert()
-        .into(BlockEntity)
-        .values({ blockerId, blockedId, createdAt: this.clock.now() })
-        .orIgnore()
-        .execute();
+      await tx.insertIfAbsent(BlockEntity, [{ blockerId, blockedId, createdAt: this.clock.now() }]);
       const friendship = await findActiveFriendship(tx, blockerId, blockedId);
       if (friendship) await deleteFriendship(tx, friendship);
     });

@@ -7,17 +7,13 @@ import type {
   SentFriendRequest,
 } from '@kievit/domain/people';
 import { Injectable } from '@nestjs/common';
-import { maySeePerson } from '../access/visibility.ts';
+import { maySeePerson, selectVisibleFriendIds } from '../access/visibility.ts';
 import { Clock } from '../core/clock.ts';
 import { Events } from '../core/events.ts';
 import { Database, sql, type Sql, type Transaction } from '../database/database.ts';
 import { olderThan, PAGE_SIZE, toPage } from '../http/paging.ts';
 import { conflict, invalid, notFound } from '../http/refusal.ts';
-import {
-  readRelatedPeople,
-  readRelatedPerson,
-  selectVisibleFriendIds,
-} from '../people/related-person.view.ts';
+import { readRelatedPeople, readRelatedPerson } from '../people/related-person.view.ts';
 import { FriendshipEntity } from './friendship.entity.ts';
 import { lockUserPair } from './user-pair.ts';
 

@@ -7,15 +7,11 @@ import type {
   RelatedPerson,
 } from '@kievit/domain/people';
 import { Injectable } from '@nestjs/common';
-import { maySeePerson } from '../access/visibility.ts';
+import { maySeePerson, selectVisibleFriendIds } from '../access/visibility.ts';
 import { Clock } from '../core/clock.ts';
 import { Database, sql, type Queries } from '../database/database.ts';
 import { notFound } from '../http/refusal.ts';
-import {
-  readRelatedPeople,
-  selectFriendsOfFriends,
-  selectVisibleFriendIds,
-} from '../people/related-person.view.ts';
+import { readRelatedPeople, selectFriendsOfFriends } from '../people/related-person.view.ts';
 import { selectYearTotals } from '../sightings/logbook-totals.query.ts';
 import { FriendPreferenceEntity } from './friend-preference.entity.ts';
 import { deleteFriendship, findActiveFriendship, lockUserPair } from './user-pair.ts';

@@ -30,14 +30,10 @@ export class ActivityService {
     const pushState: PushState = (await this.isRepeat(tx, activity)) ? 'skipped' : 'pending';
     const speciesId = await this.findHighlightedSpecies(tx, activity);
     const createdAt = this.clock.now();
-    await tx.manager
-      .createQueryBuilder()
-      .insert()
-      .into(NotificationEntity)
-      .values(userIds.map((userId) => ({ ...subject, userId, speciesId, pushState, createdAt })))
-      .orIgnore()
-      .updateEntity(false)
-      .execute();
+    await tx.insertIfAbsent(
+      NotificationEntity,
+      userIds.map((userId) => ({ ...subject, userId, speciesId, pushState, createdAt })),
+    );
     if (pushState === 'pending') await this.delivery.scheduleDelivery(tx);
   }
 

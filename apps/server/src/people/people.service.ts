@@ -5,13 +5,13 @@ import { Clock } from '../core/clock.ts';
 import { Database, sql } from '../database/database.ts';
 import { FriendsService } from '../friends/friends.service.ts';
 import { toPage } from '../http/paging.ts';
-import type { Reading } from '../sightings/logbook-page.query.ts';
+import type { LogbookScope } from '../sightings/logbook-page.query.ts';
 import { selectLifeTotals, selectYearTotals } from '../sightings/logbook-totals.query.ts';
 import { LogbookService } from '../sightings/logbook.service.ts';
 import { readRelatedPeople, readRelatedPerson } from './related-person.view.ts';
 import { buildUserSearchQuery, type UserSearchRow } from './user-search.query.ts';
 
-function buildReading(viewerId: string, { id, relationship }: RelatedPerson): Reading {
+function buildLogbookScope(viewerId: string, { id, relationship }: RelatedPerson): LogbookScope {
   return {
     viewerId,
     ownerId: id,
@@ -43,7 +43,7 @@ export class PeopleService {
     const now = this.clock.now();
     const year = amsterdamYear(now);
     const person = await readRelatedPerson(this.database, viewerId, ownerId, now);
-    const totals = await this.getTotals(buildReading(viewerId, person), year);
+    const totals = await this.getTotals(buildLogbookScope(viewerId, person), year);
     const isFriend = person.relationship.status === 'friend';
     const preferences = isFriend
       ? await this.friends.readPreferences(this.database, viewerId, ownerId)
@@ -52,26 +52,26 @@ export class PeopleService {
   }
 
   async listSightings(viewerId: string, ownerId: string, query: SightingsQuery): Promise<Page<Sighting>> {
-    return this.logbook.sightings(await this.authorizeReading(viewerId, ownerId), query);
+    return this.logbook.sightings(await this.getLogbookScope(viewerId, ownerId), query);
   }
 
   async getLists(viewerId: string, ownerId: string, year?: number): Promise<Lists> {
-    return this.logbook.lists(await this.authorizeReading(viewerId, ownerId), year);
+    return this.logbook.lists(await this.getLogbookScope(viewerId, ownerId), year);
   }
 
   /** Throws 404 when `ownerId` does not exist or the viewer may not see that user. */
-  private async authorizeReading(viewerId: string, ownerId: string): Promise<Reading> {
-    return buildReading(
+  private async getLogbookScope(viewerId: string, ownerId: string): Promise<LogbookScope> {
+    return buildLogbookScope(
       viewerId,
       await readRelatedPerson(this.database, viewerId, ownerId, this.clock.now()),
     );
   }
 
-  private async getTotals(reading: Reading, year: number): Promise<Profile['totals']> {
+  private async getTotals(scope: LogbookScope, year: number): Promise<Profile['totals']> {
     const [totals] = await this.database.prepared<Profile['totals']>(sql`
       SELECT life."sightingCount", life."speciesCount" AS "lifeSpeciesCount",
         annual."speciesCount" AS "annualSpeciesCount"
-      FROM (${selectLifeTotals(reading)}) life, (${selectYearTotals(reading, year)}) annual`);
+      FROM (${selectLifeTotals(scope)}) life, (${selectYearTotals(scope, year)}) annual`);
     if (!totals) throw new Error('The aggregate query returned no row');
     return totals;
   }

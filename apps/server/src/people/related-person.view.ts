@@ -1,6 +1,6 @@
 import { DAY_MS, type Person } from '@kievit/domain';
 import { REQUEST_COOLDOWN_DAYS, type RelatedPerson, type Relationship } from '@kievit/domain/people';
-import { friendIds, maySeePerson } from '../access/visibility.ts';
+import { friendIds, maySeePerson, selectVisibleFriendIds } from '../access/visibility.ts';
 import { sql, type Queries } from '../database/database.ts';
 import type { FriendshipEntity } from '../friends/friendship.entity.ts';
 import { notFound } from '../http/refusal.ts';
@@ -16,10 +16,6 @@ interface RelatedPersonRow {
   mutualFriendCount: number;
   mutualFriends: Person[];
 }
-
-/** Selects the ids of the viewer's friends, excluding accounts that are hidden or being deleted. */
-export const selectVisibleFriendIds = (viewerId: string) =>
-  sql`SELECT friend.id FROM (${friendIds(viewerId)}) friend WHERE ${maySeePerson(viewerId, sql`friend.id`)}`;
 
 /** Selects `id` and `mutual_count` of everyone who shares a friend with the viewer, the viewer included. */
 export const selectFriendsOfFriends = (viewerId: string) => sql`

@@ -5,27 +5,28 @@ import {
   LIMITS,
   NETHERLANDS,
   RARE_FROM,
-  type Bounds,
   type RadarItem,
   type RadarQuery,
 } from '@kievit/domain';
-import { distanceKmSql, radarSpot, type NamedSpot } from '../access/precision.ts';
+import { radarSpot, type NamedSpot } from '../access/precision.ts';
 import { maySeeRadarItem } from '../access/visibility.ts';
 import { raw, sql, type Sql } from '../database/database.ts';
+import { distanceKmSql, isWithinBounds } from '../database/geo-sql.ts';
 
 export type RadarRow = Omit<RadarItem, 'observedAt' | 'placeName' | 'distanceKm'> &
   NamedSpot & { observedAt: Date; total: number };
 
-const isInside = (lat: Sql, lng: Sql, { south, north, west, east }: Bounds) =>
-  sql`${lat} BETWEEN ${south} AND ${north} AND ${lng} BETWEEN ${west} AND ${east}`;
-
 /** `isInBox` only narrows the index scan. `isInArea` decides, on the position as the viewer gets it. */
 function buildAreaConditions({ mode, lat, lng, radiusKm }: RadarQuery): Record<'isInBox' | 'isInArea', Sql> {
   if (mode === 'nationwide' || lat === undefined || lng === undefined) {
-    return { isInBox: sql`true`, isInArea: isInside(sql`spot.lat`, sql`spot.lng`, NETHERLANDS) };
+    return { isInBox: sql`true`, isInArea: isWithinBounds(sql`spot.lat`, sql`spot.lng`, NETHERLANDS) };
   }
   return {
-    isInBox: isInside(sql`cell_lat`, sql`cell_lng`, boundsAround({ lat, lng }, radiusKm + CELL_REACH_KM)),
+    isInBox: isWithinBounds(
+      sql`cell_lat`,
+      sql`cell_lng`,
+      boundsAround({ lat, lng }, radiusKm + CELL_REACH_KM),
+    ),
     isInArea: sql`${distanceKmSql({ lat, lng }, { lat: sql`spot.lat`, lng: sql`spot.lng` })} <= ${radiusKm}`,
   };
 }

@@ -5,14 +5,14 @@ import { empty, sql, type Queries, type Sql } from '../database/database.ts';
 import { olderThan, PAGE_SIZE } from '../http/paging.ts';
 
 /** Whose logbook is read, and by whom. */
-export interface Reading {
+export interface LogbookScope {
   ownerId: string;
   viewerId: string;
   /** Set when the viewer is not a friend. It changes no result, but lets queries use sighting_public_by_user. */
   isPublicOnly?: boolean;
 }
 
-export type PageRequest = Reading & Pick<SightingsQuery, 'cursor' | 'speciesId'>;
+export type PageRequest = LogbookScope & Pick<SightingsQuery, 'cursor' | 'speciesId'>;
 
 /** A sighting matches by its species or by its text. */
 interface SearchTerms {
@@ -25,12 +25,13 @@ export const RECENT_ROW_COUNT = 2000;
 const EXTENDED_ROW_COUNT = 16_000;
 
 /** Condition that the viewer may see the `sighting` row aliased `s`, which must belong to `ownerId`. */
-export function isVisibleInLogbook({ ownerId, viewerId, isPublicOnly }: Reading): Sql {
+export function isVisibleInLogbook({ ownerId, viewerId, isPublicOnly }: LogbookScope): Sql {
   if (ownerId === viewerId) return sql`true`;
   return sql`${maySeeSighting(viewerId, 's')} ${isPublicOnly ? sql`AND s.visibility = 'public'` : empty}`;
 }
 
-const selectOwnSightings = ({ ownerId }: Reading) => sql`SELECT * FROM sighting WHERE user_id = ${ownerId}`;
+const selectOwnSightings = ({ ownerId }: LogbookScope) =>
+  sql`SELECT * FROM sighting WHERE user_id = ${ownerId}`;
 
 /** With a subquery as the limit, the planner chooses an ordered index scan even if it underestimates `source`. */
 const selectNewest = (request: PageRequest, source: Sql, rowCount: number) => sql`

@@ -18,7 +18,7 @@ import {
   isVisibleInLogbook,
   searchPageIds,
   type PageRequest,
-  type Reading,
+  type LogbookScope,
 } from './logbook-page.query.ts';
 import { selectSightings, toSighting, type SightingRow } from './sighting.view.ts';
 
@@ -35,29 +35,29 @@ export class LogbookService {
     private readonly clock: Clock,
   ) {}
 
-  async sightings(reading: Reading, query: SightingsQuery): Promise<Page<Sighting>> {
-    const request = { ...reading, ...query };
+  async sightings(scope: LogbookScope, query: SightingsQuery): Promise<Page<Sighting>> {
+    const request = { ...scope, ...query };
     const ids = query.q
       ? await this.searchSightingIds(request, query.q)
       : await findPageIds(this.database, request);
     // The subquery hides the length of the array, so that all pages share one cached plan.
     const isOnPage = sql`s.id = ANY (ARRAY(SELECT unnest(${ids}::uuid[])))`;
     const rows = await this.database.prepared<SightingRow>(
-      sql`${selectSightings(reading.viewerId, { where: isOnPage })} ORDER BY s.observed_at DESC, s.id DESC`,
+      sql`${selectSightings(scope.viewerId, { where: isOnPage })} ORDER BY s.observed_at DESC, s.id DESC`,
     );
     return toPage(
-      rows.map((row) => toSighting(row, reading.viewerId)),
+      rows.map((row) => toSighting(row, scope.viewerId)),
       ({ observedAt, id }) => [observedAt, id],
     );
   }
 
-  async lists(reading: Reading, year = amsterdamYear(this.clock.now())): Promise<Lists> {
+  async lists(scope: LogbookScope, year = amsterdamYear(this.clock.now())): Promise<Lists> {
     const [annual, life] = await Promise.all([
       this.listFirstSightings(
-        reading,
+        scope,
         sql`AND s.observed_at >= ${startOfAmsterdamYear(year)} AND s.observed_at < ${startOfAmsterdamYear(year + 1)}`,
       ),
-      this.listFirstSightings(reading, empty),
+      this.listFirstSightings(scope, empty),
     ]);
     return { year, annual, life };
   }
@@ -77,9 +77,9 @@ export class LogbookService {
   }
 
   /** One index probe per taxon, so the cost depends on the length of the list and not on the sighting count. */
-  private listFirstSightings(reading: Reading, period: Sql): Promise<ListEntry[]> {
+  private listFirstSightings(scope: LogbookScope, period: Sql): Promise<ListEntry[]> {
     const secondSightingColumns =
-      reading.ownerId === reading.viewerId
+      scope.ownerId === scope.viewerId
         ? sql`, second_id AS "secondSightingId", ${formatInstant(sql`second_observed_at`)} AS "secondSeenAt"`
         : empty;
     return this.database.prepared<ListEntry>(sql`
@@ -89,7 +89,7 @@ export class LogbookService {
         SELECT s.id, s.observed_at,
           lead(s.id) OVER by_time AS second_id, lead(s.observed_at) OVER by_time AS second_observed_at
         FROM sighting s
-        WHERE s.user_id = ${reading.ownerId} AND s.species_id = sp.id ${period} AND ${isVisibleInLogbook(reading)}
+        WHERE s.user_id = ${scope.ownerId} AND s.species_id = sp.id ${period} AND ${isVisibleInLogbook(scope)}
         WINDOW by_time AS (ORDER BY s.observed_at)
         ORDER BY s.observed_at LIMIT 1) first
       ORDER BY first.observed_at DESC, sp.taxon_order`);

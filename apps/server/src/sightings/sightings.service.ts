@@ -74,13 +74,7 @@ export class SightingsService {
   async delete(userId: string, id: string): Promise<Sighting> {
     const deleted = await this.write(userId, id, async (tx, existing) => {
       // Noted even for an unknown id: its create may still be on the way.
-      await tx.manager
-        .createQueryBuilder()
-        .insert()
-        .into(DeletedSightingEntity)
-        .values({ userId, id })
-        .orIgnore()
-        .execute();
+      await tx.insertIfAbsent(DeletedSightingEntity, [{ userId, id }]);
       if (existing?.userId !== userId) return null;
       const sighting = await readSighting(tx, userId, id);
       await tx.manager.delete(SightingEntity, id);

@@ -76,14 +76,7 @@ export class MediaSeeder implements OnApplicationBootstrap, OnModuleDestroy {
       const newFiles = await claimUnseededKeys(tx, 'species_media', files);
       const newRows = rows.filter(({ file }) => newFiles.has(file)).map(buildMediaRow);
       for (let offset = 0; offset < newRows.length; offset += INSERT_BATCH_SIZE) {
-        await tx.manager
-          .createQueryBuilder()
-          .insert()
-          .into(SpeciesMediaEntity)
-          .values(newRows.slice(offset, offset + INSERT_BATCH_SIZE))
-          .orIgnore()
-          .updateEntity(false)
-          .execute();
+        await tx.insertIfAbsent(SpeciesMediaEntity, newRows.slice(offset, offset + INSERT_BATCH_SIZE));
       }
       // Even without new rows, the files of existing rows may have been added or removed.
       await tx.rows(sql`UPDATE catalogue_version SET version = gen_random_uuid()`);

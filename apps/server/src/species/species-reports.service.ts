@@ -5,6 +5,7 @@ import { placeNameOf, radarSpot, type NamedSpot } from '../access/precision.ts';
 import { maySeeRadarItem } from '../access/visibility.ts';
 import { Clock } from '../core/clock.ts';
 import { Database, sql } from '../database/database.ts';
+import { isWithinBounds } from '../database/geo-sql.ts';
 
 type ReportRow = Omit<SpeciesReport, 'observedAt' | 'placeName'> &
   NamedSpot & { observedAt: Date; total: number };
@@ -18,14 +19,13 @@ export class SpeciesReportsService {
 
   /** The nationwide radar items of one species at any rarity: one per 1 km cell, newest first. */
   async listReports(viewerId: string, speciesId: string): Promise<SpeciesReports> {
-    const { south, north, west, east } = NETHERLANDS;
     const rows = await this.database.rows<ReportRow>(sql`
       WITH per_cell AS (
         SELECT (array_agg(r.id ORDER BY r.observed_at DESC, r.id))[1] AS id, max(r.observed_at) AS newest,
           count(*)::int AS reports, sum(count(*)) OVER ()::int AS total
         FROM radar_item r CROSS JOIN ${radarSpot(viewerId, 'r')} spot
         WHERE r.species_id = ${speciesId} AND r.observed_at > ${this.clock.ago(RADAR_WINDOW_MS)}
-          AND spot.lat BETWEEN ${south} AND ${north} AND spot.lng BETWEEN ${west} AND ${east}
+          AND ${isWithinBounds(sql`spot.lat`, sql`spot.lng`, NETHERLANDS)}
           AND ${maySeeRadarItem(viewerId, 'r')}
         GROUP BY r.cell
         ORDER BY newest DESC, id LIMIT ${MAX_SPECIES_REPORTS})

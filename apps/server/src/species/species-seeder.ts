@@ -30,14 +30,10 @@ export class SpeciesSeeder implements OnModuleInit {
     await this.database.transaction(async (tx) => {
       const bundledIds = BUNDLED_SPECIES.map(({ id }) => id);
       const newIds = await claimUnseededKeys(tx, 'species', bundledIds);
-      await tx.manager
-        .createQueryBuilder()
-        .insert()
-        .into(SpeciesEntity)
-        .values(BUNDLED_SPECIES.filter(({ id }) => newIds.has(id)).map(buildSpeciesRow))
-        .orIgnore()
-        .updateEntity(false)
-        .execute();
+      await tx.insertIfAbsent(
+        SpeciesEntity,
+        BUNDLED_SPECIES.filter(({ id }) => newIds.has(id)).map(buildSpeciesRow),
+      );
     });
   }
 }

@@ -87,14 +87,7 @@ export const seedInbox: DemoStep = async ({ server: { app }, now, isFirstRun }) 
         pushState: 'skipped' as const,
         readAt: now.getTime() - entry.createdAt.getTime() > DAY_MS ? now : null,
       }));
-      await database.manager
-        .createQueryBuilder()
-        .insert()
-        .into(NotificationEntity)
-        .values(notifications)
-        .orIgnore()
-        .updateEntity(false)
-        .execute();
+      await database.insertIfAbsent(NotificationEntity, notifications);
     }
   }
 };

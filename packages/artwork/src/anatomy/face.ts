@@ -18,7 +18,7 @@ const EYEBROWS = bothSides('0.04,0.1! 0.16,-0.32 0.66,-0.46! 0.26,-0.24');
 const FROWN = '-0.72,-0.18! -0.36,-0.36 0.04,-0.36! -0.36,-0.27';
 const OWL_BILL = '-0.06,0.06 0.04,0.22 -0.06,0.5! -0.16,0.22';
 
-export function eyeFigures({ plan, sizes }: Plumage, { head }: Skeleton, share = 1, offset = 0): Figure[] {
+function eyeFigures({ plan, sizes }: Plumage, { head }: Skeleton, share = 1, offset = 0): Figure[] {
   const radius = plan.eye * (sizes.eye ?? 1);
   const centres = plan.head[0] === 'frontal' ? FRONTAL_EYES : SIDE_EYE;
   return place(

@@ -8,7 +8,7 @@ export type Frame = (point: Point) => Point;
 
 export const point = (x: number, y: number): Point => ({ x, y });
 export const corner = (x: number, y: number): Point => ({ x, y, sharp: true });
-export const sharpen = ({ x, y }: Point): Point => corner(x, y);
+const sharpen = ({ x, y }: Point): Point => corner(x, y);
 export const distance = (a: Point, b: Point): number => Math.hypot(b.x - a.x, b.y - a.y);
 export const between = (a: Point, b: Point, share: number): Point =>
   point(a.x + (b.x - a.x) * share, a.y + (b.y - a.y) * share);

@@ -37,6 +37,11 @@ export class Radar1799300000001 extends SqlMigration {
     CREATE INDEX radar_item_by_species ON radar_item (species_id, cell_lat, cell_lng);
     CREATE INDEX radar_item_by_user ON radar_item (user_id);
 
+    -- These find the latest report of each wished species.
+    CREATE INDEX sighting_latest_report ON sighting (species_id, observed_at)
+      WHERE source = 'app' AND visibility <> 'private';
+    CREATE INDEX radar_item_latest_external ON radar_item (species_id, observed_at) WHERE origin = 'external';
+
     CREATE FUNCTION classify_radar_item() RETURNS trigger LANGUAGE plpgsql AS $$
       BEGIN
         -- The share locks make a save wait for an edit in progress, which would otherwise miss this row.

@@ -1,6 +1,5 @@
 import { SqlMigration } from './sql-migration.ts';
 
-/** Creates the passkey tables, and the indexes for the latest report of each wished species. */
 export class Passkeys1799300000006 extends SqlMigration {
   readonly sql = `
     CREATE TABLE passkey (
@@ -21,9 +20,5 @@ export class Passkeys1799300000006 extends SqlMigration {
       created_at timestamptz(3) NOT NULL
     );
     CREATE INDEX passkey_challenge_by_user ON passkey_challenge (user_id) WHERE user_id IS NOT NULL;
-
-    CREATE INDEX sighting_latest_report ON sighting (species_id, observed_at)
-      WHERE source = 'app' AND visibility <> 'private';
-    CREATE INDEX radar_item_latest_external ON radar_item (species_id, observed_at) WHERE origin = 'external';
   `;
 }
