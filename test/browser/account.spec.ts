@@ -1,15 +1,12 @@
 import type { Page } from '@playwright/test';
+import { confirmDialog, signOut } from './dialog-steps.ts';
 import { befriend, BIRD, expect, test } from './fixtures.ts';
+import { abortPostRequests } from './network-steps.ts';
 import { button, expectAccessible, openTab, signInWithCode } from './steps.ts';
-
-const confirmDialog = (page: Page, buttonName: string) =>
-  button(page.getByRole('alertdialog'), buttonName).click();
 
 /** Starts and ends on the Me tab. */
 async function queueUnsentSighting(page: Page): Promise<void> {
-  await page.route('**/sightings', (route) =>
-    route.request().method() === 'POST' ? route.abort() : route.fallback(),
-  );
+  await abortPostRequests(page, '**/sightings');
   await openTab(page, 'Log');
   await button(page, 'Add a sighting').click();
   await button(page, /^Quick-save/)
@@ -17,11 +14,6 @@ async function queueUnsentSighting(page: Page): Promise<void> {
     .click();
   await expect(page.getByText('Queued')).toBeVisible();
   await openTab(page, 'Me');
-}
-
-async function signOut(page: Page): Promise<void> {
-  await button(page, 'Sign out').click();
-  await confirmDialog(page, 'Sign out');
 }
 
 /** Starts on the Me tab and ends on the passkey list. */

@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
 import { createCup, getCup, getRelativeDate } from '../support/cups.ts';
+import { confirmDialog } from './dialog-steps.ts';
 import { befriend, BIRD, expect, test } from './fixtures.ts';
 import { getCards, startSighting } from './logging-steps.ts';
+import { dropNextResponse } from './network-steps.ts';
 import { button, expectAccessible, openTab } from './steps.ts';
 
 const getNameField = (page: Page) => page.getByRole('textbox', { name: 'Name', exact: true });
@@ -9,7 +11,7 @@ const getNameField = (page: Page) => page.getByRole('textbox', { name: 'Name', e
 async function confirmCupOption(page: Page, optionLabel: string): Promise<void> {
   await button(page, 'Cup options').click();
   await button(page, optionLabel).click();
-  await button(page.getByRole('alertdialog'), optionLabel).click();
+  await confirmDialog(page, optionLabel);
 }
 
 test('acceptance check 9: three distinct species score 3 in a cup with two members', async ({
@@ -69,14 +71,7 @@ test('a retry after a lost response creates one cup', async ({ api, openApp }) =
   const anna = await api.signUp();
   const page = await openApp(anna, { path: '/cups/new' });
   await getNameField(page).fill('Big Week');
-  await page.route(
-    `${api.url}/cups`,
-    async (route) => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
+  await dropNextResponse(page, `${api.url}/cups`);
   await button(page, 'Create cup').click();
   await expect(page.getByRole('alert')).toContainText('No connection');
   await button(page, 'Create cup').dblclick();

@@ -1,3 +1,4 @@
+import { confirmDialog } from './dialog-steps.ts';
 import { BIRD, expect, test } from './fixtures.ts';
 import { button, openTab } from './steps.ts';
 
@@ -64,7 +65,7 @@ test('two users go from search to request, feed, like, comment, inbox, compariso
 
   await test.step('Anna unfriends Zoë, which empties the comparison and the feed', async () => {
     await button(annaPage, 'Unfriend').click();
-    await button(annaPage.getByRole('alertdialog'), 'Unfriend').click();
+    await confirmDialog(annaPage, 'Unfriend');
     await expect(button(annaPage, 'Add friend: Zoë')).toBeVisible();
     await expect(annaPage.getByRole('radio', { name: 'Only them: 0' })).toBeVisible();
     await button(annaPage, 'Back').click();

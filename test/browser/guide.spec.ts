@@ -27,7 +27,7 @@ const GUIDE = { path: '/species' };
 const LAPWING_PAGE = { path: `/bird/${BIRD.lapwing}` };
 
 const getCheckbox = (page: Page, name: string) => page.getByRole('checkbox', { name, exact: true });
-const searchFor = (page: Page, text: string) => page.getByLabel('Search species').fill(text);
+const searchSpecies = (page: Page, text: string) => page.getByLabel('Search species').fill(text);
 
 /** Returns a function that lists the file names being played. expo-audio keeps its elements out of the DOM. */
 async function spyOnAudio(page: Page) {
@@ -45,14 +45,23 @@ async function spyOnAudio(page: Page) {
     elements.evaluate((all) => all.filter(({ paused }) => !paused).map(({ src }) => src.split('/').at(-1)));
 }
 
+async function playSound(page: Page, soundNumber: number, caption: string): Promise<void> {
+  await button(page, `Play sound ${soundNumber}: ${caption}`).click();
+  await expect(page.getByLabel(`Progress of sound ${soundNumber}`)).not.toHaveAttribute('aria-valuenow', '0');
+}
+
 test('search finds a bird by a misspelled Dutch name', async ({ api, openApp }) => {
   const page = await openApp(await api.signUp(), GUIDE);
   await expect(page.getByText('597 species')).toBeVisible();
   await expectAccessible(page);
 
-  await searchFor(page, 'blauborst');
+  await searchSpecies(page, 'blauborst');
   await expect(button(page, 'Bluethroat')).toContainText('Luscinia svecica');
-  await searchFor(page, 'qqqqq');
+});
+
+test('a search without matches says so', async ({ api, openApp }) => {
+  const page = await openApp(await api.signUp(), GUIDE);
+  await searchSpecies(page, 'qqqqq');
   await expect(page.getByText('No bird by that name')).toBeVisible();
 });
 
@@ -87,14 +96,14 @@ test('the card layout follows the chosen sort order', async ({ api, openApp }) =
 test('a bird starred on its page is saved and appears under Wish birds', async ({ api, openApp }) => {
   const account = await api.signUp();
   const page = await openApp(account, GUIDE);
-  await searchFor(page, 'kievit');
+  await searchSpecies(page, 'kievit');
   await button(page, 'Northern Lapwing').click();
   await page.getByRole('heading', { name: 'Appearance' }).waitFor();
   await getCheckbox(page, 'Wish bird: Northern Lapwing').click();
   await expect.poll(() => account.get('/me/wishes')).toMatchObject({ items: [{ speciesId: BIRD.lapwing }] });
 
   await button(page, 'Back').click();
-  await searchFor(page, '');
+  await searchSpecies(page, '');
   await getCheckbox(page, 'Wish birds').click();
   await expect(page.getByText('1 species', { exact: true })).toBeVisible();
   await expect(getCheckbox(page, 'Wish bird: Northern Lapwing')).toBeChecked();
@@ -162,22 +171,29 @@ test("a sound's credits link to its source and licence", async ({ api, openApp }
   await expectAccessible(page);
 });
 
-test('sounds play one at a time, pause, and stop on leaving the page', async ({ api, openApp }) => {
+test('playing a sound stops the previous one', async ({ api, openApp }) => {
   const page = await openApp(await api.signUp(), LAPWING_PAGE);
   const listPlayingFiles = await spyOnAudio(page);
-  const waitForProgress = (position: number) =>
-    expect(page.getByLabel(`Progress of sound ${position}`)).not.toHaveAttribute('aria-valuenow', '0');
-
-  await button(page, 'Play sound 1: Song').click();
-  await waitForProgress(1);
-  await button(page, 'Play sound 2: Call').click();
-  await waitForProgress(2);
+  await playSound(page, 1, 'Song');
+  await playSound(page, 2, 'Call');
   expect(await listPlayingFiles()).toEqual(['call.wav']);
+});
 
+test('a sound can be paused and resumed', async ({ api, openApp }) => {
+  const page = await openApp(await api.signUp(), LAPWING_PAGE);
+  const listPlayingFiles = await spyOnAudio(page);
+  await playSound(page, 2, 'Call');
   await button(page, 'Pause sound 2: Call').click();
   await expect.poll(listPlayingFiles).toEqual([]);
   await button(page, 'Play sound 2: Call').click();
   await expect.poll(listPlayingFiles).toEqual(['call.wav']);
+});
+
+test('a sound stops on leaving the page', async ({ api, openApp }) => {
+  const page = await openApp(await api.signUp(), LAPWING_PAGE);
+  const listPlayingFiles = await spyOnAudio(page);
+  await playSound(page, 2, 'Call');
+  expect(await listPlayingFiles()).toEqual(['call.wav']);
   await button(page, 'Back').click();
   await expect.poll(listPlayingFiles).toEqual([]);
 });
@@ -198,7 +214,7 @@ test('search and texts work offline', async ({ api, openApp }) => {
   await expect(page.getByText('597 species')).toBeVisible();
   await page.context().setOffline(true);
 
-  await searchFor(page, 'vanellus vanellus');
+  await searchSpecies(page, 'vanellus vanellus');
   await button(page, 'Northern Lapwing').click();
   await expect(page.getByText('Photos, sounds and reports need a connection.')).toBeVisible();
   await expect(button(page, 'Drawing of Northern Lapwing, 1 of 1')).toBeVisible();

@@ -5,12 +5,17 @@ import { jpeg } from '../support/pictures.ts';
 import {
   canTestRecognition,
   GOLDFINCH,
+  MODEL_CONTENT_DIRECTORY,
   readGoldfinchPhoto,
   RECOGNITION_SKIP_REASON,
 } from '../support/recognition.ts';
-import { BIRD, expect, test } from './fixtures.ts';
-import { attachPhoto, listSightings, pickFromGallery } from './logging-steps.ts';
+import { BIRD, expect, listSightings, test as base } from './fixtures.ts';
+import { attachPhoto, pickFromGallery } from './logging-steps.ts';
 import { button, expectAccessible } from './steps.ts';
+
+const test = base.extend({
+  serverEnv: [MODEL_CONTENT_DIRECTORY ? { CONTENT_DIR: MODEL_CONTENT_DIRECTORY } : {}, { scope: 'worker' }],
+});
 
 const UNAVAILABLE_MESSAGE = 'Recognition unavailable, choose the species by hand.';
 const UNSURE_RESULT: Identification = {

@@ -1,12 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import type { Page as ApiPage, Sighting } from '@kievit/domain';
 import type { Page } from '@playwright/test';
 import { unzipSync } from 'fflate';
 import { importRows } from '../support/imports.ts';
 import { jpeg } from '../support/pictures.ts';
 import { CHECKOUT } from '../support/server-process.ts';
-import { BIRD, expect, test, UTRECHT, type Account } from './fixtures.ts';
+import { BIRD, expect, listSightings, test, UTRECHT } from './fixtures.ts';
+import { dropNextResponse } from './network-steps.ts';
 import { button, expectAccessible, openTab } from './steps.ts';
 
 const NEW_IMPORT = { path: '/imports/new?source=recordingSiteA' };
@@ -19,8 +19,6 @@ const createCsv = (rows: string[]) =>
 
 const readFixture = (name: string) => readFile(join(CHECKOUT, 'packages/domain/test/fixtures/imports', name));
 const getTotalTile = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
-const listSightings = async (account: Account) =>
-  (await account.get<ApiPage<Sighting>>('/me/sightings')).items;
 
 async function chooseFile(page: Page, content: string | Buffer, name = 'sightings.csv'): Promise<void> {
   const fileChooser = page.waitForEvent('filechooser');
@@ -134,14 +132,7 @@ test('imports once when the response is lost and the user retries', async ({ api
   const anna = await api.signUp();
   const page = await openApp(anna, NEW_IMPORT);
   await chooseFile(page, createCsv([createCsvRow('2020-06-01')]));
-  await page.route(
-    `${api.url}/imports`,
-    async (route) => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
+  await dropNextResponse(page, `${api.url}/imports`);
   await button(page, 'Confirm import').click();
   await button(page, 'Retry').click();
   await expect(getTotalTile(page, 'Imported: 1')).toBeVisible();

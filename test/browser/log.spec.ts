@@ -1,6 +1,7 @@
-import { randomUUID } from 'node:crypto';
-import { BIRD, expect, test } from './fixtures.ts';
-import { expectListLengths, getCards, listSightings } from './logging-steps.ts';
+import { importRows } from '../support/imports.ts';
+import { confirmDialog } from './dialog-steps.ts';
+import { BIRD, expect, listSightings, test } from './fixtures.ts';
+import { expectListLengths, getCards } from './logging-steps.ts';
 import { button, expectAccessible, openTab } from './steps.ts';
 
 test('acceptance check 2: deleting the only sighting of a species removes it from both lists', async ({
@@ -15,7 +16,7 @@ test('acceptance check 2: deleting the only sighting of a species removes it fro
   await expect(button(page, 'Edit')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Delete').click();
-  await button(page.getByRole('alertdialog'), 'Delete').click();
+  await confirmDialog(page, 'Delete');
 
   await expectListLengths(page, 0);
   await expect.poll(() => listSightings(anna)).toEqual([]);
@@ -55,15 +56,7 @@ test('an imported sighting without a position can be edited without getting one'
   openApp,
 }) => {
   const anna = await api.signUp('Anna');
-  const row = {
-    speciesId: BIRD.greyHeron,
-    sourceName: 'Grey Heron',
-    observedAt: '2024-05-01T10:00:00Z',
-    lat: null,
-    lng: null,
-    count: 1,
-  };
-  await anna.post('/imports', { id: randomUUID(), sourceKind: 'idApp', rows: [row] });
+  await importRows(anna, [{ lat: null, lng: null }]);
   const page = await openApp(anna, { path: '/log' });
   await getCards(page).click();
   await expect(page.getByText('Imported without a position')).toBeVisible();

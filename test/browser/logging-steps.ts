@@ -1,11 +1,7 @@
-import type { Page as ApiPage, Sighting } from '@kievit/domain';
 import type { Page } from '@playwright/test';
 import { jpeg } from '../support/pictures.ts';
-import { expect, type Account } from './fixtures.ts';
+import { expect } from './fixtures.ts';
 import { button, openTab } from './steps.ts';
-
-export const listSightings = async (account: Account) =>
-  (await account.get<ApiPage<Sighting>>('/me/sightings')).items;
 
 /** The cards of the Log tab, optionally only those with the badge `state`. */
 export const getCards = (page: Page, state = 'Queued|Synced|Failed') =>

@@ -2,6 +2,7 @@ import { amsterdamYear, HOUR_MS, type Page as ApiPage, type User, type Wish } fr
 import type { Page } from '@playwright/test';
 import { jpeg } from '../support/pictures.ts';
 import { BIRD, expect, test, UTRECHT, type Account } from './fixtures.ts';
+import { pickFromGallery } from './logging-steps.ts';
 import { button, expectAccessible } from './steps.ts';
 
 async function saveProfile(page: Page): Promise<void> {
@@ -37,9 +38,7 @@ test('a saved name and photo appear on the Me tab', async ({ api, openApp }) => 
   await button(page, 'Edit profile').click();
   await page.getByLabel('Display name').fill('Anna de Wit');
   await button(page, 'Add a photo').click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await button(page, 'Choose from gallery').click();
-  await (await fileChooser).setFiles({ name: 'anna.jpg', mimeType: 'image/jpeg', buffer: await jpeg() });
+  await pickFromGallery(page, await jpeg());
   await expect(page.getByRole('dialog')).toBeHidden();
   await expectAccessible(page);
 

@@ -1,5 +1,6 @@
-import { BIRD, expect, test } from './fixtures.ts';
-import { attachPhoto, expectListLengths, getCards, listSightings, startSighting } from './logging-steps.ts';
+import { signOut } from './dialog-steps.ts';
+import { BIRD, expect, listSightings, test } from './fixtures.ts';
+import { attachPhoto, expectListLengths, getCards, startSighting } from './logging-steps.ts';
 import { button, expectAccessible, openTab, signInWithCode } from './steps.ts';
 
 test('acceptance check 3: an offline save is queued, counts at once and syncs on reconnect', async ({
@@ -108,23 +109,18 @@ test('a queue is hidden from the next account and sent when its owner returns', 
   const page = await openApp(anna, { path: '/log' });
   // Signing out revokes the token that `anna` uses, so the test reads the database.
   const listOwners = async () => (await server.database.query<object>('SELECT user_id FROM sighting')).rows;
-  async function signOut(): Promise<void> {
-    await openTab(page, 'Me');
-    await button(page, 'Sign out').click();
-    await button(page.getByRole('alertdialog'), /^Sign out/).click();
-    await expect(page.getByLabel('E-mail address')).toBeVisible();
-  }
+
   await page.route(`${api.url}/sightings`, (route) => route.abort());
   await startSighting(page);
   await button(page, 'Save').click();
   await expect(getCards(page, 'Queued')).toHaveCount(1);
-  await signOut();
+  await signOut(page);
   await page.unrouteAll();
 
   await signInWithCode(page, api, bram.email);
   await openTab(page, 'Log');
   await expect(page.getByText('No sightings yet')).toBeVisible();
-  await signOut();
+  await signOut(page);
   expect(await listOwners()).toEqual([]);
 
   await signInWithCode(page, api, anna.email);

@@ -1,3 +1,4 @@
+import { confirmDialog } from './dialog-steps.ts';
 import { befriend, BIRD, expect, test } from './fixtures.ts';
 import { button, expectAccessible, signInWithCode } from './steps.ts';
 
@@ -125,13 +126,13 @@ test('blocking a friend moves them from the ranking to the blocked list until th
   await button(page, '1. Bas, 0 species').click();
   await button(page, 'More options').click();
   await button(page, 'Block').click();
-  await button(page.getByRole('alertdialog'), 'Block').click();
+  await confirmDialog(page, 'Block');
   await expect(page.getByText('No friends yet')).toBeVisible();
 
   await button(page, 'Blocked people').click();
   await button(page, 'Unblock Bas').waitFor();
   await expectAccessible(page);
   await button(page, 'Unblock Bas').click();
-  await button(page.getByRole('alertdialog'), 'Unblock').click();
+  await confirmDialog(page, 'Unblock');
   await expect(page.getByText('You have blocked nobody')).toBeVisible();
 });

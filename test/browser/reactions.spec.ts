@@ -1,7 +1,9 @@
 import { appPaths } from '@kievit/domain';
 import type { Page } from '@playwright/test';
+import { confirmDialog } from './dialog-steps.ts';
 import { signUpFriends } from './feed-steps.ts';
 import { test as base, expect, type Account } from './fixtures.ts';
+import { abortPostRequests, dropNextResponse } from './network-steps.ts';
 import { button, expectAccessible } from './steps.ts';
 
 /** Vera's feed, showing one Grey Heron by her friend Anna. */
@@ -67,9 +69,7 @@ test('a comment reaches the owner and updates the count on the card', async ({
 });
 
 test('a failed comment keeps its text, also after a restart', async ({ feed: { page } }) => {
-  await page.route('**/comments', (route) =>
-    route.request().method() === 'POST' ? route.abort() : route.fallback(),
-  );
+  await abortPostRequests(page, '**/comments');
   await openComments(page);
   await submitComment(page, 'Is it still there?');
   await expect(page.getByRole('alert')).toContainText('No connection to Kievit.');
@@ -96,14 +96,7 @@ test('a retry after a lost response posts the comment once', async ({
 }) => {
   await openComments(page);
   await expect(page.getByText('No comments yet')).toBeVisible();
-  await page.route(
-    '**/comments',
-    async (route) => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
+  await dropNextResponse(page, '**/comments');
   await submitComment(page, 'Lovely');
   await button(page, 'Retry sending').click();
   await expect(page.getByRole('dialog').getByText('just now')).toBeVisible();
@@ -117,7 +110,7 @@ test("the owner deletes a friend's comment", async ({ api, openApp }) => {
   await viewer.post(`${sightingPath}/comments`, { text: 'That is a stork' });
   const annaPage = await openApp(anna, { path: appPaths.comments(id) });
   await button(annaPage, 'Delete comment by Vera').click();
-  await button(annaPage.getByRole('alertdialog'), 'Delete').click();
+  await confirmDialog(annaPage, 'Delete');
   await expect(annaPage.getByText('No comments yet')).toBeVisible();
   await expect.poll(() => viewer.get(`${sightingPath}/comments`)).toMatchObject({ items: [] });
 });

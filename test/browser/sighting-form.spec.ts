@@ -1,13 +1,12 @@
 import { randomBytes } from 'node:crypto';
 import { addDays, amsterdamDay } from '@kievit/domain';
 import sharp from 'sharp';
-import { BIRD, expect, test, UTRECHT } from './fixtures.ts';
+import { BIRD, expect, listSightings, test, UTRECHT } from './fixtures.ts';
 import {
   attachPhoto,
   expectListLengths,
   getCards,
   getToast,
-  listSightings,
   pickPlace,
   searchInNewForm,
   startSighting,

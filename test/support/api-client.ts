@@ -1,8 +1,22 @@
 /** Talks to a dev server over HTTP as a user would. API tests, browser tests and the benchmark share it. */
 import { randomUUID } from 'node:crypto';
-import type { ErrorBody, NewSighting, Photo, Sighting, SignIn } from '@kievit/domain';
+import {
+  KM_PER_DEGREE,
+  type ErrorBody,
+  type LatLng,
+  type NewSighting,
+  type Page,
+  type Photo,
+  type Sighting,
+  type SignIn,
+} from '@kievit/domain';
 
 export const UTRECHT = { lat: 52.0907, lng: 5.1214 };
+
+export const moveNorth = (km: number, { lat, lng }: LatLng = UTRECHT) => ({
+  lat: lat + km / KM_PER_DEGREE,
+  lng,
+});
 
 /** One taxon of each rarity, and one that is rounded in the breeding season. */
 export const BIRD = {
@@ -118,3 +132,7 @@ export async function befriend(requester: Account, addressee: Account): Promise<
   const { id } = await requester.post<{ id: string }>('/friends/requests', { userId: addressee.id });
   await addressee.post(`/friends/requests/${id}/accept`);
 }
+
+/** The first page of the account's own sightings. */
+export const listSightings = async (account: Account, query = '') =>
+  (await account.get<Page<Sighting>>(`/me/sightings?${query}`)).items;

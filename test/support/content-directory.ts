@@ -1,9 +1,9 @@
 /** Generates a small content directory, so that tests need neither downloads nor real media. */
-import { mkdir, mkdtemp, rename, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
-import type { MediaKind } from '@kievit/domain';
-import Papa from 'papaparse';
+import { speciesIdOf, type MediaKind } from '@kievit/domain';
+import { writeCsvFile } from '../../apps/server/src/content/data-files.ts';
 import type { ManifestRow } from '../../apps/server/src/species/media-manifest.ts';
 import { plainPicture } from './pictures.ts';
 
@@ -36,7 +36,7 @@ export function buildManifestRow(
   return {
     sciName,
     kind,
-    file: `${kind}s/${sciName.toLowerCase().replaceAll(' ', '-')}.${kind === 'sound' ? 'wav' : 'webp'}`,
+    file: `${kind}s/${speciesIdOf(sciName)}.${kind === 'sound' ? 'wav' : 'webp'}`,
     author: 'Test Author',
     licence: 'CC BY 4.0',
     sourceUrl: 'https://media.example/original',
@@ -57,16 +57,13 @@ export async function writeMediaFile(contentDirectory: string, file: string): Pr
   );
 }
 
-export async function writeManifest(contentDirectory: string, rows: ManifestRow[]): Promise<void> {
-  const path = join(contentDirectory, 'media/manifest.csv');
-  await writeFile(`${path}.tmp`, Papa.unparse(rows));
-  await rename(`${path}.tmp`, path);
-}
+export const writeManifest = (contentDirectory: string, rows: ManifestRow[]) =>
+  writeCsvFile(join(contentDirectory, 'media/manifest.csv'), rows);
 
-/** Returns a temporary directory, which the caller removes. Without `rows` it is empty. */
-export async function createContentDirectory(rows: ManifestRow[] = []): Promise<string> {
+/** Returns a temporary directory, which the caller removes. */
+export async function createContentDirectory(rows: ManifestRow[]): Promise<string> {
   const contentDirectory = await mkdtemp(join(tmpdir(), 'kievit-content-'));
   for (const { file } of rows) await writeMediaFile(contentDirectory, file);
-  if (rows.length > 0) await writeManifest(contentDirectory, rows);
+  await writeManifest(contentDirectory, rows);
   return contentDirectory;
 }

@@ -1,11 +1,10 @@
 import { execFile } from 'node:child_process';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { readPrototypeTable } from '@kievit/server/identify/prototype-table';
 import { startContentHost, type ContentHost } from '@kievit/server/test/support/content-host';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import {
   canTestRecognition,
   MODEL_CONTENT_DIRECTORY,
@@ -13,6 +12,7 @@ import {
   RECOGNITION_SKIP_REASON,
 } from '../support/recognition.ts';
 import { CHECKOUT } from '../support/server-process.ts';
+import { createTempDirectory } from '../support/temp-directory.ts';
 
 const runScript = (script: string, args: string[], contentDirectory: string | undefined) =>
   promisify(execFile)('npm', ['run', '--silent', script, '--', ...args], {
@@ -43,8 +43,7 @@ describe('npm run content:fetch', () => {
 describe('npm run recognition:fit', () => {
   it('fits the prototype of a species on its photos', async ({ skip }) => {
     skip(!canTestRecognition, RECOGNITION_SKIP_REASON);
-    const directory = await mkdtemp(join(tmpdir(), 'kievit-fit-'));
-    onTestFinished(() => rm(directory, { recursive: true }));
+    const directory = await createTempDirectory();
     await writeFile(join(directory, 'carduelis-carduelis-1.jpg'), await readGoldfinchPhoto());
 
     await runScript(

@@ -32,7 +32,7 @@ class SimulatedUser {
     });
   }
 
-  async playRound(round: number): Promise<void> {
+  async runRound(round: number): Promise<void> {
     await this.createSighting(round);
     if (this.random.happens(0.3)) await this.editSighting(round);
     if (this.random.happens(0.15)) await this.deleteSighting();
@@ -86,9 +86,9 @@ const buildFields = (id: string) => ({
   visibility: 'friends' as const,
 });
 
-async function listSightings(account: Account, cursor = ''): Promise<Sighting[]> {
+async function listAllSightings(account: Account, cursor = ''): Promise<Sighting[]> {
   const { items, nextCursor } = await account.get<Page<Sighting>>(`/me/sightings?cursor=${cursor}`);
-  return nextCursor ? [...items, ...(await listSightings(account, nextCursor))] : items;
+  return nextCursor ? [...items, ...(await listAllSightings(account, nextCursor))] : items;
 }
 
 const formatSighting = (
@@ -97,7 +97,7 @@ const formatSighting = (
 ) => JSON.stringify({ id, speciesId, observedAt, count, note, visibility, photoWidth });
 
 async function expectServerState({ phone: { account }, expectedSightings }: SimulatedUser): Promise<void> {
-  const sightings = await listSightings(account);
+  const sightings = await listAllSightings(account);
   expect(sightings.map((sighting) => formatSighting(sighting, sighting.photo?.width)).sort()).toEqual(
     expectedSightings.map(({ sighting, photoWidth }) => formatSighting(sighting, photoWidth)).sort(),
   );
@@ -127,7 +127,7 @@ it(
         server = await environment.spawnServer({ PORT: server.port });
       }
       if (round % CONNECTION_CUT_INTERVAL === 1) await environment.database.terminateConnections();
-      await Promise.all(users.map((user) => user.playRound(round)));
+      await Promise.all(users.map((user) => user.runRound(round)));
     }
     for (const phone of phones) await phone.waitForQueueLength(0);
 
@@ -173,6 +173,6 @@ it(
     await phone.waitForQueueLength(0);
 
     expect([...phone.responseStatuses]).toEqual([201]);
-    expect((await listSightings(account)).filter(({ photo }) => photo)).toHaveLength(300);
+    expect((await listAllSightings(account)).filter(({ photo }) => photo)).toHaveLength(300);
   },
 );

@@ -1,14 +1,20 @@
-import { cellCentre, cellOf, DAY_MS, HOUR_MS, KM_PER_DEGREE, MINUTE_MS, type LatLng } from '@kievit/domain';
+import { cellCentre, cellOf, DAY_MS, HOUR_MS, MINUTE_MS, type LatLng } from '@kievit/domain';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { sql } from '../src/database/database.ts';
-import { befriend, BIRD, newSighting, startTestServer, UTRECHT, type Account } from './support/index.ts';
+import {
+  befriend,
+  BIRD,
+  moveNorth,
+  newSighting,
+  startTestServer,
+  UTRECHT,
+  type Account,
+} from './support/index.ts';
 import { createRecipient, listDueEntries, listInbox, listPushes } from './support/notifications.ts';
 
 const server = await startTestServer();
 const { api, clock, database } = server;
 const BLUETHROAT = { speciesId: BIRD.bluethroat };
-
-const moveNorth = ({ lat, lng }: LatLng, km: number) => ({ lat: lat + km / KM_PER_DEGREE, lng });
 
 let observer: Account;
 let recipient: Account;
@@ -93,7 +99,7 @@ describe('wish alerts', () => {
     const { id } = await observer.log(BLUETHROAT);
     await server.jobsDone();
     clock.advance(DAY_MS + HOUR_MS);
-    await observer.patch(`/sightings/${id}`, moveNorth(UTRECHT, 5));
+    await observer.patch(`/sightings/${id}`, moveNorth(5));
     expect(await listPushes(server, recipient)).toHaveLength(1);
   });
 
@@ -195,7 +201,7 @@ describe('rare-nearby alerts', () => {
     'sends $expectedKinds for $speciesId at $distanceKm km with a radius of $radarRadiusKm km',
     async ({ speciesId, radarRadiusKm, distanceKm, expectedKinds }) => {
       await recipient.patch('/me', { radarRadiusKm, notifyWish: false });
-      await observer.log({ speciesId, ...moveNorth(UTRECHT, distanceKm) });
+      await observer.log({ speciesId, ...moveNorth(distanceKm) });
       expect((await listPushes(server, recipient)).map(({ data }) => data.kind)).toEqual(expectedKinds);
     },
   );
@@ -214,8 +220,8 @@ describe('rare-nearby alerts', () => {
 
   it('measures the distance to a rarity-5 sighting from the centre of its cell', async () => {
     const centre = cellCentre(cellOf(UTRECHT));
-    await setHome(moveNorth(centre, 10.2));
-    await observer.log({ speciesId: BIRD.rarity5, ...moveNorth(centre, 0.4) });
+    await setHome(moveNorth(10.2, centre));
+    await observer.log({ speciesId: BIRD.rarity5, ...moveNorth(0.4, centre) });
     expect(await listPushes(server, recipient)).toEqual([]);
   });
 });

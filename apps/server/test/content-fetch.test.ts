@@ -50,16 +50,16 @@ const listRequestedPaths = () => host.requests.map(({ path }) => path);
 const writePartialSound = (bytes: Buffer) =>
   writeFileAtomically(join(host.contentDirectory, '.partial', hash('sha256', SOUND_BYTES)), bytes);
 
-describe('an empty content directory', () => {
+describe('a first run', () => {
   beforeEach(async () => {
     await runFetch();
   });
 
-  it('gets the model first', () => {
+  it('downloads the model first', () => {
     expect(listRequestedPaths()).toEqual(['/weights.tflite', '/plate.png', '/photo.jpg', '/sound.wav']);
   });
 
-  it('gets a manifest that the server accepts', async () => {
+  it('writes a manifest that the server accepts', async () => {
     expect(await readManifest()).toMatchObject({
       errors: [],
       rows: [
@@ -73,22 +73,22 @@ describe('an empty content directory', () => {
   it.each([
     { file: PLATE.file, width: 400, height: 600 },
     { file: PHOTO.file, width: 900, height: 600 },
-  ])('gets $file as WebP of $width × $height', async ({ file, ...size }) => {
+  ])('stores $file as WebP of $width × $height', async ({ file, ...size }) => {
     expect(await sharp(await readMediaFile(file)).metadata()).toMatchObject({ format: 'webp', ...size });
   });
 
-  it('gets a transparent plate flattened on white', async () => {
+  it('flattens a transparent plate on white', async () => {
     const pixels = await sharp(await readMediaFile(PLATE.file))
       .raw()
       .toBuffer();
     expect(new Set(pixels)).toEqual(new Set([255]));
   });
 
-  it('gets a sound unchanged', async () => {
+  it('stores a sound unchanged', async () => {
     expect(await readMediaFile(SOUND.file)).toEqual(SOUND_BYTES);
   });
 
-  it('has its progress logged', () => {
+  it('logs its progress', () => {
     expect(logLines).toEqual(['downloaded 1 of 1 model files', 'downloaded 3 of 3 media files']);
   });
 });
@@ -154,20 +154,20 @@ describe('a partial download', () => {
   });
 });
 
-describe('a failing host', () => {
-  it('never has a file with a wrong checksum stored', async () => {
+describe('a run against a failing host', () => {
+  it('does not store a file with a wrong checksum', async () => {
     host.overrides.set('/sound.wav', (response) => response.end('other content'));
     expect(await runFetch()).toEqual({ failedCount: 1 });
     expect(existsSync(getMediaPath(SOUND.file))).toBe(false);
   });
 
-  it('still supplies the other files after a 404', async () => {
+  it('downloads the other files after a 404', async () => {
     host.overrides.set('/plate.png', (response) => response.writeHead(404).end());
     await runFetch();
     expect(await listManifestFiles()).toEqual([PHOTO.file, SOUND.file]);
   });
 
-  it('gets no request for other files after a persistent 429', async () => {
+  it('requests no other file after a persistent 429', async () => {
     host.overrides.set('/photo.jpg', (response) => response.writeHead(429).end());
     await expect(runFetch()).rejects.toThrow('status 429');
     expect(listRequestedPaths()).not.toContain('/sound.wav');
@@ -189,7 +189,7 @@ describe('a directory with its own manifest', () => {
     expect((await readManifest()).rows).toContainEqual({ ...row, edited: 'yes' });
   });
 
-  it('gets no second copy of a sound that it has in another format', async () => {
+  it('does not download a sound that exists in another format', async () => {
     const row = { ...SOUND, file: SOUND.file.replace('.wav', '.mp3') };
     await writeMediaFile(host.contentDirectory, row.file);
     await writeManifest(host.contentDirectory, [row]);

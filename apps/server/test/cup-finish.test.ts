@@ -1,10 +1,10 @@
 /** The cup's period is in the past, so it has also ended by the database clock, which console sessions use. */
-import { randomUUID } from 'node:crypto';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { createCup, getBreakdown, getCup, getOwnScore } from '../../../test/support/cups.ts';
+import { importRows } from '../../../test/support/imports.ts';
 import { Events } from '../src/core/events.ts';
 import { sql } from '../src/database/database.ts';
-import { BIRD, startTestServer, UTRECHT, type Account } from './support/index.ts';
+import { BIRD, startTestServer, type Account } from './support/index.ts';
 import { listInbox } from './support/notifications.ts';
 
 const { api, app, clock, database, jobs, jobsDone, startAnother } = await startTestServer();
@@ -20,17 +20,7 @@ let anna: Account, bas: Account, invitee: Account;
 let cupId: string, sightingId: string, importId: string;
 
 async function importSighting(speciesId: string): Promise<string> {
-  const id = randomUUID();
-  const row = {
-    speciesId,
-    sourceName: speciesId,
-    observedAt: OBSERVED_AT,
-    ...UTRECHT,
-    count: 1,
-    visibility: 'friends',
-  };
-  await anna.post('/imports', { id, sourceKind: 'recordingSiteA', rows: [row] });
-  return id;
+  return (await importRows(anna, [{ speciesId, observedAt: OBSERVED_AT, visibility: 'friends' }])).id;
 }
 
 const setRarity = (rarity: number) =>

@@ -1,9 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import type { Page } from '@kievit/domain';
 import { cupBreakdownSchema, type MissingSpecies } from '@kievit/domain/cups';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createCup, getBreakdown, getCup, getOwnScore } from '../../../test/support/cups.ts';
-import { BIRD, startTestServer, UTRECHT, type Account } from './support/index.ts';
+import { importRows } from '../../../test/support/imports.ts';
+import { BIRD, startTestServer, type Account } from './support/index.ts';
 
 const { api, clock } = await startTestServer();
 
@@ -65,18 +65,7 @@ describe('scores', () => {
     async (_description, createdAt, expectedScore) => {
       clock.set(createdAt);
       const cupId = await createCup(anna, { startDate: '2026-05-02', endDate: '2026-05-03' });
-      const row = {
-        speciesId: BIRD.lapwing,
-        sourceName: 'Kievit',
-        observedAt: '2026-05-02T00:01:00+02:00',
-        ...UTRECHT,
-        count: 1,
-      };
-      const batch = await anna.post('/imports', {
-        id: randomUUID(),
-        sourceKind: 'recordingSiteA',
-        rows: [row],
-      });
+      const batch = await importRows(anna, [{ observedAt: '2026-05-02T00:01:00+02:00' }]);
       expect(batch).toMatchObject({ imported: 1 });
       expect(await getOwnScore(anna, cupId)).toBe(expectedScore);
     },

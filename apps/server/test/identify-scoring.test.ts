@@ -1,11 +1,11 @@
-import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { speciesIdOf } from '@kievit/domain';
 import { BUNDLED_SPECIES } from '@kievit/domain/catalogue';
 import { identificationSchema } from '@kievit/domain/identify';
 import fc from 'fast-check';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it } from 'vitest';
+import { createTempDirectory } from '../../../test/support/temp-directory.ts';
 import { refitTable, updateTable } from '../src/identify/fit-table.ts';
 import { listLabelledPhotos } from '../src/identify/labelled-photos.ts';
 import { LOGIT_COUNT } from '../src/identify/model-shape.ts';
@@ -27,8 +27,7 @@ const buildLogits = (...peakIndexes: number[]) =>
   Float32Array.from({ length: LOGIT_COUNT }, (_, index) => (peakIndexes.includes(index) ? 15 : 0));
 
 async function createDirectory(files: string[] = []): Promise<string> {
-  const directory = await mkdtemp(join(tmpdir(), 'kievit-fit-'));
-  onTestFinished(() => rm(directory, { recursive: true }));
+  const directory = await createTempDirectory();
   for (const file of files) {
     await mkdir(dirname(join(directory, file)), { recursive: true });
     await writeFile(join(directory, file), '');

@@ -1,18 +1,17 @@
-import { DAY_MS, MINUTE_MS, type Page, type Sighting } from '@kievit/domain';
+import { DAY_MS, MINUTE_MS, type Page } from '@kievit/domain';
 import type { ImportBatch, ImportReport, SkippedRow } from '@kievit/domain/imports';
 import { describe, expect, it } from 'vitest';
 import { IMPORT_OBSERVED_AT, importRows } from '../../../test/support/imports.ts';
 import { Events } from '../src/core/events.ts';
 import { PAGE_SIZE } from '../src/http/paging.ts';
 import { SightingEntity } from '../src/sightings/sighting.entity.ts';
-import { BIRD, jpeg, startTestServer, type Account } from './support/index.ts';
+import { BIRD, jpeg, listSightings, startTestServer, type Account } from './support/index.ts';
 
 const { api, app, clock } = await startTestServer();
 
 const UNKNOWN_ROW = { speciesId: null, sourceName: 'Vanellus vulgaris', commonName: 'Peewit' };
 const MAPPING = { sourceName: UNKNOWN_ROW.sourceName, speciesId: BIRD.lapwing };
 
-const listSightings = async (account: Account) => (await account.get<Page<Sighting>>('/me/sightings')).items;
 const getReport = (account: Account, id: string) => account.get<ImportReport>(`/imports/${id}`);
 
 describe('reports', () => {

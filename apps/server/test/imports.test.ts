@@ -1,15 +1,12 @@
-import { KM_PER_DEGREE, LIMITS, type Page, type Sighting } from '@kievit/domain';
+import { LIMITS } from '@kievit/domain';
 import type { ImportBatch } from '@kievit/domain/imports';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { createImportRequest, IMPORT_OBSERVED_AT, importRows } from '../../../test/support/imports.ts';
 import { sql } from '../src/database/database.ts';
-import { befriend, BIRD, startTestServer, UTRECHT, type Account } from './support/index.ts';
+import { INSERT_CHUNK_SIZE } from '../src/imports/imported-sightings.ts';
+import { befriend, BIRD, listSightings, moveNorth, startTestServer, UTRECHT } from './support/index.ts';
 
 const { api, clock, database, jobsDone } = await startTestServer({ LOG_LEVEL: 'silent' });
-
-const listSightings = async (account: Account, query = '') =>
-  (await account.get<Page<Sighting>>(`/me/sightings?${query}`)).items;
-const moveNorth = (metres: number) => ({ lat: UTRECHT.lat + metres / 1000 / KM_PER_DEGREE });
 
 describe('imported sightings', () => {
   it('stores every field, private by default', async () => {
@@ -75,14 +72,14 @@ describe('duplicate matching', () => {
     ['the same minute', { observedAt: '2020-06-15T08:00:59Z' }, 1],
     ['the same minute in another UTC offset', { observedAt: '2020-06-15T10:00:00+02:00' }, 1],
     ['the next minute', { observedAt: '2020-06-15T08:01:00Z' }, 0],
-    ['a distance of 99 m', moveNorth(99), 1],
-    ['a distance of 101 m', moveNorth(101), 0],
+    ['a distance of 99 m', moveNorth(0.099), 1],
+    ['a distance of 101 m', moveNorth(0.101), 0],
     ['another species', { speciesId: BIRD.lapwing }, 0],
     ['no position, on the same Amsterdam day', { ...withoutPosition, observedAt: '2020-06-14T22:00:00Z' }, 1],
     ['no position, on the next Amsterdam day', { ...withoutPosition, observedAt: '2020-06-15T22:00:00Z' }, 0],
     [
       'an estimated position',
-      { ...moveNorth(5000), isPositionEstimated: true, observedAt: '2020-06-15T10:00:00Z' },
+      { ...moveNorth(5), isPositionEstimated: true, observedAt: '2020-06-15T10:00:00Z' },
       1,
     ],
   ])('compares a stored sighting with a row that has %s', async (_description, row, expectedDuplicates) => {
@@ -96,7 +93,7 @@ describe('duplicate matching', () => {
 
   it('matches rows within one batch', async () => {
     const anna = await api.signUp();
-    const batch = await importRows(anna, [{}, moveNorth(60), moveNorth(120)]);
+    const batch = await importRows(anna, [{}, moveNorth(0.06), moveNorth(0.12)]);
     expect(batch).toMatchObject({ rowsTotal: 3, imported: 2, duplicates: 1, failed: 0 });
   });
 
@@ -141,7 +138,7 @@ describe('atomicity and idempotency', () => {
     onTestFinished(async () => {
       await database.rows(sql`ALTER TABLE sighting DROP CONSTRAINT injected_failure`);
     });
-    const rows = Array.from({ length: 3000 }, (_, index) => moveNorth(200 * (index + 1)));
+    const rows = Array.from({ length: INSERT_CHUNK_SIZE }, (_, index) => moveNorth(0.2 * (index + 1)));
     const response = await anna.send('POST', '/imports', createImportRequest([...rows, { note: 'fail' }]));
     expect(response.status).toBe(500);
     expect(await listSightings(anna)).toEqual([]);

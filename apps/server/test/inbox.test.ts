@@ -1,6 +1,7 @@
-import { addDays, amsterdamDay, DAY_MS, HOUR_MS, type Page, type Sighting } from '@kievit/domain';
+import { DAY_MS, HOUR_MS, type Page, type Sighting } from '@kievit/domain';
 import { inboxEntrySchema, type InboxEntry, type UnreadCount } from '@kievit/domain/alerts';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { createCup } from '../../../test/support/cups.ts';
 import { Events } from '../src/core/events.ts';
 import { sql } from '../src/database/database.ts';
 import { PAGE_SIZE } from '../src/http/paging.ts';
@@ -162,15 +163,7 @@ it.each<[string, () => Promise<unknown>]>([
 describe('cups', () => {
   let cupId: string;
   beforeEach(async () => {
-    const startDate = addDays(amsterdamDay(clock.now()), 1);
-    const cup = {
-      name: 'Big Day',
-      type: 'mostSpecies',
-      startDate,
-      endDate: startDate,
-      inviteeIds: [recipient.id],
-    };
-    cupId = (await friend.post<{ id: string }>('/cups', cup)).id;
+    cupId = await createCup(friend, { name: 'Big Day', inviteeIds: [recipient.id] });
   });
 
   it('lists an invitation, which opens the cup', async () => {

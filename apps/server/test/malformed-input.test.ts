@@ -20,7 +20,7 @@ const server = await startTestServer({
 const document = await fetchApiDocument(server.api);
 
 it.for(listRoutes(document).map((route) => [route.name, route] as const))(
-  '%s answers malformed input with a 4xx error or a valid result',
+  '%s responds to malformed input with a 4xx error or a valid result',
   async ([, route]) => {
     const checkResponse = createResponseChecker(document, route);
     const request = await createValidRequest(server, route);

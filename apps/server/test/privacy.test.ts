@@ -2,20 +2,13 @@
  * Each test records every viewer's response from every route, changes one secret, and records them again.
  * A viewer whose response differs has learned something about the secret, even if only through a count.
  */
-import { addDays, amsterdamDay, roundToGrid, type NewSighting } from '@kievit/domain';
-import type { CreatedCup } from '@kievit/domain/cups';
+import { roundToGrid, type NewSighting } from '@kievit/domain';
 import type { Comment } from '@kievit/domain/feed';
 import { beforeAll, describe, expect, it } from 'vitest';
+import { createCup } from '../../../test/support/cups.ts';
 import { sql } from '../src/database/database.ts';
-import {
-  befriend,
-  BIRD,
-  jpeg,
-  startTestServer,
-  UTRECHT,
-  type Account,
-  type ApiClient,
-} from './support/index.ts';
+import { befriend, BIRD, jpeg, startTestServer, UTRECHT, type ApiClient } from './support/index.ts';
+import { fetchApiDocument, listRoutes } from './support/openapi.ts';
 import {
   EXEMPT_PATH_PATTERNS,
   READ_ROUTES,
@@ -47,22 +40,6 @@ interface RecordedResponse {
   text: string;
 }
 
-/** Creates an active cup that all `members` join. A separate organiser leaves their relationships unchanged. */
-async function createCup(members: Account[]): Promise<string> {
-  const organiser = await api.signUp();
-  await Promise.all(members.map((member) => befriend(organiser, member)));
-  const today = amsterdamDay(clock.now());
-  const { id } = await organiser.post<CreatedCup>('/cups', {
-    name: 'Club cup',
-    type: 'mostSpecies',
-    startDate: addDays(today, -1),
-    endDate: addDays(today, 1),
-    inviteeIds: members.map((member) => member.id),
-  });
-  await Promise.all(members.map((member) => member.post(`/cups/${id}/join`)));
-  return id;
-}
-
 /**
  * Logs a public sighting with a photo, likes, comments and inbox entries. Unfriending and blocking happen
  * afterwards, so the tests also verify that both apply to existing data.
@@ -81,7 +58,8 @@ async function createScenario(fields: Partial<NewSighting> = {}): Promise<Scenar
   const { owner, friend, pending, stranger, exFriend, blockedByOwner, blockingOwner } = accounts;
   const initialFriends = [friend, exFriend, blockedByOwner, blockingOwner];
   const speciesId = fields.speciesId ?? BIRD.rarity4;
-  const cupId = await createCup(Object.values(accounts));
+  // A separate organiser leaves the relationships between the viewers unchanged.
+  const cupId = await createCup(await api.signUp(), { members: Object.values(accounts) });
 
   // Every viewer gets an inbox entry: a wish alert if they wish the species, else a highlight notification.
   for (const account of initialFriends) {
@@ -219,10 +197,9 @@ it("returns the owner's home, e-mail address and push token only to the owner", 
 it('has every GET route of the OpenAPI document in READ_ROUTES or EXEMPT_PATH_PATTERNS', async () => {
   const normalizePath = (path: string) => path.replace(/\?.*/, '').replace(/:\w+|\{\w+\}/g, '*');
   const testedPaths = READ_ROUTES.map(({ path }) => normalizePath(path));
-  const { paths } = await api.get<{ paths: Record<string, object> }>('/openapi.json');
-  const untestedPaths = Object.entries(paths)
-    .filter(([path, operations]) => 'get' in operations && !testedPaths.includes(normalizePath(path)))
-    .map(([path]) => path)
+  const untestedPaths = listRoutes(await fetchApiDocument(api))
+    .filter(({ method, path }) => method === 'GET' && !testedPaths.includes(normalizePath(path)))
+    .map(({ path }) => path)
     .filter((path) => !EXEMPT_PATH_PATTERNS.some((pattern) => pattern.test(path)));
   expect(untestedPaths).toEqual([]);
 });

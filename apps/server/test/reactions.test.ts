@@ -106,7 +106,7 @@ describe('comments', () => {
     expect(getIds([...firstPage.items, ...secondPage.items])).toEqual(getIds(rows).sort());
   });
 
-  it('stores and announces a retried comment once', async () => {
+  it('stores one comment and emits one activity for a retry', async () => {
     const id = randomUUID();
     await Promise.all([postComment(anna, { id }), postComment(anna, { id })]);
     expect(getIds((await listComments(owner)).items)).toEqual([id]);
@@ -123,13 +123,13 @@ describe('comments', () => {
     });
   });
 
-  it("announces the owner's reply to earlier commenters", async () => {
+  it("notifies earlier commenters of the owner's reply", async () => {
     await postComment(anna);
     await postComment(owner);
     expect(activities.at(-1)).toMatchObject({ actorId: owner.id, recipientIds: [anna.id] });
   });
 
-  it('does not announce a comment to an earlier commenter who lost access', async () => {
+  it('does not notify an earlier commenter who lost access', async () => {
     await postComment(anna);
     await owner.delete(`/friends/${anna.id}`);
     await postComment(bas);

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@kievit/domain';
 import { REPORT_LIMITS, type CreatedReport, type NewReport } from '@kievit/domain/people';
-import { beforeEach, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { raw, sql } from '../src/database/database.ts';
 import { ReportEntity } from '../src/reports/report.entity.ts';
 import { startTestServer, type Account } from './support/index.ts';
@@ -123,10 +123,19 @@ it('returns 400 for details over the length limit', async () => {
   });
 });
 
-it('limits the number of reports per 24 hours', async () => {
-  for (let index = 0; index < REPORT_LIMITS.reportsPerDay; index++)
-    await sendReport({ details: `Report ${index}` });
-  expect(await trySendReport()).toMatchObject({ status: 429, code: 'too_many_reports' });
-  clock.advance(DAY_MS);
-  expect(await trySendReport()).toEqual({ status: 201 });
+describe('at the daily limit', () => {
+  beforeEach(async () => {
+    for (let index = 0; index < REPORT_LIMITS.reportsPerDay; index++) {
+      await sendReport({ details: `Report ${index}` });
+    }
+  });
+
+  it('returns 429', async () => {
+    expect(await trySendReport()).toMatchObject({ status: 429, code: 'too_many_reports' });
+  });
+
+  it('accepts a report after 24 hours', async () => {
+    clock.advance(DAY_MS);
+    expect(await trySendReport()).toEqual({ status: 201 });
+  });
 });

@@ -8,6 +8,7 @@ import {
   writeManifest,
   writeMediaFile,
 } from '../../../test/support/content-directory.ts';
+import { createTempDirectory } from '../../../test/support/temp-directory.ts';
 import { raw, sql } from '../src/database/database.ts';
 import { BIRD, startTestServer } from './support/index.ts';
 
@@ -41,12 +42,6 @@ async function restartServer(env?: NodeJS.ProcessEnv) {
   const server = await startAnother(env);
   onTestFinished(server.stop);
   return server.api;
-}
-
-async function createEmptyContentDirectory(): Promise<string> {
-  const directory = await createContentDirectory();
-  onTestFinished(() => rm(directory, { recursive: true }));
-  return directory;
 }
 
 describe('an edit in the database console', () => {
@@ -121,7 +116,7 @@ describe('seeding after a restart', () => {
   });
 
   it('falls back to the drawing when CONTENT_DIR lacks a seeded plate', async () => {
-    const restartedApi = await restartServer({ CONTENT_DIR: await createEmptyContentDirectory() });
+    const restartedApi = await restartServer({ CONTENT_DIR: await createTempDirectory() });
     const { illustrationUrls } = await getSpecies(BIRD.greyHeron, restartedApi);
     expect(illustrationUrls).toEqual([`/species/${BIRD.greyHeron}/drawing.svg`]);
   });
@@ -129,7 +124,7 @@ describe('seeding after a restart', () => {
 
 describe('seeding while the server runs', () => {
   it('picks up a manifest that did not exist at startup', async () => {
-    const emptyDirectory = await createEmptyContentDirectory();
+    const emptyDirectory = await createTempDirectory();
     const restartedApi = await restartServer({ CONTENT_DIR: emptyDirectory });
     const row = buildManifestRow('Turdus merula', 'photo');
     await writeMediaFile(emptyDirectory, row.file);

@@ -1,8 +1,8 @@
-import { DAY_MS, HOUR_MS, KM_PER_DEGREE, roundToGrid } from '@kievit/domain';
+import { DAY_MS, HOUR_MS, roundToGrid } from '@kievit/domain';
 import { MAX_SPECIES_REPORTS, speciesReportsSchema, type SpeciesReports } from '@kievit/domain/guide';
 import { beforeEach, expect, it } from 'vitest';
 import { sql } from '../src/database/database.ts';
-import { BIRD, startTestServer, UTRECHT, type Account } from './support/index.ts';
+import { BIRD, moveNorth, startTestServer, UTRECHT, type Account } from './support/index.ts';
 
 const { api, database, clock } = await startTestServer();
 
@@ -15,7 +15,7 @@ beforeEach(async () => {
 
 const listReports = (speciesId: string = BIRD.greyHeron) =>
   viewer.get<SpeciesReports>(`/species/${speciesId}/reports`);
-const moveNorth = (km: number) => ({ lat: UTRECHT.lat + km / KM_PER_DEGREE, lng: UTRECHT.lng });
+
 const NO_REPORTS = { items: [], total: 0 };
 
 it('returns exactly the documented fields', async () => {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS, roundToGrid, type Page } from '@kievit/domain';
 import type { WishReport } from '@kievit/domain/me';
 import { beforeEach, expect, it } from 'vitest';
+import { importRows } from '../../../test/support/imports.ts';
 import { storedPosition } from '../src/access/precision.ts';
 import { sql } from '../src/database/database.ts';
 import { befriend, BIRD, startTestServer, UTRECHT, type Account } from './support/index.ts';
@@ -91,14 +92,7 @@ it('omits sightings of a user who has blocked the viewer', async () => {
 
 it("omits a friend's imported sightings", async () => {
   await befriend(viewer, observer);
-  const row = {
-    speciesId: BIRD.greyHeron,
-    sourceName: 'Grey Heron',
-    observedAt: getPastInstant(DAY_MS),
-    count: 1,
-    visibility: 'friends',
-  };
-  await observer.post('/imports', { id: randomUUID(), sourceKind: 'idApp', rows: [row] });
+  await importRows(observer, [{ observedAt: getPastInstant(DAY_MS), visibility: 'friends' }]);
   expect(await listReports()).toEqual([]);
 });
 

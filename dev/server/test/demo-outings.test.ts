@@ -3,12 +3,12 @@ import { BUNDLED_SPECIES } from '@kievit/domain/catalogue';
 import { MONTHS } from '@kievit/domain/guide';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { UTRECHT } from '../../../test/support/api-client.ts';
 import { BIRDERS } from '../src/demo/birders.ts';
 import { buildOuting } from '../src/demo/outings.ts';
 import { listScarceSpecies, SCARCE_BIRD_MONTHS } from '../src/demo/scarce-birds.ts';
 import { getSite, SITE_NAMES } from '../src/demo/sites.ts';
 
-const UTRECHT = { lat: 52.0907, lng: 5.1214 };
 const scarceIds = new Set(
   BUNDLED_SPECIES.filter(({ rarity }) => rarity >= RARE_FROM.nearby).map(({ id }) => id),
 );

@@ -1,13 +1,12 @@
 import { hash } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
 import { createServer, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
 import { buildManifestRow, buildWav } from '../../../../test/support/content-directory.ts';
 import { plainPicture } from '../../../../test/support/pictures.ts';
+import { createTempDirectory } from '../../../../test/support/temp-directory.ts';
 import { writeCsvFile } from '../../src/content/data-files.ts';
 
 export const REMOTE_FILES = {
@@ -41,7 +40,7 @@ export async function startContentHost() {
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const origin = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
 
-  const sourcesDirectory = await mkdtemp(join(tmpdir(), 'kievit-fetch-'));
+  const sourcesDirectory = await createTempDirectory();
   const buildSource = (path: RemotePath) => ({
     url: origin + path,
     sha256: hash('sha256', REMOTE_FILES[path]),
@@ -55,10 +54,7 @@ export async function startContentHost() {
     { ...SOUND, ...buildSource('/sound.wav') },
   ]);
 
-  onTestFinished(async () => {
-    server.close().closeAllConnections();
-    await rm(sourcesDirectory, { recursive: true });
-  });
+  onTestFinished(() => server.close().closeAllConnections());
   return { requests, overrides, sourcesDirectory, contentDirectory: join(sourcesDirectory, 'content') };
 }
 

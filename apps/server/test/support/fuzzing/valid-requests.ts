@@ -17,7 +17,7 @@ export interface ValidRequest {
   token: string | undefined;
   pathParameters: Record<string, string>;
   query: Record<string, string>;
-  /** Each call has new ids and codes, because the server answers a replay without reading its other fields. */
+  /** Each call has new ids and codes, because the server ignores the other fields of a replayed request. */
   createBody?: () => Promise<Fields> | Fields;
 }
 
