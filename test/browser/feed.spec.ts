@@ -1,6 +1,7 @@
-import { addDays, amsterdamDay, HOUR_MS, MINUTE_MS, startOfAmsterdamDay } from '@kievit/domain';
+import { HOUR_MS, MINUTE_MS, startOfAmsterdamDay } from '@kievit/domain';
 import { BUNDLED_SPECIES } from '@kievit/domain/catalogue';
 import type { Page } from '@playwright/test';
+import { getRelativeDate } from '../support/cups.ts';
 import { jpeg } from '../support/pictures.ts';
 import { befriend, BIRD, expect, test } from './fixtures.ts';
 import { signUpFriends } from './feed-steps.ts';
@@ -8,10 +9,10 @@ import { button, expectAccessible, openTab } from './steps.ts';
 
 const getSightingLinks = (page: Page) => button(page, /, seen by /);
 
-function getTimeYesterday(minutesAfterFive: number): string {
-  const midnightMs = startOfAmsterdamDay(addDays(amsterdamDay(Date.now()), -1)).getTime();
-  return new Date(midnightMs + 5 * HOUR_MS + minutesAfterFive * MINUTE_MS).toISOString();
-}
+/** Computed once, so that the sightings of a test that runs across midnight share one day. */
+const YESTERDAY_MORNING_MS = startOfAmsterdamDay(getRelativeDate(-1)).getTime() + 5 * HOUR_MS;
+const getTimeYesterday = (minuteOffset: number) =>
+  new Date(YESTERDAY_MORNING_MS + minuteOffset * MINUTE_MS).toISOString();
 
 test('acceptance check 8: a friends-only sighting reaches the feed only after becoming friends', async ({
   api,

@@ -54,6 +54,8 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
       const server = await spawnDevServer({
         DATABASE_URL: scratch.url,
         MEDIA_DIR: media,
+        // An empty directory, so that results do not depend on downloaded content.
+        CONTENT_DIR: join(media, 'content'),
         PUBLIC_URL: appUrl,
         ...serverEnv,
       });

@@ -146,13 +146,17 @@ describe('suggestions', () => {
 });
 
 describe('ranking', () => {
+  const observedAt = '2026-06-01T12:00:00Z';
+  beforeEach(() => clock.set(observedAt));
+
   async function getRanking(viewer: Account) {
     const { items } = await viewer.get<FriendRanking>('/friends/ranking');
     return items.map(({ rank, displayName, speciesCount }) => ({ rank, displayName, speciesCount }));
   }
 
   it('counts distinct species and includes the viewer', async () => {
-    for (const speciesId of [BIRD.lapwing, BIRD.lapwing, BIRD.greatTit]) await bas.log({ speciesId });
+    for (const speciesId of [BIRD.lapwing, BIRD.lapwing, BIRD.greatTit])
+      await bas.log({ speciesId, observedAt });
     expect(await getRanking(anna)).toEqual([
       { rank: 1, displayName: 'Bas', speciesCount: 2 },
       { rank: 2, displayName: 'Anna', speciesCount: 0 },
@@ -161,7 +165,7 @@ describe('ranking', () => {
 
   it('gives equal counts the same rank', async () => {
     await befriend(anna, cas);
-    await Promise.all([bas.log(), cas.log()]);
+    await Promise.all([bas.log({ observedAt }), cas.log({ observedAt })]);
     expect((await getRanking(anna)).map(({ rank }) => rank)).toEqual([1, 1, 3]);
   });
 

@@ -8,7 +8,7 @@ import type { ImportBatchEntity } from './import-batch.entity.ts';
 export type MatchedRow = ImportRow & Occurrence;
 
 /** Bounds the size of one statement and the time for which building it blocks the event loop. */
-const INSERT_CHUNK_SIZE = 10_000;
+export const INSERT_CHUNK_SIZE = 10_000;
 
 export const createMatchedRow = (row: ImportRow, speciesId: string): MatchedRow => ({
   observedAtMs: Date.parse(row.observedAt),

@@ -27,6 +27,12 @@ export class TestClock extends Clock {
   }
 }
 
+/** Makes results independent of the wall clock. A test runs a scheduled job with `jobs.perform`. */
+const DISCARD_CRON_JOBS = `
+  CREATE FUNCTION discard_job() RETURNS trigger LANGUAGE plpgsql AS $$ BEGIN RETURN NULL; END $$;
+  CREATE TRIGGER discard_cron_job BEFORE INSERT ON graphile_worker._private_jobs
+    FOR EACH ROW WHEN (NEW.payload -> '_cron' IS NOT NULL) EXECUTE FUNCTION discard_job()`;
+
 /**
  * The whole server on a port, a database and a media folder of its own, with an empty content folder.
  * Await it at the top of a test file; it is cleaned up after the file.
@@ -85,7 +91,9 @@ export async function startTestServer(env: NodeJS.ProcessEnv = {}, parts: Partia
     await Promise.all([scratch.drop(), rm(folder, { recursive: true })]);
   });
   try {
-    return { ...(await startAnother()), clock, startAnother };
+    const server = await startAnother();
+    await server.database.manager.query(DISCARD_CRON_JOBS);
+    return { ...server, clock, startAnother };
   } catch (error) {
     await scratch.drop();
     throw error;
