@@ -1,6 +1,6 @@
 import { backdropOf, drawSpecies } from '@kievit/artwork';
 import type { SpeciesFacts } from '@kievit/domain';
-import { useDeferredValue, useEffect } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Artwork } from '@/components/ui';
 
@@ -16,7 +16,11 @@ interface SpeciesDrawingProps {
 export function SpeciesDrawing({ species, style, onLoadEnd }: SpeciesDrawingProps) {
   // A bird takes milliseconds to compute and about 30 native views, more than the rest of a list row. Like a
   // loaded image, it follows the row in a background render that a tap or a scroll can interrupt.
-  const drawnSpecies = useDeferredValue<typeof species | null>(species, null);
+  const [drawnSpecies, setDrawnSpecies] = useState<typeof species>();
+  useEffect(() => {
+    startTransition(() => setDrawnSpecies(species));
+  }, [species]);
+
   const isCurrent = drawnSpecies?.id === species.id;
   useEffect(() => {
     if (isCurrent) onLoadEnd?.();
