@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { IsNull, Not } from 'typeorm';
 import { z } from 'zod';
+import { Events } from '../core/events.ts';
 import { Jobs, type Job } from '../core/jobs.ts';
 import { Database, sql, type Transaction } from '../database/database.ts';
 import { PhotoFiles } from '../photos/photo-files.ts';
@@ -19,6 +20,7 @@ export class AccountPurgeService {
   constructor(
     private readonly database: Database,
     private readonly photoFiles: PhotoFiles,
+    private readonly events: Events,
     jobs: Jobs,
   ) {
     this.purgeJob = jobs.define('purge-account', purgePayloadSchema, ({ userId }) =>
@@ -43,13 +45,16 @@ export class AccountPurgeService {
   }
 
   /** Returns the number of deleted sightings. */
-  private async deleteSightingBatch(userId: string): Promise<number> {
-    const deletedRows = await this.database.rows(sql`
-      DELETE FROM sighting
-      WHERE id = ANY (ARRAY(
-        SELECT id FROM sighting WHERE user_id = ${userId} ORDER BY observed_at DESC LIMIT ${PURGE_BATCH_SIZE}))
-      RETURNING id`);
-    return deletedRows.length;
+  private deleteSightingBatch(userId: string): Promise<number> {
+    return this.database.transaction(async (tx) => {
+      await this.events.emit(tx, 'sightingsChanging', { userId });
+      const deletedRows = await tx.rows(sql`
+        DELETE FROM sighting
+        WHERE id = ANY (ARRAY(
+          SELECT id FROM sighting WHERE user_id = ${userId} ORDER BY observed_at DESC LIMIT ${PURGE_BATCH_SIZE}))
+        RETURNING id`);
+      return deletedRows.length;
+    });
   }
 
   /** Restarts purges whose job was lost or has exhausted its retries. */

@@ -51,6 +51,13 @@ export class Feed1799300000003 extends SqlMigration {
       ON feed_highlight (user_id, (observed_at AT TIME ZONE 'UTC'), id) INCLUDE (observed_at);
     CREATE INDEX feed_highlight_by_species ON feed_highlight (species_id, user_id);
 
+    -- Serializes writers per user. Buckets bound the lock count of a bulk statement.
+    CREATE FUNCTION lock_feed_highlights(user_ids uuid[]) RETURNS void LANGUAGE plpgsql AS $$
+      BEGIN
+        PERFORM pg_advisory_xact_lock(hashtext('feed_highlight'), bucket)
+        FROM (SELECT DISTINCT uuid_hash(id) & 1023 AS bucket FROM unnest(user_ids) id ORDER BY bucket) buckets;
+      END $$;
+
     -- Every lookup is an id array or a correlated subquery, so that the cached plan uses indexes
     -- whether the transition table "changed" has one row or a whole import.
     CREATE FUNCTION refresh_feed_highlights() RETURNS trigger LANGUAGE plpgsql AS $$
@@ -63,9 +70,7 @@ export class Feed1799300000003 extends SqlMigration {
         SELECT coalesce(array_agg(id) FILTER (WHERE rarity >= 3), '{}') INTO rare_species_ids
         FROM (SELECT id, rarity FROM species
           WHERE id = ANY (ARRAY(SELECT DISTINCT species_id FROM changed)) FOR SHARE) locked;
-        -- Serializes writers per user. Buckets bound the lock count of a bulk statement.
-        PERFORM pg_advisory_xact_lock(hashtext('feed_highlight'), bucket)
-        FROM (SELECT DISTINCT uuid_hash(user_id) & 1023 AS bucket FROM changed ORDER BY bucket) buckets;
+        PERFORM lock_feed_highlights(ARRAY(SELECT DISTINCT user_id FROM changed));
 
         SELECT
           array_agg((
@@ -100,7 +105,11 @@ export class Feed1799300000003 extends SqlMigration {
       END $$;
 
     CREATE FUNCTION delete_feed_highlight() RETURNS trigger LANGUAGE plpgsql AS $$
-      BEGIN DELETE FROM feed_highlight WHERE id = OLD.id; RETURN NULL; END $$;
+      BEGIN
+        PERFORM lock_feed_highlights(ARRAY[OLD.user_id]);
+        DELETE FROM feed_highlight WHERE id = OLD.id;
+        RETURN NULL;
+      END $$;
 
     -- Row triggers fire before statement triggers: an edited sighting is removed, then added if it qualifies.
     CREATE TRIGGER delete_feed_highlight AFTER UPDATE ON sighting
