@@ -7,10 +7,7 @@ import { createRecipient, listDueEntries, listInbox } from './support/notificati
 
 /** Shared by all server instances, as a real gateway would be. */
 const pushSender = new PushBox();
-const { startAnother, stop, database, jobsDone } = await startTestServer(
-  { LOG_LEVEL: 'silent' },
-  { pushSender },
-);
+const { startAnother, stop, jobsDone } = await startTestServer({ LOG_LEVEL: 'silent' }, { pushSender });
 await jobsDone();
 await stop();
 

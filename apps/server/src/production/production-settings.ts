@@ -10,7 +10,7 @@ const textFileSchema = z.string().transform((filePath, context) => {
     return readFileSync(filePath, 'utf8');
   } catch (error) {
     context.addIssue({ code: 'custom', message: (error as Error).message });
-    return z.NEVER;
+    return '';
   }
 });
 
@@ -45,12 +45,12 @@ export const productionSettingsSchema = settingsSchema
   })
   .refine(({ TLS_CERT_FILE, TRUSTED_PROXIES }) => TLS_CERT_FILE !== undefined || TRUSTED_PROXIES.length > 0, {
     path: ['TLS_CERT_FILE'],
-    message: 'Missing. Set it, or set TRUSTED_PROXIES to the proxy that terminates TLS',
+    error: 'Missing. Set it, or set TRUSTED_PROXIES to the proxy that terminates TLS',
   })
   .refine(
     ({ TLS_CERT_FILE, TLS_KEY_FILE }) => (TLS_CERT_FILE === undefined) === (TLS_KEY_FILE === undefined),
     {
       path: ['TLS_KEY_FILE'],
-      message: 'TLS_CERT_FILE and TLS_KEY_FILE must be set together',
+      error: 'TLS_CERT_FILE and TLS_KEY_FILE must be set together',
     },
   );
