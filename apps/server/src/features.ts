@@ -22,6 +22,8 @@ import { UsersModule } from './users/users.module.ts';
 import { WishesModule } from './wishes/wishes.module.ts';
 
 export const FEATURE_MODULES = [
+  // Express matches routes in registration order, so the most requested one comes first.
+  RadarModule,
   AccountModule,
   AlertsModule,
   AuthModule,
@@ -36,7 +38,6 @@ export const FEATURE_MODULES = [
   PasskeysModule,
   PeopleModule,
   PhotosModule,
-  RadarModule,
   RareFeedModule,
   ReactionsModule,
   ReportsModule,

@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
-import type { PoolClient } from 'pg';
+import type { Pool, PoolClient } from 'pg';
 import sql, { type Sql } from 'sql-template-tag';
 import {
   DataSource,
@@ -10,6 +10,7 @@ import {
   type QueryDeepPartialEntity,
   type QueryRunner,
 } from 'typeorm';
+import type { PostgresDriver } from 'typeorm/driver/postgres/PostgresDriver.js';
 
 export { empty, join, raw, type Sql } from 'sql-template-tag';
 export { sql };
@@ -28,6 +29,9 @@ export abstract class Queries {
   abstract readonly manager: EntityManager;
 
   protected abstract withRunner<Result>(work: RunnerWork<Result>): Promise<Result>;
+
+  /** TypeORM cannot name a statement, so `prepared` uses its driver directly. */
+  protected abstract getPgClient(): Pool | Promise<PoolClient>;
 
   rows<Row>({ text, values }: Sql): Promise<Row[]> {
     return this.withRunner(async (runner) => (await runner.query(text, values, true)).records as Row[]);
@@ -53,11 +57,9 @@ export abstract class Queries {
   }
 
   /** For hot queries that take longer to plan than to run. Each distinct text stays on the connection. */
-  prepared<Row>({ text, values }: Sql): Promise<Row[]> {
-    return this.withRunner(async (runner) => {
-      const client = (await runner.connect()) as PoolClient;
-      return (await client.query({ name: hash('sha1', text), text, values })).rows as Row[];
-    });
+  async prepared<Row>({ text, values }: Sql): Promise<Row[]> {
+    const client = await this.getPgClient();
+    return (await client.query({ name: hash('sha1', text), text, values })).rows as Row[];
   }
 }
 
@@ -73,6 +75,10 @@ export class Transaction extends Queries {
   /** Makes transactions that name the same key take turns, across servers. */
   async lock(key: string): Promise<void> {
     await this.prepared(sql`SELECT pg_advisory_xact_lock(hashtextextended(${key}, 0))`);
+  }
+
+  protected getPgClient(): Promise<PoolClient> {
+    return this.runner.connect() as Promise<PoolClient>;
   }
 
   protected withRunner<Result>(work: RunnerWork<Result>): Promise<Result> {
@@ -100,6 +106,10 @@ export class Database extends Queries {
         if (getSqlState(error) !== DEADLOCK_DETECTED || attempt === MAX_TRANSACTION_ATTEMPTS) throw error;
       }
     }
+  }
+
+  protected getPgClient(): Pool {
+    return (this.dataSource.driver as PostgresDriver).master as Pool;
   }
 
   protected async withRunner<Result>(work: RunnerWork<Result>): Promise<Result> {

@@ -13,6 +13,8 @@ export const rateLimitModule = () =>
     inject: [SETTINGS, Reflector],
     useFactory: (settings: Settings, reflector: Reflector) => ({
       errorMessage: 'Too many requests. Wait a minute and try again.',
+      // The default key is a SHA-256 hash per request, which in-memory storage does not need.
+      generateKey: (context, tracker) => `${context.getClass().name}.${context.getHandler().name} ${tracker}`,
       throttlers: [
         {
           ttl: MINUTE_MS,

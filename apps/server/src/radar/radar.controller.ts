@@ -12,6 +12,6 @@ export class RadarController {
   @ApiOperation({ summary: 'List public reports of the last 7 days, one per species and 1 km cell' })
   @ApiOkResponse({ standardSchema: radarSchema })
   getRadar(@UserId() viewerId: string, @Query({ schema: radarQuerySchema }) query: RadarQuery) {
-    return this.radar.scan(viewerId, query);
+    return this.radar.getRadar(viewerId, query);
   }
 }

@@ -13,8 +13,7 @@ import { maySeeRadarItem } from '../access/visibility.ts';
 import { raw, sql, type Sql } from '../database/database.ts';
 import { distanceKmSql, isWithinBounds } from '../database/geo-sql.ts';
 
-export type RadarRow = Omit<RadarItem, 'observedAt' | 'placeName' | 'distanceKm'> &
-  NamedSpot & { observedAt: Date; total: number };
+export type RadarRow = Omit<RadarItem, 'placeName' | 'distanceKm'> & NamedSpot & { total: number };
 
 /** `isInBox` only narrows the index scan. `isInArea` decides, on the position as the viewer gets it. */
 function buildAreaConditions({ mode, lat, lng, radiusKm }: RadarQuery): Record<'isInBox' | 'isInArea', Sql> {
@@ -60,7 +59,8 @@ export function selectRadar(viewerId: string, query: RadarQuery, since: Date): S
       "speciesId" IN (SELECT species_id FROM wish_bird WHERE user_id = ${viewerId}) AS wished
     FROM (
       SELECT DISTINCT ON (r.cell, r.species_id)
-        r.id, r.species_id AS "speciesId", r.count, spot.*, r.observed_at AS "observedAt", r.origin,
+        r.id, r.species_id AS "speciesId", r.count, spot.*, r.origin,
+        to_char(r.observed_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') COLLATE "C" AS "observedAt",
         r.photo_id AS "photoId", r.rarity, count(*) OVER same_item::int AS reports
       FROM (${selectCandidates(viewerId, query, isInBox)} OFFSET 0) r CROSS JOIN ${radarSpot(viewerId, 'r')} spot
       WHERE r.observed_at > ${since} AND ${isInArea} AND ${maySeeRadarItem(viewerId, 'r')}

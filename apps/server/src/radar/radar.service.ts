@@ -1,4 +1,4 @@
-import { distanceKm, RADAR_WINDOW_MS, type Radar, type RadarQuery } from '@kievit/domain';
+import { distanceKm, RADAR_WINDOW_MS, type Radar, type RadarItem, type RadarQuery } from '@kievit/domain';
 import { Injectable } from '@nestjs/common';
 import { placeNameOf } from '../access/precision.ts';
 import { Clock } from '../core/clock.ts';
@@ -7,6 +7,24 @@ import { Database, sql } from '../database/database.ts';
 import { selectRadar, type RadarRow } from './radar.query.ts';
 
 const toWholeMetres = (km: number) => Math.round(km * 1000) / 1000;
+
+/** Lists every field, because object rest and spread showed in the CPU profile of this route. */
+const toRadarItem = (row: RadarRow, { lat, lng }: RadarQuery): RadarItem => ({
+  id: row.id,
+  speciesId: row.speciesId,
+  count: row.count,
+  lat: row.lat,
+  lng: row.lng,
+  rounded: row.rounded,
+  placeName: placeNameOf(row) ?? '',
+  distanceKm: lat === undefined || lng === undefined ? null : toWholeMetres(distanceKm({ lat, lng }, row)),
+  observedAt: row.observedAt,
+  origin: row.origin,
+  photoId: row.photoId,
+  rarity: row.rarity,
+  wished: row.wished,
+  reports: row.reports,
+});
 
 @Injectable()
 export class RadarService {
@@ -20,19 +38,12 @@ export class RadarService {
     );
   }
 
-  async scan(viewerId: string, query: RadarQuery): Promise<Radar> {
-    const { lat, lng } = query;
+  async getRadar(viewerId: string, query: RadarQuery): Promise<Radar> {
     const rows = await this.database.prepared<RadarRow>(
       selectRadar(viewerId, query, this.clock.ago(RADAR_WINDOW_MS)),
     );
     return {
-      items: rows.map(({ cell, total: _total, ...item }) => ({
-        ...item,
-        placeName: placeNameOf({ cell, placeName: item.placeName }) ?? '',
-        distanceKm:
-          lat === undefined || lng === undefined ? null : toWholeMetres(distanceKm({ lat, lng }, item)),
-        observedAt: item.observedAt.toISOString(),
-      })),
+      items: rows.map((row) => toRadarItem(row, query)),
       total: rows[0]?.total ?? 0,
       fetchedAt: this.clock.now().toISOString(),
     };
