@@ -12,6 +12,7 @@ import { radarSpot, type NamedSpot } from '../access/precision.ts';
 import { maySeeRadarItem } from '../access/visibility.ts';
 import { raw, sql, type Sql } from '../database/database.ts';
 import { distanceKmSql, isWithinBounds } from '../database/geo-sql.ts';
+import { formatInstant } from '../database/time-sql.ts';
 
 export type RadarRow = Omit<RadarItem, 'placeName' | 'distanceKm'> & NamedSpot & { total: number };
 
@@ -60,7 +61,7 @@ export function selectRadar(viewerId: string, query: RadarQuery, since: Date): S
     FROM (
       SELECT DISTINCT ON (r.cell, r.species_id)
         r.id, r.species_id AS "speciesId", r.count, spot.*, r.origin,
-        to_char(r.observed_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') COLLATE "C" AS "observedAt",
+        ${formatInstant(sql`r.observed_at`)} COLLATE "C" AS "observedAt",
         r.photo_id AS "photoId", r.rarity, count(*) OVER same_item::int AS reports
       FROM (${selectCandidates(viewerId, query, isInBox)} OFFSET 0) r CROSS JOIN ${radarSpot(viewerId, 'r')} spot
       WHERE r.observed_at > ${since} AND ${isInArea} AND ${maySeeRadarItem(viewerId, 'r')}

@@ -11,6 +11,7 @@ import {
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../core/clock.ts';
 import { Database, empty, sql, type Sql } from '../database/database.ts';
+import { formatInstant } from '../database/time-sql.ts';
 import { toPage } from '../http/paging.ts';
 import { CatalogueService } from '../species/catalogue.service.ts';
 import {
@@ -21,10 +22,6 @@ import {
   type LogbookScope,
 } from './logbook-page.query.ts';
 import { selectSightings, toSighting, type SightingRow } from './sighting.view.ts';
-
-/** Equals `toISOString`. It saves parsing and printing a Date for each of hundreds of list entries. */
-const formatInstant = (instant: Sql) =>
-  sql`to_char(${instant} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
 /** One person's sightings and lists, as far as the viewer may see them. */
 @Injectable()

@@ -113,8 +113,8 @@ export class AccountsAndSightings1799300000000 extends SqlMigration {
       CHECK (num_nulls(lat, lng, cell_lat, cell_lng, cell) = 0
         OR (source = 'import' AND num_nonnulls(lat, lng, cell_lat, cell_lng, cell) = 0))
     );
-    CREATE INDEX sighting_by_user ON sighting (user_id, observed_at, id);
-    -- The included columns let the annual and life lists use index-only scans.
+    -- The included columns let logbook pages and lists check visibility in an index-only scan.
+    CREATE INDEX sighting_by_user ON sighting (user_id, observed_at, id) INCLUDE (visibility, hidden_at);
     CREATE INDEX sighting_by_user_species ON sighting (user_id, species_id, observed_at)
       INCLUDE (id, visibility, hidden_at);
     CREATE INDEX sighting_by_photo ON sighting (photo_id) WHERE photo_id IS NOT NULL;
