@@ -1,6 +1,8 @@
 import { DAY_MS, MINUTE_MS, roundToGrid, type Page, type Sighting } from '@kievit/domain';
 import { FEED_MAP_LIMIT, feedItemSchema, type FeedMap } from '@kievit/domain/feed';
+import type { Pool } from 'pg';
 import { DataSource } from 'typeorm';
+import type { PostgresDriver } from 'typeorm/driver/postgres/PostgresDriver.js';
 import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { sql } from '../src/database/database.ts';
 import { getFeed, getFeedIds, getIds } from './support/feed.ts';
@@ -98,7 +100,9 @@ describe('GET /feed', () => {
   it('runs one query for the session and one for the page', async () => {
     await Promise.all([anna.log(), bas.log(), bas.log()]);
     await jobsDone();
-    const spy = vi.spyOn(app.get(DataSource), 'createQueryRunner');
+    // Outside a transaction, each query acquires one connection.
+    const pool = (app.get(DataSource).driver as PostgresDriver).master as Pool;
+    const spy = vi.spyOn(pool, 'connect');
     onTestFinished(() => spy.mockRestore());
     await getFeed(viewer, 'filter=highlights');
     expect(spy).toHaveBeenCalledTimes(2);
