@@ -11,6 +11,16 @@ import {
 /** A sighting as the screens show it. `localPhotoUri` is a photo that is still in the outbox. */
 export type LocalSighting = Sighting & { localPhotoUri?: string | null; errorCode?: string | null };
 
+export interface LocalListEntry extends ListEntry {
+  /** Only the server has sightings of the species. `sightingId` and `firstSeenAt` are those of a removed one. */
+  isFirstSightingUnknown?: boolean;
+}
+
+export interface LocalLists extends Lists {
+  annual: LocalListEntry[];
+  life: LocalListEntry[];
+}
+
 type DatedSighting = Pick<Sighting, 'id' | 'speciesId' | 'observedAt'>;
 
 /** The new state of each changed sighting by id; null for a deleted one. */
@@ -64,61 +74,90 @@ export function updatePages<Item extends DatedSighting>(
   });
 }
 
-const toListEntry = ({ id, speciesId, observedAt }: DatedSighting): ListEntry => ({
-  speciesId,
-  firstSeenAt: observedAt,
-  sightingId: id,
-});
-
-function listSecondSightings(entries: ListEntry[]): DatedSighting[] {
-  return entries.flatMap(({ speciesId, secondSightingId: id, secondSeenAt: observedAt }) =>
-    id && observedAt ? [{ id, speciesId, observedAt }] : [],
-  );
+/** The first and second sighting that `entry` names. */
+function listEntrySightings(entry: LocalListEntry): DatedSighting[] {
+  const { speciesId, sightingId, firstSeenAt, secondSightingId, secondSeenAt } = entry;
+  if (entry.isFirstSightingUnknown) return [];
+  const first = { id: sightingId, speciesId, observedAt: firstSeenAt };
+  return secondSightingId && secondSeenAt
+    ? [first, { id: secondSightingId, speciesId, observedAt: secondSeenAt }]
+    : [first];
 }
 
-/** Keeps the earliest entry of each species, with the latest addition first. */
-function buildList(candidates: ListEntry[]): ListEntry[] {
-  const earliestBySpecies = new Map<string, ListEntry>();
-  for (const candidate of candidates) {
-    const earliest = earliestBySpecies.get(candidate.speciesId);
-    if (!earliest || candidate.firstSeenAt < earliest.firstSeenAt)
-      earliestBySpecies.set(candidate.speciesId, candidate);
+/** The sightings that the phone knows. A changed sighting is `removed` in its old state and `added` in its new one. */
+type KnownSightings = Record<'unchanged' | 'removed' | 'added', DatedSighting[]>;
+
+const filterSightings = (known: KnownSightings, isIncluded: (sighting: DatedSighting) => boolean) => ({
+  unchanged: known.unchanged.filter(isIncluded),
+  removed: known.removed.filter(isIncluded),
+  added: known.added.filter(isIncluded),
+});
+
+/** Returns the new entry of one species, or undefined if it has no sightings left. */
+function updateEntry(
+  entry: LocalListEntry | undefined,
+  { unchanged, removed, added }: KnownSightings,
+): LocalListEntry | undefined {
+  const sightingCount =
+    Math.max((entry?.sightingCount ?? 0) - removed.length, unchanged.length) + added.length;
+  const [first, second] = [...unchanged, ...added].sort((a, b) =>
+    compareDescending(b.observedAt, a.observedAt),
+  );
+  if (!first)
+    return entry && sightingCount > 0 ? { ...entry, sightingCount, isFirstSightingUnknown: true } : undefined;
+  return {
+    speciesId: first.speciesId,
+    sightingId: first.id,
+    firstSeenAt: first.observedAt,
+    secondSightingId: second?.id,
+    secondSeenAt: second?.observedAt,
+    sightingCount,
+  };
+}
+
+/** Rebuilds the entries of changed species, and returns the list with the latest addition first. */
+function updateList(entries: LocalListEntry[], known: KnownSightings): LocalListEntry[] {
+  const entriesBySpecies = new Map(entries.map((entry) => [entry.speciesId, entry]));
+  for (const speciesId of new Set([...known.removed, ...known.added].map((sighting) => sighting.speciesId))) {
+    const sightings = filterSightings(known, (sighting) => sighting.speciesId === speciesId);
+    const entry = updateEntry(entriesBySpecies.get(speciesId), sightings);
+    if (entry) entriesBySpecies.set(speciesId, entry);
+    else entriesBySpecies.delete(speciesId);
   }
-  return [...earliestBySpecies.values()].sort((a, b) => compareDescending(a.firstSeenAt, b.firstSeenAt));
+  return [...entriesBySpecies.values()].sort((a, b) => compareDescending(a.firstSeenAt, b.firstSeenAt));
 }
 
 /**
- * Applies `changes` to the server's lists. If the first sighting of a species changed, the earliest other one
- * replaces it: the entry's second sighting, or one from `getCachedSightings`.
+ * Applies `changes` to the server's lists. A species stays listed while its `sightingCount` exceeds its removed
+ * sightings. Its first sighting becomes the earliest that the lists, `getCachedSightings` or `changes` hold.
  */
 export function mergeLists(
-  lists: Lists,
+  lists: LocalLists,
   changes: ChangesById<DatedSighting>,
-  getCachedSightings: () => readonly DatedSighting[],
-): Lists {
+  getCachedSightings: (changedIds: string[]) => readonly DatedSighting[],
+): LocalLists {
   if (changes.size === 0) return lists;
-  const entries = [...lists.life, ...lists.annual];
-  const affectedSpeciesIds = new Set(
-    entries.filter(({ sightingId }) => changes.has(sightingId)).map(({ speciesId }) => speciesId),
+  const listedSightings = [...lists.life, ...lists.annual].flatMap(listEntrySightings);
+  const syncedById = new Map(
+    [...listedSightings, ...getCachedSightings([...changes.keys()])].map((sighting) => [
+      sighting.id,
+      sighting,
+    ]),
   );
-  const replacements =
-    affectedSpeciesIds.size > 0
-      ? [...listSecondSightings(entries), ...getCachedSightings()].filter(({ speciesId }) =>
-          affectedSpeciesIds.has(speciesId),
-        )
-      : [];
-  const candidates = [...entries, ...replacements.map(toListEntry)]
-    .filter(({ sightingId }) => !changes.has(sightingId))
-    .concat(listSavedSightings(changes).map(toListEntry));
+  const synced = [...syncedById.values()];
+  const known = {
+    unchanged: synced.filter(({ id }) => !changes.has(id)),
+    removed: synced.filter(({ id }) => changes.has(id)),
+    added: listSavedSightings(changes),
+  };
   // Comparing with the bounds avoids an Intl call per entry, which is slow on Hermes.
   const yearStart = startOfAmsterdamYear(lists.year).toISOString();
   const yearEnd = startOfAmsterdamYear(lists.year + 1).toISOString();
+  const isInYear = ({ observedAt }: DatedSighting) => observedAt >= yearStart && observedAt < yearEnd;
   return {
     year: lists.year,
-    annual: buildList(
-      candidates.filter(({ firstSeenAt }) => firstSeenAt >= yearStart && firstSeenAt < yearEnd),
-    ),
-    life: buildList(candidates),
+    annual: updateList(lists.annual, filterSightings(known, isInYear)),
+    life: updateList(lists.life, known),
   };
 }
 

@@ -26,8 +26,11 @@ const isLogbookQuery = (query: { queryKey: QueryKey }) => isPagesQuery(query) ||
 const getLogPages = () => queryClient.getQueryData<SightingPages>([LOG_KEY])?.pages ?? [];
 const isLogLong = () => getLogPages().length > MAX_REFETCHED_PAGES;
 
-/** The loaded part of the user's own log, newest first. */
-export const getCachedSightings = () => getLogPages().flatMap(({ items }) => items);
+/** The loaded part of the user's own log, newest first, followed by those of `extraIds` that have been opened. */
+export const getCachedSightings = (extraIds: string[] = []) => [
+  ...getLogPages().flatMap(({ items }) => items),
+  ...extraIds.flatMap((id) => queryClient.getQueryData<Sighting>([SIGHTING_KEY, id]) ?? []),
+];
 
 function findCachedSighting(id: string): Sighting | undefined {
   return queryClient
@@ -99,15 +102,16 @@ export async function cacheSyncedSighting(id: string, sighting: Sighting | null)
   });
   await queryClient.cancelQueries({ queryKey: [SIGHTING_KEY, id] });
 
+  // The lists go first, because they read the sighting's previous state from the other queries.
+  queryClient.setQueriesData<Lists>(
+    { predicate: isListsQuery },
+    (lists) => lists && mergeLists(lists, new Map([[id, sighting]]), getCachedSightings),
+  );
   const updateData = (data: SightingPages) => ({ ...data, pages: updatePages(data.pages, id, sighting) });
   const hasSighting = ({ items }: Page<Sighting>) => items.some((item) => item.id === id);
   queryClient.setQueryData<SightingPages>([LOG_KEY], (data) => data && updateData(data));
   queryClient.setQueriesData<SightingPages>({ queryKey: [SEARCH_KEY] }, (data) =>
     data?.pages.some(hasSighting) ? updateData(data) : undefined,
-  );
-  queryClient.setQueriesData<Lists>(
-    { predicate: isListsQuery },
-    (lists) => lists && mergeLists(lists, new Map([[id, sighting]]), getCachedSightings),
   );
   if (sighting) queryClient.setQueryData([SIGHTING_KEY, id], sighting);
   else queryClient.removeQueries({ queryKey: [SIGHTING_KEY, id] });

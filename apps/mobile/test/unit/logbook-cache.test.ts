@@ -1,8 +1,9 @@
 import type { Sighting } from '@kievit/domain';
-import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { fetchOwnSightings } from '@/services/api/sightings';
 import {
   buildListsQuery,
+  buildSightingQuery,
   cacheSyncedSighting,
   deriveNewYearLists,
   getCachedSightings,
@@ -34,6 +35,33 @@ it('shows a synced sighting in the log and the lists without a refetch', async (
   await cacheSyncedSighting(HERON.id, HERON);
   expect(getCachedSightings()).toEqual([HERON]);
   expect(queryClient.getQueryData(buildListsQuery(2026).queryKey)?.annual).toHaveLength(1);
+});
+
+describe('a species with three sightings outside the loaded log', () => {
+  const { queryKey } = buildListsQuery(2026);
+  const entry = {
+    speciesId: 'heron',
+    sightingId: 'first',
+    firstSeenAt: '2019-05-01T00:00:00.000Z',
+    secondSightingId: 'second',
+    secondSeenAt: '2020-05-01T00:00:00.000Z',
+    sightingCount: 3,
+  };
+
+  async function syncDeletions(ids: string[]) {
+    queryClient.setQueryData(queryKey, { year: 2026, annual: [], life: [entry] });
+    queryClient.setQueryData(buildSightingQuery(HERON.id).queryKey, HERON);
+    for (const id of ids) await cacheSyncedSighting(id, null);
+    return queryClient.getQueryData(queryKey)?.life;
+  }
+
+  it('stays listed after the two earliest are deleted', async () => {
+    expect(await syncDeletions(['first', 'second'])).toMatchObject([{ speciesId: 'heron' }]);
+  });
+
+  it('leaves the list after all are deleted', async () => {
+    expect(await syncDeletions(['first', 'second', HERON.id])).toEqual([]);
+  });
 });
 
 it('discards a response that was in flight during the sync', async () => {

@@ -78,18 +78,50 @@ describe('mergeLists', () => {
       secondSightingId: 'b',
       secondSeenAt,
     };
-    const deleteSightings = (...ids: string[]) =>
-      mergeLists({ ...EMPTY_LISTS, life: [entry] }, new Map(ids.map((id) => [id, null])), () => []);
+    const deleteSightings = (sightingCount: number | undefined, ids: string[], cached: TestSighting[] = []) =>
+      mergeLists(
+        { ...EMPTY_LISTS, life: [{ ...entry, sightingCount }] },
+        new Map(ids.map((id) => [id, null])),
+        () => cached,
+      ).life;
 
     it('replaces a deleted first sighting with the second', () => {
-      expect(deleteSightings('a').life).toEqual([
-        { speciesId: 'owl', sightingId: 'b', firstSeenAt: secondSeenAt },
+      expect(deleteSightings(2, ['a'])).toEqual([
+        { speciesId: 'owl', sightingId: 'b', firstSeenAt: secondSeenAt, sightingCount: 1 },
       ]);
     });
 
-    it('ignores a second sighting that is also deleted', () => {
-      expect(deleteSightings('a', 'b').life).toEqual([]);
+    it.each([2, undefined])(
+      'drops the species with both sightings if sightingCount is %s',
+      (sightingCount) => {
+        expect(deleteSightings(sightingCount, ['a', 'b'])).toEqual([]);
+      },
+    );
+
+    it('keeps a species that has a third sighting', () => {
+      expect(deleteSightings(3, ['a', 'b'])).toMatchObject([
+        { speciesId: 'owl', isFirstSightingUnknown: true },
+      ]);
     });
+
+    it('drops the species when the third sighting is deleted too', () => {
+      expect(deleteSightings(3, ['a', 'b', 'c'], [buildSighting('c', 'owl', '2021-05-01')])).toEqual([]);
+    });
+  });
+
+  it('lists the right species when only the changed sightings are cached', () => {
+    const collectSpeciesIds = (items: { speciesId: string }[]) =>
+      new Set(items.map(({ speciesId }) => speciesId));
+    fc.assert(
+      fc.property(scenarioArbitrary, ({ synced, changes, expected }) => {
+        const cached = synced.filter(({ id }) => changes.has(id));
+        const { life, annual } = mergeLists(buildLists(synced), changes, () => cached);
+        const expectedInYear = expected.filter(({ observedAt }) => amsterdamYear(observedAt) === 2027);
+        expect(collectSpeciesIds(life)).toEqual(collectSpeciesIds(expected));
+        expect(collectSpeciesIds(annual)).toEqual(collectSpeciesIds(expectedInYear));
+      }),
+      { numRuns: 1000 },
+    );
   });
 
   it('counts a queued sighting of 31 December 23:30 UTC in the next year', () => {

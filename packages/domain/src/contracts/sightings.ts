@@ -105,6 +105,8 @@ const listEntrySchema = z.object({
   /** In own lists only: the sighting that replaces the first if that is deleted offline, or null without one. */
   secondSightingId: idSchema.nullish(),
   secondSeenAt: instantSchema.nullish(),
+  /** In own lists only: the species has at least this many sightings in the list's period. Exact below 10. */
+  sightingCount: z.int().optional(),
 });
 export type ListEntry = z.infer<typeof listEntrySchema>;
 
