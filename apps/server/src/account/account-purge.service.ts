@@ -5,6 +5,7 @@ import { Events } from '../core/events.ts';
 import { Jobs, type Job } from '../core/jobs.ts';
 import { Database, sql, type Transaction } from '../database/database.ts';
 import { PhotoFiles } from '../photos/photo-files.ts';
+import { selectTimeline } from '../sightings/timeline.query.ts';
 import { UserEntity } from '../users/user.entity.ts';
 
 /** Each batch is a separate job, so that a large account does not delay alerts in the job queue. */
@@ -51,7 +52,7 @@ export class AccountPurgeService {
       const deletedRows = await tx.rows(sql`
         DELETE FROM sighting
         WHERE id = ANY (ARRAY(
-          SELECT id FROM sighting WHERE user_id = ${userId} ORDER BY observed_at DESC LIMIT ${PURGE_BATCH_SIZE}))
+          SELECT id FROM (${selectTimeline(userId)}) s ORDER BY observed_at DESC LIMIT ${PURGE_BATCH_SIZE}))
         RETURNING id`);
       return deletedRows.length;
     });

@@ -2,6 +2,7 @@
 import type { Sighting } from '@kievit/domain';
 import { placeNameOf, type NamedSpot } from '../access/precision.ts';
 import { empty, sql, type Queries, type Sql } from '../database/database.ts';
+import { selectTimeline } from '../sightings/timeline.query.ts';
 
 const SIGHTING_PAGE_SIZE = 1000;
 
@@ -22,7 +23,7 @@ const buildSightingPageQuery = (userId: string, keysetCondition: Sql) => sql`
     s.count, s.note, s.photo_id AS "photoId", s.visibility, s.source, s.import_batch_id AS "importBatchId",
     s.created_at AS "createdAt", s.updated_at AS "updatedAt", s.hidden_at AS "hiddenAt"
   FROM (
-    SELECT * FROM sighting s WHERE s.user_id = ${userId} ${keysetCondition}
+    SELECT * FROM (${selectTimeline(userId)}) s ${keysetCondition}
     ORDER BY s.observed_at, s.id LIMIT ${SIGHTING_PAGE_SIZE}) s
   JOIN species sp ON sp.id = s.species_id
   ORDER BY s.observed_at, s.id`;
@@ -43,7 +44,7 @@ export async function* readSightingPages(
       ...row,
       placeName: placeNameOf({ cell, placeName: row.placeName }),
     }));
-    keysetCondition = sql`AND (s.observed_at, s.id) > (${lastRow.observedAt}::timestamptz, ${lastRow.id}::uuid)`;
+    keysetCondition = sql`WHERE (s.observed_at, s.id) > (${lastRow.observedAt}::timestamptz, ${lastRow.id}::uuid)`;
   }
 }
 

@@ -3,6 +3,7 @@ import type { SightingsQuery } from '@kievit/domain';
 import { maySeeSighting } from '../access/visibility.ts';
 import { empty, sql, type Queries, type Sql } from '../database/database.ts';
 import { olderThan, PAGE_SIZE } from '../http/paging.ts';
+import { selectTimeline } from './timeline.query.ts';
 
 /** Whose logbook is read, and by whom. */
 export interface LogbookScope {
@@ -33,6 +34,10 @@ export function isVisibleInLogbook({ ownerId, viewerId, isPublicOnly }: LogbookS
 const selectOwnSightings = ({ ownerId }: LogbookScope) =>
   sql`SELECT * FROM sighting WHERE user_id = ${ownerId}`;
 
+/** Chooses the index: sighting_by_user_species for one species, else sighting_timeline. */
+const selectPageSource = (request: PageRequest) =>
+  request.speciesId ? selectOwnSightings(request) : selectTimeline(request.ownerId);
+
 /** With a subquery as the limit, the planner chooses an ordered index scan even if it underestimates `source`. */
 const selectNewest = (request: PageRequest, source: Sql, rowCount: number) => sql`
   SELECT s.id, s.observed_at, s.species_id, s.search_text FROM (${source}) s
@@ -46,7 +51,7 @@ async function readIds(queries: Queries, page: Sql): Promise<string[]> {
 }
 
 export const findPageIds = (queries: Queries, request: PageRequest) =>
-  readIds(queries, selectNewest(request, selectOwnSightings(request), PAGE_SIZE + 1));
+  readIds(queries, selectNewest(request, selectPageSource(request), PAGE_SIZE + 1));
 
 /**
  * A frequent term fills the page from the most recent rows. Otherwise, indexes find all of its matches.
@@ -65,7 +70,7 @@ export async function searchPageIds(
   const searchRecentRows = (rowCount: number) =>
     readIds(
       queries,
-      sql`SELECT id FROM (${selectNewest(request, selectOwnSightings(request), rowCount)}) recent
+      sql`SELECT id FROM (${selectNewest(request, selectPageSource(request), rowCount)}) recent
         WHERE ${isSpeciesMatch} OR ${isTextMatch} ORDER BY observed_at DESC, id DESC LIMIT ${PAGE_SIZE + 1}`,
     );
   let recentIds = await searchRecentRows(RECENT_ROW_COUNT);

@@ -8,6 +8,9 @@ import { Passkeys1799300000006 } from './1799300000006-passkeys.ts';
 import { SpeciesMedia1799300000007 } from './1799300000007-species-media.ts';
 import { Imports1799300000008 } from './1799300000008-imports.ts';
 import { LogbookTotals1799300000009 } from './1799300000009-logbook-totals.ts';
+import { TimelineIndex1799400000000 } from './1799400000000-timeline-index.ts';
+import { ImportDuplicates1799400000100 } from './1799400000100-import-duplicates.ts';
+import { JobHeartbeats1799400000101 } from './1799400000101-job-heartbeats.ts';
 
 /** In order. A released migration never changes: add another. */
 export const MIGRATIONS = [
@@ -21,4 +24,7 @@ export const MIGRATIONS = [
   SpeciesMedia1799300000007,
   Imports1799300000008,
   LogbookTotals1799300000009,
+  TimelineIndex1799400000000,
+  ImportDuplicates1799400000100,
+  JobHeartbeats1799400000101,
 ];
