@@ -2,7 +2,13 @@ import { SqlMigration } from './sql-migration.ts';
 
 export class ImportDuplicates1799400000100 extends SqlMigration {
   readonly sql = `
+    -- PostgreSQL refuses a column with a default while a function uses the row type. The function is unchanged.
+    DROP FUNCTION is_counted_in_cup;
     ALTER TABLE sighting ADD COLUMN is_position_estimated boolean NOT NULL DEFAULT false;
+    CREATE FUNCTION is_counted_in_cup(s sighting, c cup) RETURNS boolean LANGUAGE sql IMMUTABLE PARALLEL SAFE
+      RETURN s.observed_at >= c.starts_at AND s.observed_at < c.ends_at
+        AND (s.source = 'app' OR s.created_at >= c.starts_at)
+        AND s.created_at < c.ends_at;
 
     -- Merlin's list has no coordinates, times or notes, so the positions of its unedited rows are estimates.
     UPDATE sighting SET is_position_estimated = true
