@@ -190,9 +190,10 @@ export const importsEn = {
     deadline: 'You can undo this import until {{date}}, {{time}}.',
     expired: 'An import can be undone for 7 days. You can still delete its sightings one by one.',
     title: 'Undo this import?',
-    text_one: 'Its sighting leaves your log, with any photo or change that you added since.',
+    text_one:
+      'Its sighting leaves your log, with any photo or change that you added since. Your other imports stay complete.',
     text_other:
-      'Its {{count, number}} sightings leave your log, with any photos or changes that you added since.',
+      'Its {{count, number}} sightings leave your log, with any photos or changes that you added since. Your other imports stay complete.',
     keep: 'Keep',
     done: 'Import undone',
   },

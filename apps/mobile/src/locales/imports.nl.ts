@@ -196,9 +196,10 @@ export const importsNl: typeof importsEn = {
     expired:
       'Een import kun je 7 dagen terugdraaien. Je kunt de waarnemingen nog wel een voor een verwijderen.',
     title: 'Deze import terugdraaien?',
-    text_one: 'De waarneming verdwijnt uit je logboek, met een foto of wijziging die je later toevoegde.',
+    text_one:
+      'De waarneming verdwijnt uit je logboek, met een foto of wijziging die je later toevoegde. Je andere imports blijven compleet.',
     text_other:
-      'De {{count, number}} waarnemingen verdwijnen uit je logboek, met foto’s en wijzigingen die je later toevoegde.',
+      'De {{count, number}} waarnemingen verdwijnen uit je logboek, met foto’s en wijzigingen die je later toevoegde. Je andere imports blijven compleet.',
     keep: 'Laten staan',
     done: 'Import teruggedraaid',
   },

@@ -166,6 +166,7 @@ export const EXCLUDED_TABLES = {
   radar_item: 'A cache of public sightings, derived from sighting',
   feed_highlight: 'An index of feed sightings, derived from sighting',
   logbook_total: 'Counts per month and year, derived from sighting',
+  import_duplicate: 'Import rows that repeat an exported sighting, retained only for the undo period',
   external_report: 'Describes only radar items from the external feed, which have no user',
   passkey_challenge: 'A single-use authentication nonce',
 };

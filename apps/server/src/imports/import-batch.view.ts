@@ -4,7 +4,7 @@ import type { Queries } from '../database/database.ts';
 import { notFound } from '../http/refusal.ts';
 import { ImportBatchEntity } from './import-batch.entity.ts';
 
-const UNDO_PERIOD_MS = 7 * DAY_MS;
+export const UNDO_PERIOD_MS = 7 * DAY_MS;
 
 /** Throws 404 for a batch that does not exist or belongs to another user. */
 export async function getOwnBatch(queries: Queries, userId: string, id: string): Promise<ImportBatchEntity> {

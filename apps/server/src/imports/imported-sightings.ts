@@ -1,30 +1,45 @@
-import { listMatchWindows, removeDuplicates, type ImportRow, type Occurrence } from '@kievit/domain/imports';
+import { listMatchWindows, type ImportRow, type Occurrence } from '@kievit/domain/imports';
 import { storedPosition } from '../access/precision.ts';
-import { sql, type Transaction } from '../database/database.ts';
+import { sql, type Sql, type Transaction } from '../database/database.ts';
 import { searchTextOf } from '../sightings/sighting.entity.ts';
 import type { ImportBatchEntity } from './import-batch.entity.ts';
 
 /** A row whose species is in the catalogue. */
 export type MatchedRow = ImportRow & Occurrence;
 
+/** The values that an import writes to a sighting. */
+export type SightingDetails = Occurrence & Pick<ImportRow, 'count' | 'visibility' | 'placeName' | 'note'>;
+
+export type IdentifiedDetails = SightingDetails & { id: string };
+export type StoredSighting = IdentifiedDetails & { isEdited: boolean };
+
 /** Bounds the size of one statement and the time for which building it blocks the event loop. */
 export const INSERT_CHUNK_SIZE = 10_000;
+
+export function* splitIntoChunks<Item>(items: Item[]): Generator<Item[]> {
+  for (let offset = 0; offset < items.length; offset += INSERT_CHUNK_SIZE) {
+    yield items.slice(offset, offset + INSERT_CHUNK_SIZE);
+  }
+}
 
 export const createMatchedRow = (row: ImportRow, speciesId: string): MatchedRow => ({
   observedAtMs: Date.parse(row.observedAt),
   ...row,
   speciesId,
+  visibility: row.visibility === 'private' ? 'private' : 'friends',
 });
 
 /** One index probe per window, so the cost depends on the size of the import and not of the account. */
-function findDuplicateCandidates(tx: Transaction, userId: string, rows: MatchedRow[]): Promise<Occurrence[]> {
+export function findDuplicateCandidates(tx: Transaction, userId: string, rows: MatchedRow[]) {
   // OFFSET 0 stops the planner from flattening the subquery into a join on species alone, which is quadratic.
-  return tx.rows<Occurrence>(sql`
-    SELECT w."speciesId", round(date_part('epoch', s.observed_at) * 1000) AS "observedAtMs", s.lat, s.lng
+  return tx.rows<StoredSighting>(sql`
+    SELECT s.id, w."speciesId", round(date_part('epoch', s.observed_at) * 1000) AS "observedAtMs", s.lat, s.lng,
+      s.is_position_estimated AS "isPositionEstimated", s.count, s.visibility, s.place_name AS "placeName", s.note,
+      s.updated_at > s.created_at AS "isEdited"
     FROM json_to_recordset(${JSON.stringify(listMatchWindows(rows))}::json)
       AS w("speciesId" text, "startMs" float8, "endMs" float8)
     CROSS JOIN LATERAL (
-      SELECT observed_at, lat, lng FROM sighting
+      SELECT * FROM sighting
       WHERE user_id = ${userId} AND species_id = w."speciesId"
         AND observed_at >= to_timestamp(w."startMs" / 1000) AND observed_at < to_timestamp(w."endMs" / 1000)
       OFFSET 0) s`);
@@ -45,23 +60,22 @@ function compareBySpecies(a: MatchedRow, b: MatchedRow): number {
   return a.speciesId < b.speciesId ? -1 : 1;
 }
 
-/** Passes one array per column, since a statement takes at most 65,535 parameters. */
-async function insertChunk(tx: Transaction, batch: ImportBatchEntity, rows: MatchedRow[], now: Date) {
+const DETAIL_COLUMNS = sql`observed_at, count, visibility, place_name, note, search_text,
+  lat, lng, cell, cell_lat, cell_lng, is_position_estimated`;
+
+/** Selects `DETAIL_COLUMNS`. Passes one array per column, since a statement takes at most 65,535 parameters. */
+function selectDetails(rows: SightingDetails[]): Sql {
   const texts = rows.map(({ placeName, note }) => ({ placeName: placeName ?? null, note: note ?? '' }));
   const positions = rows.map(({ lat, lng }) =>
     lat === null || lng === null ? null : storedPosition({ lat, lng }),
   );
-  await tx.rows(sql`
-    INSERT INTO sighting (id, user_id, import_batch_id, source, created_at, updated_at, species_id, observed_at,
-      count, visibility, place_name, note, search_text, lat, lng, cell, cell_lat, cell_lng)
-    SELECT gen_random_uuid(), ${batch.userId}, ${batch.id}, 'import', ${now}, ${now}, species_id,
-      to_timestamp(observed_at_ms / 1000),
-      count, visibility, nullif(place_name, ''), note, search_text, lat, lng, cell, cell_lat, cell_lng
+  return sql`
+    SELECT *, to_timestamp(observed_at_ms / 1000) AS observed_at, nullif(place_text, '') AS place_name
     FROM unnest(
       ${rows.map(({ speciesId }) => speciesId)}::text[],
       ${rows.map(({ observedAtMs }) => observedAtMs)}::float8[],
       ${rows.map(({ count }) => count)}::smallint[],
-      ${rows.map(({ visibility }) => (visibility === 'private' ? 'private' : 'friends'))}::text[],
+      ${rows.map(({ visibility }) => visibility)}::text[],
       ${texts.map(({ placeName }) => placeName)}::text[],
       ${texts.map(({ note }) => note)}::text[],
       ${texts.map(searchTextOf)}::text[],
@@ -69,26 +83,39 @@ async function insertChunk(tx: Transaction, batch: ImportBatchEntity, rows: Matc
       ${positions.map((position) => position?.lng)}::float8[],
       ${positions.map((position) => position?.cell)}::integer[],
       ${positions.map((position) => position?.cellLat)}::float8[],
-      ${positions.map((position) => position?.cellLng)}::float8[]
-    ) AS r(species_id, observed_at_ms, count, visibility, place_name, note, search_text,
-      lat, lng, cell, cell_lat, cell_lng)`);
+      ${positions.map((position) => position?.cellLng)}::float8[],
+      ${rows.map(({ isPositionEstimated = false }) => isPositionEstimated)}::boolean[]
+    ) WITH ORDINALITY AS r(species_id, observed_at_ms, count, visibility, place_text, note, search_text,
+      lat, lng, cell, cell_lat, cell_lng, is_position_estimated, ordinal)`;
 }
 
-/** Inserts the rows that are not duplicates as sightings of `batch`, with `now` as their `createdAt`. */
-export async function insertUniqueSightings(
+/** Inserts `rows` as sightings of `batch`, with `now` as their `createdAt`. Returns the ids of the new species. */
+export async function insertSightings(
   tx: Transaction,
   batch: ImportBatchEntity,
   rows: MatchedRow[],
   now: Date,
-): Promise<{ insertedCount: number; newSpeciesIds: string[] }> {
-  const uniqueRows = removeDuplicates(rows, await findDuplicateCandidates(tx, batch.userId, rows));
-  const newSpeciesIds = await findNewSpeciesIds(tx, batch.userId, uniqueRows);
+): Promise<string[]> {
+  const newSpeciesIds = await findNewSpeciesIds(tx, batch.userId, rows);
   // Statement triggers on sighting rescan each species in a chunk. Sorting puts a species in few chunks.
-  uniqueRows.sort(compareBySpecies);
-  for (let offset = 0; offset < uniqueRows.length; offset += INSERT_CHUNK_SIZE) {
-    await insertChunk(tx, batch, uniqueRows.slice(offset, offset + INSERT_CHUNK_SIZE), now);
+  for (const chunk of splitIntoChunks(rows.toSorted(compareBySpecies))) {
+    await tx.rows(sql`
+      INSERT INTO sighting (id, user_id, import_batch_id, source, created_at, updated_at, species_id, ${DETAIL_COLUMNS})
+      SELECT gen_random_uuid(), ${batch.userId}, ${batch.id}, 'import', ${now}, ${now}, species_id, ${DETAIL_COLUMNS}
+      FROM (${selectDetails(chunk)}) details`);
   }
-  return { insertedCount: uniqueRows.length, newSpeciesIds };
+  return newSpeciesIds;
+}
+
+/** Leaves `updated_at` unchanged, so that it remains the time of the user's last edit. */
+export async function overwriteSightings(tx: Transaction, sightings: IdentifiedDetails[]): Promise<void> {
+  for (const chunk of splitIntoChunks(sightings)) {
+    // In the subquery, the unqualified column names resolve to the new values.
+    await tx.rows(sql`
+      UPDATE sighting SET (${DETAIL_COLUMNS}) = (SELECT ${DETAIL_COLUMNS} FROM (SELECT details.*) new_values)
+      FROM (${selectDetails(chunk)}) details
+      WHERE sighting.id = (${chunk.map(({ id }) => id)}::uuid[])[details.ordinal]`);
+  }
 }
 
 /** Deletes the sightings of a batch. Returns the ids of photos that were attached to them after the import. */

@@ -1,18 +1,28 @@
-import type { ImportBatch, NameMapping, NewImport } from '@kievit/domain/imports';
+import { matchDuplicates, type ImportBatch, type NameMapping, type NewImport } from '@kievit/domain/imports';
 import { Injectable } from '@nestjs/common';
+import { In } from 'typeorm';
 import { Clock } from '../core/clock.ts';
 import { Events } from '../core/events.ts';
+import { Jobs } from '../core/jobs.ts';
 import { Database, sql, type Transaction } from '../database/database.ts';
 import { conflict, invalid } from '../http/refusal.ts';
 import { PhotosService } from '../photos/photos.service.ts';
 import { CatalogueService } from '../species/catalogue.service.ts';
+import {
+  deleteDetachedRows,
+  deleteDuplicatesBefore,
+  detachDuplicates,
+  revertDuplicates,
+  storeDuplicates,
+} from './duplicate-rows.ts';
 import { deleteUnmatchedRows, insertFailedRows, partitionRows } from './failed-rows.ts';
 import { ImportBatchEntity } from './import-batch.entity.ts';
-import { getOwnBatch, toImportBatch } from './import-batch.view.ts';
+import { getOwnBatch, toImportBatch, UNDO_PERIOD_MS } from './import-batch.view.ts';
 import {
   createMatchedRow,
   deleteBatchSightings,
-  insertUniqueSightings,
+  findDuplicateCandidates,
+  insertSightings,
   type MatchedRow,
 } from './imported-sightings.ts';
 
@@ -25,7 +35,12 @@ export class ImportsService {
     private readonly photos: PhotosService,
     private readonly events: Events,
     private readonly clock: Clock,
-  ) {}
+    jobs: Jobs,
+  ) {
+    jobs.schedule('expire-import-duplicates', '33 2 * * *', () =>
+      deleteDuplicatesBefore(database, clock.ago(UNDO_PERIOD_MS)),
+    );
+  }
 
   async createImport(userId: string, request: NewImport): Promise<ImportBatch> {
     const { id, sourceKind, fileName } = request;
@@ -50,8 +65,8 @@ export class ImportsService {
         fileName,
         rowsTotal,
         imported: 0,
-        duplicates: 0,
-        failed: rowsTotal,
+        duplicates: matchedRows.length,
+        failed: failedRows.length,
         newSpeciesIds: [],
         createdAt,
         undoneAt: null,
@@ -74,6 +89,8 @@ export class ImportsService {
       await this.events.emit(tx, 'sightingsChanging', { userId });
       const rows = await deleteUnmatchedRows(tx, id, sourceName);
       const matchedRows = rows.map((row) => createMatchedRow(row, speciesId));
+      batch.failed -= rows.length;
+      batch.duplicates += rows.length;
       return this.importRows(tx, batch, matchedRows);
     });
   }
@@ -87,7 +104,10 @@ export class ImportsService {
         throw conflict('undo_expired', `The undo period of import ${id} ended at ${undoDeadline}.`);
 
       await this.events.emit(tx, 'sightingsChanging', { userId });
+      const revertedIds = await revertDuplicates(tx, id);
+      const overlappingBatchIds = await detachDuplicates(tx, id, revertedIds);
       const photoIds = await deleteBatchSightings(tx, id);
+      await this.restoreDetachedRows(tx, overlappingBatchIds);
       await this.photos.release(tx, ...photoIds);
       await tx.rows(sql`DELETE FROM import_row WHERE batch_id = ${id}`);
       batch.undoneAt = this.clock.now();
@@ -104,12 +124,26 @@ export class ImportsService {
     });
   }
 
-  /** Moves `rows` from the batch's `failed` count to its `imported` and `duplicates` counts. */
+  /** Matches the rows again that these batches skipped as duplicates of an undone batch. */
+  private async restoreDetachedRows(tx: Transaction, batchIds: string[]): Promise<void> {
+    const batches = await tx.manager.find(ImportBatchEntity, {
+      where: { id: In(batchIds) },
+      order: { createdAt: 'ASC' },
+    });
+    for (const batch of batches) await this.importRows(tx, batch, await deleteDetachedRows(tx, batch.id));
+  }
+
+  /** `batch.duplicates` must include `rows`. Those that become sightings move to `batch.imported`. */
   private async importRows(tx: Transaction, batch: ImportBatchEntity, rows: MatchedRow[]) {
-    const { insertedCount, newSpeciesIds } = await insertUniqueSightings(tx, batch, rows, this.clock.now());
-    batch.failed -= rows.length;
-    batch.imported += insertedCount;
-    batch.duplicates += rows.length - insertedCount;
+    const now = this.clock.now();
+    const { uniqueRows, ...matches } = matchDuplicates(
+      rows,
+      await findDuplicateCandidates(tx, batch.userId, rows),
+    );
+    await storeDuplicates(tx, batch.id, matches, now);
+    const newSpeciesIds = await insertSightings(tx, batch, uniqueRows, now);
+    batch.imported += uniqueRows.length;
+    batch.duplicates -= uniqueRows.length;
     batch.newSpeciesIds = [...new Set([...batch.newSpeciesIds, ...newSpeciesIds])];
     return tx.manager.save(batch);
   }

@@ -12,6 +12,8 @@ export class SightingEntity {
   @Column('integer', { nullable: true }) cell!: number | null;
   @Column('double precision', { nullable: true }) cellLat!: number | null;
   @Column('double precision', { nullable: true }) cellLng!: number | null;
+  /** An import derived the position from the place name, and the user has not moved it since. */
+  @Column('boolean') isPositionEstimated!: boolean;
   @Column('text', { nullable: true }) placeName!: string | null;
   @Column('smallint') count!: number;
   @Column('text') note!: string;

@@ -50,6 +50,7 @@ export class SightingsService {
           note: '',
           photoId: null,
           importBatchId: null,
+          isPositionEstimated: false,
           hiddenAt: null,
         });
         const sighting = await this.withChanges(tx, blank, fields);
@@ -118,6 +119,7 @@ export class SightingsService {
 
     const sighting = Object.assign(new SightingEntity(), before, plain, { updatedAt: now });
     if (lat !== undefined && lng !== undefined) Object.assign(sighting, storedPosition({ lat, lng }));
+    if (sighting.lat !== before.lat || sighting.lng !== before.lng) sighting.isPositionEstimated = false;
     if (observedAt) sighting.observedAt = new Date(observedAt);
     if (placeName !== undefined) sighting.placeName = placeName === '' ? null : placeName;
     if (note !== undefined) sighting.note = note ?? '';

@@ -17,11 +17,24 @@ export interface MatchWindow {
   endMs: number;
 }
 
+export interface Match<Row, Stored> {
+  row: Row;
+  sighting: Stored;
+}
+
+/** A row that only repeats another row is in none of the arrays. */
+export interface MatchResult<Row, Stored> {
+  uniqueRows: Row[];
+  duplicates: Match<Row, Stored>[];
+  /** Duplicates with an exact position, whose stored sighting has none. */
+  refinements: Match<Row, Stored>[];
+}
+
 const DUPLICATE_RADIUS_KM = 0.1;
 const VOXEL_SIZE_KM = 2 * DUPLICATE_RADIUS_KM;
 
-const getMinuteStartMs = ({ observedAtMs }: Occurrence) => Math.floor(observedAtMs / MINUTE_MS) * MINUTE_MS;
-const getMinuteKey = (occurrence: Occurrence) => `${occurrence.speciesId}|${getMinuteStartMs(occurrence)}`;
+const getMinuteKey = ({ speciesId, observedAtMs }: Occurrence) =>
+  `${speciesId}|${Math.floor(observedAtMs / MINUTE_MS)}`;
 const getDayKey = ({ speciesId, observedAtMs }: Occurrence) => `${speciesId}|${amsterdamDay(observedAtMs)}`;
 
 const hasExactPosition = <Item extends Occurrence>(occurrence: Item): occurrence is Item & LatLng =>
@@ -47,25 +60,26 @@ function toVoxelSpace({ lat, lng }: LatLng) {
 const getNearestIndexes = (coordinate: number) => [Math.round(coordinate) - 1, Math.round(coordinate)];
 
 /** A spatial hash, so that a lookup takes constant time when thousands of rows share a species and minute. */
-class PositionIndex {
-  private readonly positionsByVoxel = new Map<string, LatLng[]>();
+class PositionIndex<Item extends LatLng> {
+  private readonly itemsByVoxel = new Map<string, Item[]>();
 
-  addPosition(position: LatLng): void {
-    const { x, y, z } = toVoxelSpace(position);
-    appendToGroup(this.positionsByVoxel, `${Math.floor(x)},${Math.floor(y)},${Math.floor(z)}`, position);
+  addItem(item: Item): void {
+    const { x, y, z } = toVoxelSpace(item);
+    appendToGroup(this.itemsByVoxel, `${Math.floor(x)},${Math.floor(y)},${Math.floor(z)}`, item);
   }
 
-  hasPositionNear(position: LatLng): boolean {
+  findItemNear(position: LatLng): Item | undefined {
     const { x, y, z } = toVoxelSpace(position);
     const isWithinRadius = (other: LatLng) => distanceKm(other, position) <= DUPLICATE_RADIUS_KM;
     for (const xIndex of getNearestIndexes(x)) {
       for (const yIndex of getNearestIndexes(y)) {
         for (const zIndex of getNearestIndexes(z)) {
-          if (this.positionsByVoxel.get(`${xIndex},${yIndex},${zIndex}`)?.some(isWithinRadius)) return true;
+          const item = this.itemsByVoxel.get(`${xIndex},${yIndex},${zIndex}`)?.find(isWithinRadius);
+          if (item) return item;
         }
       }
     }
-    return false;
+    return undefined;
   }
 }
 
@@ -75,62 +89,88 @@ function groupByMinute<Item extends Occurrence>(occurrences: Item[]): Map<string
   return groups;
 }
 
-/** `rows` and `storedPositions` all have the same species and minute. */
-function removeNearbyRows<Row extends LatLng>(rows: Row[], storedPositions: LatLng[] = []): Row[] {
-  if (rows.length === 1 && storedPositions.length === 0) return rows;
-  const index = new PositionIndex();
-  for (const position of storedPositions) index.addPosition(position);
+const indexByDay = <Item extends Occurrence>(occurrences: readonly Item[]) =>
+  new Map(occurrences.map((occurrence) => [getDayKey(occurrence), occurrence]));
+
+/** `rows` and `sightings` all have the same species and minute. */
+function matchByDistance<Row extends LatLng, Stored extends LatLng>(rows: Row[], sightings: Stored[] = []) {
+  const duplicates: Match<Row, Stored>[] = [];
+  if (rows.length === 1 && sightings.length === 0) return { uniqueRows: rows, duplicates };
+  const sightingIndex = new PositionIndex<Stored>();
+  for (const sighting of sightings) sightingIndex.addItem(sighting);
+  const rowIndex = new PositionIndex<Row>();
   const uniqueRows: Row[] = [];
   for (const row of rows) {
-    if (index.hasPositionNear(row)) continue;
-    index.addPosition(row);
-    uniqueRows.push(row);
+    const sighting = sightingIndex.findItemNear(row);
+    if (sighting) {
+      duplicates.push({ row, sighting });
+    } else if (!rowIndex.findItemNear(row)) {
+      rowIndex.addItem(row);
+      uniqueRows.push(row);
+    }
   }
-  return uniqueRows;
+  return { uniqueRows, duplicates };
 }
 
-function getMatchWindow(row: Occurrence): MatchWindow {
-  const { speciesId, observedAtMs } = row;
-  if (hasExactPosition(row)) {
-    const startMs = getMinuteStartMs(row);
-    return { speciesId, startMs, endMs: startMs + MINUTE_MS };
+/** Pairs each sighting without an exact position with the earliest of `exactRows` on its day. */
+function findRefinements<Row extends Occurrence, Stored extends Occurrence>(
+  exactRows: readonly Row[],
+  sightings: readonly Stored[],
+): Match<Row, Stored>[] {
+  const inexactSightingsByDay = indexByDay(sightings.filter((sighting) => !hasExactPosition(sighting)));
+  if (inexactSightingsByDay.size === 0) return [];
+  const earliestRows = new Map<Stored, Row>();
+  for (const row of exactRows) {
+    const sighting = inexactSightingsByDay.get(getDayKey(row));
+    if (!sighting) continue;
+    const earliestRow = earliestRows.get(sighting);
+    if (!earliestRow || row.observedAtMs < earliestRow.observedAtMs) earliestRows.set(sighting, row);
   }
-  const day = amsterdamDay(observedAtMs);
-  return {
-    speciesId,
-    startMs: startOfAmsterdamDay(day).getTime(),
-    endMs: startOfAmsterdamDay(addDays(day, 1)).getTime(),
-  };
+  return [...earliestRows].map(([sighting, row]) => ({ row, sighting }));
 }
 
-/** Returns the distinct windows whose stored sightings `removeDuplicates` needs for `rows`. */
+/** Returns the distinct windows whose stored sightings `matchDuplicates` needs for `rows`. */
 export function listMatchWindows(rows: readonly Occurrence[]): MatchWindow[] {
-  const rowsByWindow = new Map<string, Occurrence>();
-  for (const row of rows) rowsByWindow.set(hasExactPosition(row) ? getMinuteKey(row) : getDayKey(row), row);
-  return [...rowsByWindow.values()].map(getMatchWindow);
+  return [...indexByDay(rows).values()].map(({ speciesId, observedAtMs }) => {
+    const day = amsterdamDay(observedAtMs);
+    return {
+      speciesId,
+      startMs: startOfAmsterdamDay(day).getTime(),
+      endMs: startOfAmsterdamDay(addDays(day, 1)).getTime(),
+    };
+  });
 }
 
 /**
- * Returns the rows that duplicate neither a stored sighting nor another returned row. A row with an exact
- * position matches on species, minute and 100 m; any other row on species and Amsterdam day.
+ * Compares `rows` with the stored `sightings` and with each other. Two exact positions match on species, minute
+ * and 100 m; any other pair on species and Amsterdam day.
  */
-export function removeDuplicates<Row extends Occurrence>(
+export function matchDuplicates<Row extends Occurrence, Stored extends Occurrence>(
   rows: readonly Row[],
-  storedSightings: readonly Occurrence[],
-): Row[] {
+  sightings: readonly Stored[],
+): MatchResult<Row, Stored> {
   // Exact rows go first, so that one wins over an inexact row of the same day in any file order.
-  const storedByMinute = groupByMinute(storedSightings.filter(hasExactPosition));
-  const uniqueRows: Row[] = [...groupByMinute(rows.filter(hasExactPosition))].flatMap(([minuteKey, group]) =>
-    removeNearbyRows(group, storedByMinute.get(minuteKey)),
+  const sightingsByMinute = groupByMinute(sightings.filter(hasExactPosition));
+  const minuteResults = [...groupByMinute(rows.filter(hasExactPosition))].map(([minuteKey, group]) =>
+    matchByDistance(group, sightingsByMinute.get(minuteKey)),
   );
+  const duplicates: Match<Row, Stored>[] = minuteResults.flatMap((result) => result.duplicates);
+  const unmatchedRows: Row[] = minuteResults.flatMap((result) => result.uniqueRows);
+
+  const refinements = findRefinements(unmatchedRows, sightings);
+  const refiningRows = new Set(refinements.map(({ row }) => row));
+  const uniqueRows = unmatchedRows.filter((row) => !refiningRows.has(row));
 
   const inexactRows = rows.filter((row) => !hasExactPosition(row));
-  if (inexactRows.length === 0) return uniqueRows;
-  const dayKeys = new Set([...storedSightings, ...uniqueRows].map(getDayKey));
+  if (inexactRows.length === 0) return { uniqueRows, duplicates, refinements };
+  const sightingsByDay = indexByDay(sightings);
+  const uniqueDayKeys = new Set(uniqueRows.map(getDayKey));
   for (const row of inexactRows) {
     const dayKey = getDayKey(row);
-    if (!dayKeys.has(dayKey)) uniqueRows.push(row);
-    dayKeys.add(dayKey);
+    const sighting = sightingsByDay.get(dayKey);
+    if (sighting) duplicates.push({ row, sighting });
+    else if (!uniqueDayKeys.has(dayKey)) uniqueRows.push(row);
+    uniqueDayKeys.add(dayKey);
   }
-  return uniqueRows;
+  return { uniqueRows, duplicates, refinements };
 }

@@ -6,7 +6,7 @@ import {
   buildImportRequest,
   formatSightingsCsvRows,
   newImportSchema,
-  removeDuplicates,
+  matchDuplicates,
   SIGHTINGS_CSV_HEADER,
 } from '../../src/imports/index.ts';
 import { amsterdamDay } from '../../src/rules/amsterdam-time.ts';
@@ -146,7 +146,7 @@ it('removes the same duplicates as a pairwise comparison, anywhere on Earth', ()
       for (const row of rows) {
         if (expectedRows.every((other) => distanceKm(other, row) > 0.1)) expectedRows.push(row);
       }
-      expect(removeDuplicates(rows, [])).toEqual(expectedRows);
+      expect(matchDuplicates(rows, []).uniqueRows).toEqual(expectedRows);
     }),
   );
 });
