@@ -16,6 +16,14 @@ const SUSPEND_FIRST_ALERT = `
 const SELECT_SUSPENDED_QUERIES = `
   SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'PgSleep'`;
 
+const SELECT_INTERRUPTED_POOL = `SELECT locked_by FROM graphile_worker.jobs WHERE task_identifier = 'fan-out-report'`;
+
+/** Replaces the wait for the heartbeat timeout. */
+const BACKDATE_INTERRUPTED_POOL = `
+  UPDATE worker_heartbeat SET updated_at = now() - interval '1 minute' WHERE pool_id IN (${SELECT_INTERRUPTED_POOL});
+  UPDATE graphile_worker._private_jobs SET locked_at = now() - interval '1 minute'
+  WHERE locked_by IN (${SELECT_INTERRUPTED_POOL})`;
+
 /** Starts a server process and returns while it is in the middle of the job that raises a wish-bird alert. */
 async function spawnServerWithSuspendedJob() {
   const environment = await createScratchEnvironment();
@@ -56,5 +64,16 @@ describe('a server that is running a job', { timeout: 3 * MINUTE_MS }, () => {
     const { api } = await environment.spawnServer();
 
     await expect.poll(() => listPushes(api), WAIT_OPTIONS).toHaveLength(1);
+  });
+
+  it('leaves its job to a second process when it is killed', async () => {
+    const { environment, server } = await spawnServerWithSuspendedJob();
+    await environment.spawnServer();
+
+    await server.stop('SIGKILL');
+    await environment.database.terminateConnections();
+    await environment.queryRows(BACKDATE_INTERRUPTED_POOL);
+
+    await expect.poll(() => environment.queryRows(SELECT_INTERRUPTED_POOL), WAIT_OPTIONS).toEqual([]);
   });
 });

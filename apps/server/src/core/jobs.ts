@@ -1,3 +1,4 @@
+import { EventEmitter } from 'node:events';
 import {
   Inject,
   Injectable,
@@ -5,10 +6,18 @@ import {
   type OnApplicationBootstrap,
   type OnModuleDestroy,
 } from '@nestjs/common';
-import { Logger as WorkerLogger, parseCronItems, run, type CronItem, type Runner } from 'graphile-worker';
+import {
+  Logger as WorkerLogger,
+  makeWorkerUtils,
+  parseCronItems,
+  run,
+  type CronItem,
+  type Runner,
+} from 'graphile-worker';
 import type { z } from 'zod';
 import { sql, type Transaction } from '../database/database.ts';
 import { SETTINGS, type Settings } from '../settings.ts';
+import { WorkerHeartbeat } from './worker-heartbeat.ts';
 
 export interface JobOptions {
   runAt?: Date;
@@ -30,6 +39,7 @@ export class Jobs implements OnApplicationBootstrap, OnModuleDestroy {
   private readonly tasks: Record<string, (payload: unknown) => Promise<void>> = {};
   private readonly schedules: CronItem[] = [];
   private runner?: Runner;
+  private heartbeat?: WorkerHeartbeat;
 
   constructor(@Inject(SETTINGS) private readonly settings: Settings) {}
 
@@ -67,21 +77,31 @@ export class Jobs implements OnApplicationBootstrap, OnModuleDestroy {
   }
 
   async onApplicationBootstrap(): Promise<void> {
+    const connectionString = this.settings.DATABASE_URL;
+    const events = new EventEmitter();
+    const logger = new WorkerLogger(() => (level: string, message) => {
+      if (level === 'error') this.logger.error(message);
+      if (level === 'warning') this.logger.warn(message);
+    });
+    // The heartbeat has its own connection, so that a saturated pool cannot delay it.
+    this.heartbeat = new WorkerHeartbeat(
+      await makeWorkerUtils({ connectionString, maxPoolSize: 1, logger }),
+      events,
+    );
     this.runner = await run({
-      connectionString: this.settings.DATABASE_URL,
+      connectionString,
       concurrency: CONCURRENT_JOBS,
       maxPoolSize: CONCURRENT_JOBS + 1,
       noHandleSignals: true,
       taskList: this.tasks,
       parsedCronItems: parseCronItems(this.schedules),
-      logger: new WorkerLogger(() => (level: string, message) => {
-        if (level === 'error') this.logger.error(message);
-        if (level === 'warning') this.logger.warn(message);
-      }),
+      events,
+      logger,
     });
   }
 
   async onModuleDestroy(): Promise<void> {
     await this.runner?.stop();
+    await this.heartbeat?.stopHeartbeat();
   }
 }
