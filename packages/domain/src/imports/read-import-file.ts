@@ -1,7 +1,7 @@
 import { amsterdamYear } from '../rules/amsterdam-time.ts';
 import { PARSE_FAILURES, type SourceKind } from './contracts.ts';
 import { extractCsvText } from './extract-text.ts';
-import { ImportFileError } from './import-file-error.ts';
+import { ImportFileError, type CellReference } from './import-file-error.ts';
 import { createRowMerger } from './merge-rows.ts';
 import { detectDateOrder, splitDateCell, type DateOrder } from './parse-dates.ts';
 import { parseRow, type ParsedRow, type RowContext } from './parse-row.ts';
@@ -27,8 +27,18 @@ export interface ParsedFile {
 }
 
 const ROWS_PER_TASK = 500;
+const DATES_PER_TASK = 10_000;
 
 const getParseFailure = ({ reason }: ParsedRow) => PARSE_FAILURES.find((failure) => failure === reason);
+
+async function listDateCells(records: CsvRecord[]): Promise<CellReference[]> {
+  const dateCells: CellReference[] = [];
+  for (const { rowNumber, cells } of records) {
+    dateCells.push({ rowNumber, value: splitDateCell(cells.date).dateText });
+    if (dateCells.length % DATES_PER_TASK === 0) await yieldToEventLoop();
+  }
+  return dateCells;
+}
 
 async function parseRows(records: CsvRecord[], context: RowContext, onProgress: (fraction: number) => void) {
   const mergeRow = createRowMerger();
@@ -61,10 +71,11 @@ export async function readImportFile(fileBytes: Uint8Array, options: ReadOptions
   const { layout, records } = await parseTable(csvText, (fraction) => onProgress?.(fraction / 2));
 
   const currentYear = amsterdamYear(now);
-  const dateOrder = detectDateOrder(
-    records.map(({ rowNumber, cells }) => ({ rowNumber, value: splitDateCell(cells.date).dateText })),
-    { currentYear, selectedOrder: options.dateOrder, hasMonthFirstDates: layout.hasMonthFirstDates },
-  );
+  const dateOrder = detectDateOrder(await listDateCells(records), {
+    currentYear,
+    selectedOrder: options.dateOrder,
+    hasMonthFirstDates: layout.hasMonthFirstDates,
+  });
   const context = { layout, dateOrder, currentYear, now, matchSpecies: createSpeciesMatcher(catalogue) };
   const rows = await parseRows(records, context, (fraction) => onProgress?.(0.5 + fraction / 2));
   assertSomeRowParsed(rows);
