@@ -1,5 +1,6 @@
 import {
   amsterdamYear,
+  appPaths,
   foldName,
   startOfAmsterdamYear,
   type ListEntry,
@@ -160,6 +161,9 @@ export function mergeLists(
     life: updateList(lists.life, known),
   };
 }
+
+export const getEntryPath = (entry: LocalListEntry) =>
+  entry.isFirstSightingUnknown ? appPaths.species(entry.speciesId) : appPaths.sighting(entry.sightingId);
 
 /** The offline counterpart of `GET /me/sightings?q`. `speciesIds` are the species whose names match `searchText`. */
 export function createSightingMatcher(searchText: string, speciesIds: ReadonlySet<string>) {
