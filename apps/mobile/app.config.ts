@@ -44,6 +44,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
+  experiments: { reactCompiler: true },
   locales: { en: { ios: PERMISSION_TEXTS.en }, nl: { ios: PERMISSION_TEXTS.nl } },
   ios: {
     bundleIdentifier: APP_IDENTIFIER,

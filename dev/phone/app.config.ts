@@ -11,6 +11,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: '../../apps/mobile/assets/icon.png',
+  experiments: { reactCompiler: true },
   ios: { bundleIdentifier: APP_IDENTIFIER },
   android: { package: APP_IDENTIFIER },
   plugins: [

@@ -7,5 +7,4 @@
 [style*='z-index: -1'] > [aria-hidden='true'] {
   display: flex !important;
   content-visibility: hidden;
-  pointer-events: none;
 }

@@ -1,7 +1,5 @@
 import { useDebounce } from 'use-debounce';
-
-/** Just over one frame. */
-export const RENDER_DELAY_MS = 20;
+import { RENDER_DELAY_MS } from '@/lib/render-delay';
 
 /**
  * Follows `value` a frame later. Use it instead of `useDeferredValue` for anything that feeds a FlashList: the

@@ -1,5 +1,6 @@
 import { MINUTE_MS, type Wish } from '@kievit/domain';
 import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { createContext, use } from 'react';
 import { fetchWishes, fetchWishReports, setWish } from '@/services/api/wishes';
 import { findFirstUnconfirmedChange } from '@/services/optimistic-rollback';
 import { keptOffline } from '@/services/query-client';
@@ -18,10 +19,9 @@ export const wishReportsQuery = queryOptions({
   ...keptOffline(),
 });
 
-const NONE: ReadonlySet<string> = new Set();
-const toIds = (wishes: Wish[]): ReadonlySet<string> => new Set(wishes.map(({ speciesId }) => speciesId));
+export const WishedIdsContext = createContext<ReadonlySet<string>>(new Set());
 
-export const useWishedIds = () => useQuery({ ...wishesQuery, select: toIds }).data ?? NONE;
+export const useWishedIds = () => use(WishedIdsContext);
 
 interface WishChange {
   speciesId: string;

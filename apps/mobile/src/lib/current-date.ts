@@ -1,7 +1,4 @@
-import { amsterdamYear, toAmsterdam } from '@kievit/domain';
+import { amsterdamYear } from '@kievit/domain';
 
-/** The calendar year in Amsterdam. */
+/** The calendar year in Amsterdam. Components call `useCurrentYear` instead. */
 export const getCurrentYear = () => amsterdamYear(Date.now());
-
-/** The month in Amsterdam, from 1 to 12. */
-export const getCurrentMonth = () => toAmsterdam(Date.now()).month;

@@ -16,8 +16,8 @@ import { i18n } from '@/locales';
 
 const LOCALES = { nl: 'nl-NL', en: 'en-GB' };
 
-/** Every date, age, number and bird name that the app shows, in one language and in Amsterdam time. */
-export function createFormat(language: Language) {
+/** Every date, age, number and bird name that the app shows, in Amsterdam time. `today` is `YYYY-MM-DD`. */
+export function createFormat(language: Language, today: string) {
   const t = i18n.getFixedT(language, 'common');
   const locale = LOCALES[language];
   const dateFormat = (options: Intl.DateTimeFormatOptions) => {
@@ -28,7 +28,7 @@ export function createFormat(language: Language) {
   const date = dateFormat({ day: 'numeric', month: 'short', year: 'numeric' });
   const dayAndMonth = dateFormat({ day: 'numeric', month: 'short' });
   const monthOf = dateFormat({ month: 'long' });
-  const shortDate = (instant: Instant, now = Date.now()) =>
+  const shortDate = (instant: Instant, now: Instant = today) =>
     amsterdamYear(instant) === amsterdamYear(now) ? dayAndMonth(instant) : date(instant);
 
   return {
@@ -45,13 +45,13 @@ export function createFormat(language: Language) {
     distance: (km: number) =>
       km < 0.995 ? `${Math.round(km * 100) * 10} m` : `${numbers.format(km < 10 ? km : Math.round(km))} km`,
 
-    day(instant: Instant, now = Date.now()): string {
-      const [day, today] = [amsterdamDay(instant), amsterdamDay(now)];
+    day(instant: Instant): string {
+      const day = amsterdamDay(instant);
       if (day === today) return t('today');
-      return day === addDays(today, -1) ? t('yesterday') : shortDate(instant, now);
+      return day === addDays(today, -1) ? t('yesterday') : shortDate(instant);
     },
 
-    age(instant: Instant, now = Date.now()): string {
+    age(instant: Instant, now: number): string {
       const elapsed = now - new Date(instant).getTime();
       const days = (Date.parse(amsterdamDay(now)) - Date.parse(amsterdamDay(instant))) / DAY_MS;
       if (elapsed < MINUTE_MS) return t('age.now');

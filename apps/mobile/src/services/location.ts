@@ -16,6 +16,8 @@ interface LocationState {
   fix: Fix | null;
 }
 
+const LAST_KNOWN_MAX_AGE_MS = 5 * MINUTE_MS;
+
 export const useLocation = create<LocationState>(() => ({ permission: null, fix: null }));
 
 export const isFresh = (fix: Fix, now = Date.now()) => now - fix.takenAt <= MINUTE_MS;
@@ -52,6 +54,11 @@ export function watchLocation(): () => void {
   const watching = checkLocationPermission()
     .then((granted) => {
       if (!granted) return undefined;
+      // A new GPS fix takes seconds, and the radar can already load for the system's last one.
+      Location.getLastKnownPositionAsync({ maxAge: LAST_KNOWN_MAX_AGE_MS }).then(
+        (position) => position && report(position),
+        () => undefined,
+      );
       // A watch may stay silent while the phone lies still.
       Location.getCurrentPositionAsync(options).then(report, () => undefined);
       // Only the request above may show Android's location settings dialog. Declining it would reject the

@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { createFormat } from '@/lib/format';
 
-const english = createFormat('en');
-const dutch = createFormat('nl');
+const english = createFormat('en', '2026-05-10');
+const dutch = createFormat('nl', '2026-05-10');
 
 describe('dates', () => {
   it('shows 31 December 23:30 UTC as 1 January 00:30', () => {
@@ -16,14 +16,14 @@ describe('dates', () => {
     ['2026-05-03T12:00:00Z', '3 May'],
     ['2025-05-03T12:00:00Z', '3 May 2025'],
   ])('names the day of %s "%s" on 10 May 2026', (instant, expected) => {
-    expect(english.day(instant, Date.parse('2026-05-10T12:00:00Z'))).toBe(expected);
+    expect(english.day(instant)).toBe(expected);
   });
 
   it.each([
-    ['2026-03-28T23:10:00Z', '2026-03-29T22:10:00Z', 'Yesterday'],
-    ['2026-10-24T22:10:00Z', '2026-10-25T22:50:00Z', 'Today'],
-  ])('counts calendar days across the clock change after %s', (instant, now, expected) => {
-    expect(english.day(instant, Date.parse(now))).toBe(expected);
+    ['2026-03-28T23:10:00Z', '2026-03-30', 'Yesterday'],
+    ['2026-10-24T22:10:00Z', '2026-10-25', 'Today'],
+  ])('counts calendar days across the clock change after %s', (instant, today, expected) => {
+    expect(createFormat('en', today).day(instant)).toBe(expected);
   });
 
   it('names a month in Dutch', () => {

@@ -41,10 +41,10 @@ function drawTile(context: CanvasRenderingContext2D, basemap: Basemap, { x, y, z
   for (const layer of basemap.getLayers(zoom)) {
     if (zoom < (layer.minZoom ?? 0)) continue;
     applyLayerStyle(context, layer, weightFactor / scale);
-    for (const { path, boundingBox } of layer.shapes) {
+    for (const { getPath, boundingBox } of layer.shapes) {
       if (!hasOverlap(boundingBox, tileRect)) continue;
-      if (layer.fillColor) context.fill(path, 'evenodd');
-      else context.stroke(path);
+      if (layer.fillColor) context.fill(getPath(), 'evenodd');
+      else context.stroke(getPath());
     }
   }
 }

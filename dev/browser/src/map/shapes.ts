@@ -8,7 +8,7 @@ export type LayerTopology = Topology<Record<string, GeometryCollection>>;
 
 /** A path in Web Mercator points at `SHAPE_ZOOM`. It is projected once and scaled for every tile. */
 export interface Shape {
-  path: Path2D;
+  getPath: () => Path2D;
   boundingBox: Rect;
 }
 
@@ -35,7 +35,7 @@ function createShape(geometry: Geometry): Shape {
       bottom = Math.max(bottom, y);
     });
   }
-  return { path, boundingBox: { x: left, y: top, width: right - left, height: bottom - top } };
+  return { getPath: () => path, boundingBox: { x: left, y: top, width: right - left, height: bottom - top } };
 }
 
 /** Returns no shapes when `topology` has no layer `layerId`. */
@@ -54,8 +54,9 @@ const PATCH_WAVES = [
   { frequency: 8, amplitude: 0.035 },
 ];
 
-/** An irregular patch with a mean radius of `radiusKm`. The outline is schematic and derived from `center`. */
-export function createPatchShape(center: LatLng, radiusKm: number): Shape {
+const MAX_PATCH_SCALE = PATCH_WAVES.reduce((sum, { amplitude }) => sum + amplitude, 1);
+
+function createPatchPath(center: LatLng, radiusKm: number): Path2D {
   const { north, east } = boundsAround(center, radiusKm);
   const seed = (center.lat + center.lng) * 10_000;
   const ring = Array.from({ length: PATCH_VERTEX_COUNT }, (_, index) => {
@@ -69,7 +70,20 @@ export function createPatchShape(center: LatLng, radiusKm: number): Shape {
       center.lat + (north - center.lat) * scale * Math.sin(angle),
     ];
   });
-  return createShape({ type: 'Polygon', coordinates: [ring] });
+  return createShape({ type: 'Polygon', coordinates: [ring] }).getPath();
+}
+
+/** An irregular patch with a mean radius of `radiusKm`. The outline is schematic and derived from `center`. */
+export function createPatchShape(center: LatLng, radiusKm: number): Shape {
+  const { north, west, south, east } = boundsAround(center, radiusKm * MAX_PATCH_SCALE);
+  const topLeft = projectPosition({ lat: north, lng: west }, SHAPE_ZOOM);
+  const bottomRight = projectPosition({ lat: south, lng: east }, SHAPE_ZOOM);
+  // There are thousands of patches, and a view shows few of them.
+  let path: Path2D | undefined;
+  return {
+    getPath: () => (path ??= createPatchPath(center, radiusKm)),
+    boundingBox: { ...topLeft, width: bottomRight.x - topLeft.x, height: bottomRight.y - topLeft.y },
+  };
 }
 
 /** Meridians and parallels across `bounds`, about `spacingKm` apart. */

@@ -4,6 +4,7 @@ import { LifeListProvider } from '@/components/log/LifeListProvider';
 import { OutboxRunner } from '@/components/log/OutboxRunner';
 import { PendingInvite } from '@/components/people/PendingInvite';
 import { useDraftRecovery } from '@/components/sighting-form/useDraftRecovery';
+import { WishedIdsProvider } from '@/components/species/WishedIdsProvider';
 import { CatalogueProvider } from '@/hooks/useCatalogue';
 import { useKeepMeFresh } from '@/hooks/useMe';
 
@@ -15,7 +16,9 @@ export default function SignedInLayout() {
   return (
     <CatalogueProvider>
       <LifeListProvider>
-        <Stack screenOptions={{ headerShown: false }} />
+        <WishedIdsProvider>
+          <Stack screenOptions={{ headerShown: false }} />
+        </WishedIdsProvider>
       </LifeListProvider>
       <OutboxRunner />
       <AlertsRunner />

@@ -1,6 +1,5 @@
 import { appPaths } from '@kievit/domain';
 import type { CupBreakdown } from '@kievit/domain/cups';
-import { FlashList } from '@shopify/flash-list';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -11,6 +10,7 @@ import {
   EmptyState,
   FigureIntro,
   IconTile,
+  List,
   QueryFallback,
   Screen,
   shownData,
@@ -82,7 +82,7 @@ export function BreakdownScreen() {
   }
   return (
     <Screen list title={isOwn ? t('breakdown.ownTitle') : breakdown.person.displayName} wash="sand">
-      <FlashList
+      <List
         data={breakdown.species}
         keyExtractor={({ speciesId }) => speciesId}
         renderItem={({ item }) => (
@@ -106,7 +106,6 @@ export function BreakdownScreen() {
             <EmptyState title={t('breakdown.emptyTitle')} text={t('breakdown.emptyText')} />
           ) : null
         }
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         {...refreshProps}
       />

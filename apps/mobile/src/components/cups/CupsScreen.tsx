@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SpeciesFan } from '@/components/species/SpeciesFan';
 import { Button, EmptyState, FigureIntro, PagedList, Screen, Section } from '@/components/ui';
-import { useCurrentMinute } from '@/hooks/useCurrentMinute';
+import { useCurrentMinute } from '@/hooks/useClock';
 import { space } from '@/theme';
 import { cupPaths } from './cup-paths';
 import { useCups } from './cup-queries';

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Column, Tag, Text, Touchable } from '@/components/ui';
-import { useCurrentMinute } from '@/hooks/useCurrentMinute';
+import { useCurrentMinute } from '@/hooks/useClock';
 import { colors, radius, space } from '@/theme';
 import { useCups } from './cup-queries';
 import { groupCups } from './cup-sections';

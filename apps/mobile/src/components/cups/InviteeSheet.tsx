@@ -1,5 +1,4 @@
 import type { Person } from '@kievit/domain';
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +6,17 @@ import { StyleSheet } from 'react-native';
 import { peoplePaths } from '@/components/people/people-paths';
 import { PressablePersonRow } from '@/components/people/PersonRow';
 import { useFriendSearch } from '@/components/people/useFriendSearch';
-import { Banner, Button, Column, EmptyState, QueryFallback, SearchField, Sheet, Text } from '@/components/ui';
+import {
+  Banner,
+  Button,
+  Column,
+  EmptyState,
+  List,
+  QueryFallback,
+  SearchField,
+  Sheet,
+  Text,
+} from '@/components/ui';
 import { useFriends } from '@/hooks/useFriends';
 import { space } from '@/theme';
 import { SelectionMark } from './SelectionMark';
@@ -67,7 +76,7 @@ function FriendChecklist({
         <SearchField label={t('invite.search')} value={searchText} onChangeText={setSearchText} />
       )}
       {isFull && <Banner text={t('errors.cup_full')} />}
-      <FlashList
+      <List
         data={matchingFriends}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => renderFriend(item)}
@@ -86,8 +95,6 @@ function FriendChecklist({
             {t('invite.noMatch')}
           </Text>
         }
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
       />
     </>
   );

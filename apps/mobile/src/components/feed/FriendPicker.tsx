@@ -1,10 +1,9 @@
 import type { Person } from '@kievit/domain';
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PressablePersonRow } from '@/components/people/PersonRow';
 import { useFriendSearch } from '@/components/people/useFriendSearch';
-import { Icon, IconTile, QueryFallback, SearchField, Text } from '@/components/ui';
+import { Icon, IconTile, List, QueryFallback, SearchField, Text } from '@/components/ui';
 import { useFriends } from '@/hooks/useFriends';
 import { space } from '@/theme';
 
@@ -44,12 +43,10 @@ export function FriendPicker(props: FriendPickerProps) {
           <SearchField label={t('friendFilter.search')} value={searchText} onChangeText={setSearchText} />
         </View>
       )}
-      <FlashList
+      <List
         data={matchingFriends}
         keyExtractor={({ id }) => id}
         contentContainerStyle={styles.list}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={<FriendOption friend={null} {...props} />}
         ListEmptyComponent={
           <Text color="quiet" centered>

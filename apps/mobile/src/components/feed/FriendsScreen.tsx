@@ -10,7 +10,7 @@ import { CupsStrip } from '@/components/cups/CupsStrip';
 import { ReactionSheet } from '@/components/reactions/ReactionSheet';
 import { useReactionSheet } from '@/components/reactions/useReactionSheet';
 import { Column, PagedList, Sheet, Wash } from '@/components/ui';
-import { useCurrentMinute } from '@/hooks/useCurrentMinute';
+import { useCurrentMinute } from '@/hooks/useClock';
 import { useFriendCounts } from '@/hooks/useFriends';
 import { space } from '@/theme';
 import { EmptyFeed } from './EmptyFeed';

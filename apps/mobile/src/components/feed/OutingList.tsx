@@ -1,8 +1,7 @@
 import { summarizeOuting, type FeedFilter, type FeedGroup } from '@kievit/domain/feed';
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Column, Row, Text, TotalTile } from '@/components/ui';
+import { Column, List, Row, Text, TotalTile } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { space } from '@/theme';
 import { ObserverLink } from './ObserverLink';
@@ -24,10 +23,9 @@ export function OutingList({ outing, filter }: { outing: FeedGroup; filter: Feed
   const yearFirstCount = outing.filter(({ first }) => first !== null).length;
 
   return (
-    <FlashList
+    <List
       data={outing}
       keyExtractor={({ id }) => id}
-      maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item }) => <OutingRow item={item} hasPlace={placeCount > 1} />}
       ListHeaderComponent={
         <Column gap={space.gap} style={styles.header}>

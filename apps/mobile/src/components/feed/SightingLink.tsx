@@ -1,6 +1,7 @@
 import { appPaths, type Sighting } from '@kievit/domain';
 import { router } from 'expo-router';
 import { Touchable, type TouchableProps } from '@/components/ui';
+import { useCurrentMinute } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { joinDetails } from '@/lib/join-details';
 import type { FeedMark } from './FeedMarks';
@@ -14,7 +15,8 @@ type SightingLinkProps = Pick<TouchableProps, 'style' | 'children'> & {
 /** Opens the detail screen. A screen reader skips the children, so the hint repeats their content. */
 export function SightingLink({ sighting, marks = [], ...touchable }: SightingLinkProps) {
   const { accessibilityLabel, countText, placeText } = useSightingTexts(sighting);
-  const age = useFormat().age(sighting.observedAt);
+  const nowMs = useCurrentMinute();
+  const age = useFormat().age(sighting.observedAt, nowMs);
   return (
     <Touchable
       label={accessibilityLabel}

@@ -15,6 +15,7 @@ import {
   SectionHeading,
   Text,
 } from '@/components/ui';
+import { useCurrentMinute } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useFriendCounts } from '@/hooks/useFriends';
 import { joinDetails } from '@/lib/join-details';
@@ -27,12 +28,13 @@ const COLLAPSED_ROW_COUNT = 3;
 
 function FriendSightingRow({ sighting }: { sighting: Sighting }) {
   const format = useFormat();
+  const nowMs = useCurrentMinute();
   const { countText, placeText } = useSightingTexts(sighting);
   return (
     <SightingLink sighting={sighting} style={styles.row}>
       <PersonSummary
         person={sighting.observer}
-        detail={joinDetails([format.age(sighting.observedAt), placeText, countText])}
+        detail={joinDetails([format.age(sighting.observedAt, nowMs), placeText, countText])}
       />
       {sighting.photoId !== null && <SightingPicture sighting={sighting} size={44} />}
       <Icon name="forward" size={18} color="quiet" />

@@ -1,5 +1,5 @@
 import type { SpeciesSummary } from '@kievit/domain';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +13,7 @@ import {
   DeferredSearchField,
   EmptyState,
   IconButton,
+  List,
   QueryFallback,
   Row,
   Text,
@@ -91,7 +92,7 @@ export function GuideScreen() {
         </Row>
         <DeferredSearchField label={t('species:search')} onSearch={setSearchText} />
       </Column>
-      <FlashList
+      <List
         // FlashList keeps the grid's row heights when numColumns changes, so it is remounted.
         key={isGrid ? 'grid' : 'list'}
         ref={listRef}
@@ -107,8 +108,6 @@ export function GuideScreen() {
         )}
         ListHeaderComponent={header}
         ListEmptyComponent={renderEmptyState()}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={() => Keyboard.dismiss()}
         contentContainerStyle={styles.list}
       />

@@ -4,7 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Column, ListRow, RowsCard, SectionHeading } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useLifeList } from '@/hooks/useLists';
+import type { LocalListEntry } from '@/lib/logbook';
 import { openSightingForm } from '@/lib/open-sighting-form';
+
+function openFirstSighting({ isFirstSightingUnknown, sightingId }: LocalListEntry): void {
+  if (isFirstSightingUnknown) router.dismissTo('/log');
+  else router.push(appPaths.sighting(sightingId));
+}
 
 export function OwnSightings({ speciesId }: { speciesId: string }) {
   const { t } = useTranslation('guide');
@@ -20,8 +26,12 @@ export function OwnSightings({ speciesId }: { speciesId: string }) {
             icon="check"
             iconFill="mint"
             label={t('yourSightings.seen')}
-            detail={t('firstSeen', { date: format.date(entry.firstSeenAt) })}
-            onPress={() => router.push(appPaths.sighting(entry.sightingId))}
+            detail={
+              entry.isFirstSightingUnknown
+                ? undefined
+                : t('firstSeen', { date: format.date(entry.firstSeenAt) })
+            }
+            onPress={() => openFirstSighting(entry)}
           />
         )}
         <ListRow

@@ -9,8 +9,8 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Column, Row, SectionHeading, Text } from '@/components/ui';
+import { useCurrentMonth } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
-import { getCurrentMonth } from '@/lib/current-date';
 import { colors, radius } from '@/theme';
 
 const MIN_BAR_HEIGHT = 4;
@@ -20,7 +20,7 @@ const MAX_BAR_HEIGHT = 56;
 export function PresenceChart({ species }: { species: SpeciesFacts }) {
   const { t } = useTranslation('guide');
   const format = useFormat();
-  const currentMonth = getCurrentMonth();
+  const currentMonth = useCurrentMonth();
   const peakMonth = findPeakMonth(species);
   const presentMonths = MONTHS.filter((month) => isPresentInMonth(species, month));
 

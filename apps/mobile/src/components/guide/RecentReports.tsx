@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, ListRow, RowsCard, SectionFallback, SectionHeading, Text } from '@/components/ui';
-import { useCurrentMinute } from '@/hooks/useCurrentMinute';
+import { useCurrentMinute } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useWishedIds } from '@/hooks/useWishes';
 import { joinDetails } from '@/lib/join-details';

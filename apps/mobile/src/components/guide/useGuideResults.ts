@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useCatalogue } from '@/hooks/useCatalogue';
+import { useCurrentMonth } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useLifeList, useListsQuery } from '@/hooks/useLists';
 import { useWishedIds, wishesQuery } from '@/hooks/useWishes';
-import { getCurrentMonth } from '@/lib/current-date';
 import { filterSpecies, sortSpecies, type SortOrder, type SpeciesFilters } from '@/lib/species-filters';
 
 /** Searches, filters and sorts on the device. Search results are ordered by relevance instead of `sortOrder`. */
@@ -15,7 +15,7 @@ export function useGuideResults(searchText: string, filters: SpeciesFilters, sor
   const wishes = useQuery(wishesQuery);
   const lifeList = useLifeList();
   const lists = useListsQuery();
-  const month = getCurrentMonth();
+  const month = useCurrentMonth();
 
   const matches = useMemo(
     () =>

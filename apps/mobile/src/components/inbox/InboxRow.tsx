@@ -6,6 +6,7 @@ import { Avatar } from '@/components/people/Avatar';
 import { SpeciesPicture } from '@/components/species/SpeciesPicture';
 import { Column, Icon, Row, Tag, Text, Touchable, type IconName } from '@/components/ui';
 import { useCatalogue } from '@/hooks/useCatalogue';
+import { useCurrentMinute } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { colors, radius, space, type ColorName } from '@/theme';
 
@@ -47,8 +48,9 @@ function EntryPicture({ entry }: { entry: InboxEntry }) {
 export function InboxRow({ entry }: { entry: InboxEntry }) {
   const { t } = useTranslation('inbox');
   const format = useFormat();
+  const nowMs = useCurrentMinute();
   const { label, title, detail } = formatNotification(entry, format.language);
-  const age = format.age(entry.createdAt);
+  const age = format.age(entry.createdAt, nowMs);
   return (
     <Touchable
       label={[!entry.isRead && t('unread'), title, detail, age].filter(Boolean).join(', ')}

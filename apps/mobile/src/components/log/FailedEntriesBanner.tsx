@@ -1,11 +1,10 @@
 import { appPaths } from '@kievit/domain';
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SpeciesRow } from '@/components/species/SpeciesRow';
-import { Banner, Button, Card, Sheet, Text } from '@/components/ui';
+import { Banner, Button, Card, List, Sheet, Text } from '@/components/ui';
 import { useSpecies } from '@/hooks/useCatalogue';
 import { useFormat } from '@/hooks/useFormat';
 import { getFailureReason, showStorageError } from '@/lib/outbox-messages';
@@ -62,7 +61,7 @@ export function FailedEntriesBanner() {
         count={count}
         height={0.64}
       >
-        <FlashList
+        <List
           data={failedEntries}
           keyExtractor={({ sighting }) => sighting.id}
           renderItem={({ item }) => <FailedEntryCard entry={item} onPress={() => openSighting(item)} />}

@@ -1,4 +1,3 @@
-import { appPaths, type ListEntry } from '@kievit/domain';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,17 +5,18 @@ import { SpeciesPicture } from '@/components/species/SpeciesPicture';
 import { Column, Text, Touchable } from '@/components/ui';
 import { useSpecies } from '@/hooks/useCatalogue';
 import { useFormat } from '@/hooks/useFormat';
+import { getEntryPath, type LocalListEntry } from '@/lib/logbook';
 import { colors, radius, space } from '@/theme';
 
 /** Opens the sighting that added the newest species to the life list. */
-export function LatestLifer({ entry }: { entry: ListEntry }) {
+export function LatestLifer({ entry }: { entry: LocalListEntry }) {
   const { t } = useTranslation('log');
   const species = useSpecies(entry.speciesId);
   const name = useFormat().species(species);
   return (
     <Touchable
       label={`${t('latestLifer')}: ${name}`}
-      onPress={() => router.push(appPaths.sighting(entry.sightingId))}
+      onPress={() => router.push(getEntryPath(entry))}
       style={styles.pill}
     >
       <SpeciesPicture species={species} size={38} style={styles.picture} />

@@ -1,4 +1,4 @@
-import { appPaths, RARE_FROM, type ListEntry } from '@kievit/domain';
+import { RARE_FROM } from '@kievit/domain';
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,10 +8,11 @@ import { SpeciesRow } from '@/components/species/SpeciesRow';
 import { Column, Text } from '@/components/ui';
 import { useSpecies } from '@/hooks/useCatalogue';
 import { useFormat } from '@/hooks/useFormat';
+import { getEntryPath, type LocalListEntry } from '@/lib/logbook';
 import { colors, radius, space } from '@/theme';
 
 interface ListEntryRowProps {
-  entry: ListEntry;
+  entry: LocalListEntry;
   /** The 1-based position of the species in the order in which the list grew. */
   ordinal?: number;
 }
@@ -24,7 +25,9 @@ export const ListEntryRow = memo(function ListEntryRow({ entry, ordinal }: ListE
   return (
     <SpeciesRow
       species={species}
-      detail={t('firstSeen', { date: format.date(entry.firstSeenAt) })}
+      detail={
+        entry.isFirstSightingUnknown ? undefined : t('firstSeen', { date: format.date(entry.firstSeenAt) })
+      }
       end={
         <Column align="flex-end" gap={3}>
           {ordinal !== undefined && (
@@ -35,7 +38,7 @@ export const ListEntryRow = memo(function ListEntryRow({ entry, ordinal }: ListE
           {species.rarity >= RARE_FROM.nearby && <RarityBadge species={species} />}
         </Column>
       }
-      onPress={() => router.push(appPaths.sighting(entry.sightingId))}
+      onPress={() => router.push(getEntryPath(entry))}
       style={styles.card}
     />
   );

@@ -1,7 +1,7 @@
-import { toAmsterdam } from '@kievit/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Column, Row, Text } from '@/components/ui';
+import { useCurrentHour } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useLists } from '@/hooks/useLists';
@@ -16,11 +16,12 @@ export const useHeroHeight = () => Math.min(230, useWindowDimensions().height * 
 /** On a shorter life list the latest lifer is among the first cards anyway. */
 const MIN_SPECIES_FOR_LATEST_LIFER = 20;
 const DAY_PARTS = ['night', 'morning', 'afternoon', 'evening'] as const;
-const getDayPart = () => DAY_PARTS[Math.floor(toAmsterdam(Date.now()).hour / 6)] ?? 'morning';
+const getDayPart = (hour: number) => DAY_PARTS[Math.floor(hour / 6)] ?? 'morning';
 
 export function LogHero({ hasAddButton }: { hasAddButton: boolean }) {
   const { t } = useTranslation('log');
   const format = useFormat();
+  const hour = useCurrentHour();
   const minHeight = useHeroHeight();
   const { displayName } = useMe();
   const { lists } = useLists();
@@ -30,7 +31,7 @@ export function LogHero({ hasAddButton }: { hasAddButton: boolean }) {
     <Column justify="space-between" gap={8} style={[styles.hero, { minHeight }]}>
       <Column accessible role="heading">
         <Text type="section" color="quiet">
-          {t(`greeting.${getDayPart()}`)}
+          {t(`greeting.${getDayPart(hour)}`)}
         </Text>
         <Text type="hero" numberOfLines={1}>
           {displayName}

@@ -6,7 +6,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, Segments } from '@/components/ui';
 import { DeferredSearchField } from '@/components/ui/DeferredSearchField';
-import { useLists } from '@/hooks/useLists';
+import { useLifeList } from '@/hooks/useLists';
 import { space } from '@/theme';
 import { AddSightingButton } from './AddSightingButton';
 import { FailedEntriesBanner } from './FailedEntriesBanner';
@@ -28,7 +28,7 @@ export function LogScreen() {
   const [searchText, setSearchText] = useState('');
   // A search hides the hero, so that its results fit above the keyboard.
   const hasHero = searchText === '';
-  const isLogEmpty = useLists().lists?.life.length === 0;
+  const isLogEmpty = useLifeList()?.size === 0;
   const hasSearch = !isLogEmpty || searchText !== '';
 
   function updateScrollOffset(offset: number): void {

@@ -1,10 +1,10 @@
 import type { ListEntry } from '@kievit/domain';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { QueryFallback, Row, StaleBanner, Text } from '@/components/ui';
+import { List, QueryFallback, Row, StaleBanner, Text } from '@/components/ui';
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { useLists } from '@/hooks/useLists';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
@@ -53,7 +53,7 @@ export function SpeciesListSegment({
   }
 
   return (
-    <FlashList
+    <List
       ref={listRef}
       data={rows}
       keyExtractor={({ entry }) => entry.speciesId}
@@ -71,8 +71,6 @@ export function SpeciesListSegment({
       ListEmptyComponent={renderEmptyState()}
       {...refreshProps}
       onScroll={onScroll}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={segmentStyles.content}
     />
   );

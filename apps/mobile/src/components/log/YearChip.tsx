@@ -2,7 +2,7 @@ import { amsterdamYear, type ListEntry } from '@kievit/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChoiceSheet } from '@/components/ui';
-import { getCurrentYear } from '@/lib/current-date';
+import { useCurrentYear } from '@/hooks/useClock';
 
 interface YearChipProps {
   year: number;
@@ -15,7 +15,7 @@ export function YearChip({ year, lifeList, onChange }: YearChipProps) {
   const { t } = useTranslation('log');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const firstSeenAt = lifeList?.at(-1)?.firstSeenAt;
-  const currentYear = getCurrentYear();
+  const currentYear = useCurrentYear();
   const firstYear = firstSeenAt ? Math.min(amsterdamYear(firstSeenAt), year) : year;
   const years = Array.from({ length: currentYear - firstYear + 1 }, (_, index) => currentYear - index);
   return (

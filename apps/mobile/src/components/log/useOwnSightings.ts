@@ -2,6 +2,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useDebounce } from 'use-debounce';
 import { useCatalogue } from '@/hooks/useCatalogue';
+import { useDelayedValue } from '@/hooks/useDelayedValue';
 import { createSightingMatcher, mergeSightings, type LocalSighting } from '@/lib/logbook';
 import { buildLogSearchQuery, logQuery } from '@/services/logbook-cache';
 import { usePendingChanges } from '@/services/outbox';
@@ -14,7 +15,8 @@ const LOCAL_SEARCH_LIMIT = 1000;
 /** The user's sightings including the outbox. A search shows local matches until the server has responded. */
 export function useOwnSightings(searchText: string) {
   const catalogue = useCatalogue();
-  const changes = usePendingChanges();
+  // Delayed, so that a save is confirmed before the list behind the form is laid out again.
+  const changes = useDelayedValue(usePendingChanges());
   const [debouncedText] = useDebounce(searchText, SEARCH_DEBOUNCE_MS);
   const isSearching = searchText !== '';
 

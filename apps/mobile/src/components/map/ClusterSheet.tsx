@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SightingPicture } from '@/components/photos/SightingPicture';
-import { Column, Icon, Sheet, Text, Touchable } from '@/components/ui';
+import { Column, Icon, List, Sheet, Text, Touchable } from '@/components/ui';
 import { colors, radius, space } from '@/theme';
 import type { MapSighting } from './map-sighting';
 import { useDescribeSighting } from './useDescribeSighting';
@@ -49,7 +48,7 @@ export function ClusterSheet<Item extends MapSighting>({
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t('sameSpot')} count={sightings.length} height={0.55}>
-      <FlashList
+      <List
         data={sightings}
         keyExtractor={({ id }) => id}
         renderItem={renderRow}

@@ -1,9 +1,8 @@
 import type { Place } from '@kievit/domain/catalogue';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Divider, EmptyState, ListRow } from '@/components/ui';
+import { Divider, EmptyState, List, ListRow } from '@/components/ui';
 import { joinDetails } from '@/lib/join-details';
 import { colors, space } from '@/theme';
 
@@ -41,7 +40,7 @@ export function PlaceList({ places, onSelect, header }: PlaceListProps) {
 
   return (
     <View style={styles.frame}>
-      <FlashList
+      <List
         data={places}
         keyExtractor={({ name, kind, lat, lng }) => `${name}/${kind}/${lat}/${lng}`}
         renderItem={renderRow}
@@ -50,8 +49,6 @@ export function PlaceList({ places, onSelect, header }: PlaceListProps) {
         ListEmptyComponent={
           <EmptyState icon="map" title={t('places.noMatch.title')} text={t('places.noMatch.text')} />
         }
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
       />
     </View>

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCatalogue } from '@/hooks/useCatalogue';
-import { useCurrentMinute } from '@/hooks/useCurrentMinute';
+import { useCurrentMinute } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useLifeList } from '@/hooks/useLists';
 import { useWishedIds } from '@/hooks/useWishes';

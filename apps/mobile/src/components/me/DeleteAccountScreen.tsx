@@ -14,10 +14,10 @@ import {
   Text,
   type IconName,
 } from '@/components/ui';
+import { useCurrentYear } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useMe } from '@/hooks/useMe';
 import { useStats } from '@/hooks/useStats';
-import { getCurrentYear } from '@/lib/current-date';
 import { deleteAccount } from '@/services/account-deletion';
 import { ask, showToast } from '@/stores/overlays';
 
@@ -41,7 +41,7 @@ export function DeleteAccountScreen() {
   const { t } = useTranslation('me');
   const format = useFormat();
   const user = useMe();
-  const sightingCount = useStats(getCurrentYear()).data?.sightingCount;
+  const sightingCount = useStats(useCurrentYear()).data?.sightingCount;
   const deletion = useMutation({
     mutationFn: () => deleteAccount(user.id),
     onSuccess: () => showToast({ text: t('deletion.done') }),

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Artwork, Column, StaleBanner, Text } from '@/components/ui';
+import { useCurrentYear } from '@/hooks/useClock';
 import { useStats } from '@/hooks/useStats';
-import { getCurrentYear } from '@/lib/current-date';
 import { colors, space } from '@/theme';
 import { MeHeader } from './MeHeader';
 import { MeMenu } from './MeMenu';
@@ -17,7 +17,7 @@ const EMBLEM = drawBrandMark(colors.mist);
 export function MeScreen() {
   const { t } = useTranslation('me');
   const { top } = useSafeAreaInsets();
-  const currentYear = getCurrentYear();
+  const currentYear = useCurrentYear();
   const statsQuery = useStats(currentYear);
   return (
     <View style={[styles.screen, { paddingTop: top }]}>

@@ -1,5 +1,4 @@
 import type { Wish } from '@kievit/domain';
-import { FlashList } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
@@ -8,7 +7,16 @@ import { StyleSheet } from 'react-native';
 import { SpeciesFan } from '@/components/species/SpeciesFan';
 import { SpeciesSearchSheet } from '@/components/species/SpeciesSearchSheet';
 import { WishButton } from '@/components/species/WishButton';
-import { Banner, Button, EmptyState, FigureIntro, QueryFallback, Screen, StaleBanner } from '@/components/ui';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  FigureIntro,
+  List,
+  QueryFallback,
+  Screen,
+  StaleBanner,
+} from '@/components/ui';
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { useLifeList } from '@/hooks/useLists';
 import { useMe } from '@/hooks/useMe';
@@ -49,14 +57,13 @@ function WishList({ wishes }: { wishes: Wish[] }) {
   );
 
   return (
-    <FlashList
+    <List
       data={entries}
       extraData={lifeList}
       keyExtractor={({ speciesId }) => speciesId}
       renderItem={({ item }) => <WishCard entry={item} isSeen={lifeList?.has(item.speciesId) ?? false} />}
       ListHeaderComponent={header}
       {...refreshProps}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.list}
     />
   );

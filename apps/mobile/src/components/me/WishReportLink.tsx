@@ -4,24 +4,24 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, Icon, Text, Touchable } from '@/components/ui';
+import { useCurrentMinute } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { joinDetails } from '@/lib/join-details';
 import { useLocation } from '@/services/location';
 import { colors, radius } from '@/theme';
 
-const isRecent = ({ observedAt }: WishReport) => Date.now() - Date.parse(observedAt) < RADAR_WINDOW_MS;
-
 export function WishReportLink({ report, speciesName }: { report: WishReport; speciesName: string }) {
   const { t } = useTranslation('me');
   const format = useFormat();
+  const nowMs = useCurrentMinute();
   const position = useLocation(({ fix }) => fix);
   const { placeName, rounded, observedAt } = report;
 
-  const timeText = t('wishes.lastReported', { age: format.age(observedAt) });
+  const timeText = t('wishes.lastReported', { age: format.age(observedAt, nowMs) });
   const placeText = placeName && rounded ? t('wishes.near', { place: placeName }) : placeName;
   const distanceText = position && format.distance(distanceKm(position, report));
   const locationText = joinDetails([placeText, distanceText]);
-  const isHighlighted = isRecent(report);
+  const isHighlighted = nowMs - Date.parse(observedAt) < RADAR_WINDOW_MS;
 
   return (
     <Touchable

@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, IconButton, IconTile, Row, Text } from '@/components/ui';
+import { useCurrentMinute } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { deletePasskey } from '@/services/api/passkeys';
 import { ask, showToast } from '@/stores/overlays';
@@ -11,6 +12,7 @@ import { refreshPasskeys } from './passkeys-query';
 export function PasskeyRow({ passkey: { id, providerName, createdAt, lastUsedAt } }: { passkey: Passkey }) {
   const { t } = useTranslation('passkeys');
   const format = useFormat();
+  const nowMs = useCurrentMinute();
   const removal = useMutation({
     mutationFn: () => deletePasskey(id),
     onSuccess: () => showToast({ text: t('removed') }),
@@ -38,7 +40,7 @@ export function PasskeyRow({ passkey: { id, providerName, createdAt, lastUsedAt 
           {t('addedOn', { date: format.shortDate(createdAt), time: format.time(createdAt) })}
         </Text>
         <Text type="secondary" color="quiet">
-          {lastUsedAt ? t('lastUsed', { age: format.age(lastUsedAt) }) : t('neverUsed')}
+          {lastUsedAt ? t('lastUsed', { age: format.age(lastUsedAt, nowMs) }) : t('neverUsed')}
         </Text>
       </Column>
       <IconButton

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Card, Row, Touchable } from '@/components/ui';
+import { useCurrentMinute } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { space } from '@/theme';
 import { formatMutualFriends } from './mutual-friends-text';
@@ -14,8 +15,11 @@ import { RelationshipAction } from './RelationshipAction';
 export function PersonCard({ person, requestSentAt }: { person: RelatedPerson; requestSentAt?: string }) {
   const { t } = useTranslation('people');
   const format = useFormat();
+  const nowMs = useCurrentMinute();
   const mutualFriendsText = formatMutualFriends(person, t);
-  const detail = requestSentAt ? `${format.age(requestSentAt)} · ${mutualFriendsText}` : mutualFriendsText;
+  const detail = requestSentAt
+    ? `${format.age(requestSentAt, nowMs)} · ${mutualFriendsText}`
+    : mutualFriendsText;
   // Accept and Decline do not fit beside a name on a small phone.
   const hasActionRow = person.relationship.status === 'incoming';
 

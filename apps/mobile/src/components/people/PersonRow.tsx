@@ -19,19 +19,13 @@ interface PersonSummaryProps {
 const AVATAR_SIZE = 40;
 
 /** The avatar, name and detail line of a person in any list. It fills the remaining width of a row. */
-export function PersonSummary({
-  person,
-  name = person?.displayName,
-  detail,
-  picture,
-  end,
-}: PersonSummaryProps) {
+export function PersonSummary({ person, name, detail, picture, end }: PersonSummaryProps) {
   return (
     <Row grow gap={10}>
       <View style={styles.picture}>{picture ?? <MemberAvatar person={person} size={AVATAR_SIZE} />}</View>
       <Column grow gap={1}>
         <Text type="strong" numberOfLines={2}>
-          {name}
+          {name ?? person?.displayName}
         </Text>
         {detail !== undefined && (
           <Text type="secondary" color="quiet" numberOfLines={3}>

@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Banner, Button, Column, EmptyState, QueryFallback, Segments } from '@/components/ui';
+import { Banner, Button, Column, EmptyState, List, QueryFallback, Segments } from '@/components/ui';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { space } from '@/theme';
 import { sortRadarItems, type RadarOrder } from './radar-rules';
@@ -65,7 +64,7 @@ export function RadarList({ settings, data }: RadarListProps) {
     </Column>
   );
   return (
-    <FlashList
+    <List
       // A different search starts at the top.
       key={[mode, filter, radiusKm, place?.name].join()}
       data={items}
@@ -76,7 +75,6 @@ export function RadarList({ settings, data }: RadarListProps) {
       ListEmptyComponent={<EmptyList settings={settings} data={data} />}
       refreshing={refreshing}
       onRefresh={data.isAwaitingCenter ? undefined : onRefresh}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
     />
   );

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Button, IconButton, Row, Text } from '@/components/ui';
+import { useCurrentMinute } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { openSightingForm } from '@/lib/open-sighting-form';
 import { colors, space, TOUCH_TARGET } from '@/theme';
@@ -21,6 +22,7 @@ const TAP_SLOP = 8;
 export function RadarSheetHeader({ settings, data, isOpen, onToggle, onLayout }: RadarSheetHeaderProps) {
   const { t } = useTranslation(['radar', 'common', 'log']);
   const format = useFormat();
+  const nowMs = useCurrentMinute();
   const { mode, radiusKm, locationStatus } = settings;
   const { query, result, isFallback, isAwaitingCenter } = data;
   const isLoading = query.isLoading || (isAwaitingCenter && locationStatus === 'pending');
@@ -37,7 +39,7 @@ export function RadarSheetHeader({ settings, data, isOpen, onToggle, onLayout }:
     if (result && result.total > result.items.length) {
       return t('list.truncated', { itemCount: result.items.length, total: result.total });
     }
-    if (result && isFallback && !isLoading) return format.age(result.fetchedAt);
+    if (result && isFallback && !isLoading) return format.age(result.fetchedAt, nowMs);
     return t('list.period');
   }
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PressablePersonRow } from '@/components/people/PersonRow';
 import { allItems, EmptyState, Icon, PagedList } from '@/components/ui';
+import { useCurrentMinute } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { fetchLikes } from '@/services/api/reactions';
 import { BY_CURSOR } from '@/services/query-client';
@@ -18,6 +19,7 @@ interface LikerListProps {
 export function LikerList({ sightingId, onPersonPress }: LikerListProps) {
   const { t } = useTranslation('reactions');
   const format = useFormat();
+  const nowMs = useCurrentMinute();
   const query = useInfiniteQuery({
     queryKey: getLikesKey(sightingId),
     queryFn: ({ pageParam }) => fetchLikes(sightingId, pageParam),
@@ -36,7 +38,7 @@ export function LikerList({ sightingId, onPersonPress }: LikerListProps) {
         <PressablePersonRow
           person={person}
           label={person.displayName}
-          detail={format.age(createdAt)}
+          detail={format.age(createdAt, nowMs)}
           end={<Icon name="forward" size={18} color="quiet" />}
           onPress={() => onPersonPress(person.id)}
         />

@@ -1,6 +1,7 @@
 import type { Comment } from '@kievit/domain/feed';
 import { useTranslation } from 'react-i18next';
 import { IconButton, Text } from '@/components/ui';
+import { useCurrentMinute } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useMe } from '@/hooks/useMe';
 import { CommentFrame } from './CommentFrame';
@@ -23,6 +24,7 @@ export function PostedCommentCard({
 }: PostedCommentCardProps) {
   const { t } = useTranslation('reactions');
   const format = useFormat();
+  const nowMs = useCurrentMinute();
   const userId = useMe().id;
   const isOwnComment = author.id === userId;
   const canDelete = isOwnComment || observerId === userId;
@@ -35,7 +37,7 @@ export function PostedCommentCard({
       onAuthorPress={onAuthorPress}
       status={
         <Text type="caption" color="quiet">
-          {format.age(createdAt)}
+          {format.age(createdAt, nowMs)}
         </Text>
       }
       actions={

@@ -6,6 +6,7 @@ import { useEffect, type PropsWithChildren } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { DialogUnderlay, OverlayHost } from '@/components/ui';
+import { FormatProvider } from '@/hooks/useFormat';
 import { watchConnectivity } from '@/services/connectivity';
 import { queryClient } from '@/services/query-client';
 import { restoreSession } from '@/services/session';
@@ -33,8 +34,10 @@ export function AppProviders({ children }: PropsWithChildren) {
       <KeyboardProvider>
         <QueryClientProvider client={queryClient}>
           <StatusBar style="dark" />
-          <DialogUnderlay>{children}</DialogUnderlay>
-          <OverlayHost />
+          <FormatProvider>
+            <DialogUnderlay>{children}</DialogUnderlay>
+            <OverlayHost />
+          </FormatProvider>
         </QueryClientProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>

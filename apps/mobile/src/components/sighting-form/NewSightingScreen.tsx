@@ -7,6 +7,7 @@ import { waitForPreciseFix } from '@/lib/gps-policy';
 import { goBack } from '@/lib/navigation';
 import { prefillPhotoPayload } from '@/lib/open-sighting-form';
 import { showStorageError } from '@/lib/outbox-messages';
+import { waitForRender } from '@/lib/render-delay';
 import {
   buildNewDraft,
   getPickedPhoto,
@@ -67,6 +68,11 @@ export function NewSightingScreen() {
     if (visibility) savePreference(recordVisibilityChoice(preference, visibility, location, Date.now()));
   }
 
+  async function closeAfterToast(closeForm: () => void): Promise<void> {
+    await waitForRender();
+    if (navigation.isFocused()) closeForm();
+  }
+
   async function saveDraft(validDraft: ValidDraft): Promise<boolean> {
     const { speciesId, observedAt, count, note } = validDraft;
     if (!displayedLocation) {
@@ -80,7 +86,7 @@ export function NewSightingScreen() {
     );
     rememberVisibility(displayedLocation);
     markSaved();
-    router.dismissTo('/log');
+    await closeAfterToast(() => router.dismissTo('/log'));
     return true;
   }
 
@@ -112,7 +118,7 @@ export function NewSightingScreen() {
       return;
     }
     rememberVisibility(location);
-    goBack();
+    await closeAfterToast(goBack);
   }
 
   return (

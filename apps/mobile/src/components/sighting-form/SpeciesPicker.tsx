@@ -1,13 +1,13 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SpeciesRow } from '@/components/species/SpeciesRow';
 import { NoSuchSpecies } from '@/components/species/SpeciesSearchSheet';
-import { DeferredSearchField, Divider, Text } from '@/components/ui';
+import { DeferredSearchField, Divider, List, Text } from '@/components/ui';
 import { useCatalogue } from '@/hooks/useCatalogue';
+import { useCurrentMonth } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
-import { getCurrentMonth } from '@/lib/current-date';
 import type { PickerRow } from '@/lib/species-suggestions';
 import { space } from '@/theme';
 import { QuickSaveButton, type QuickSave } from './QuickSaveButton';
@@ -25,7 +25,7 @@ export function SpeciesPicker({ header, quickSave, onSelect }: SpeciesPickerProp
   const format = useFormat();
   const catalogue = useCatalogue();
   const listRef = useRef<FlashListRef<PickerRow>>(null);
-  const [month] = useState(getCurrentMonth);
+  const month = useCurrentMonth();
   const [searchText, setSearchText] = useState('');
   const suggestions = useSpeciesSuggestions();
   const rows = useMemo(
@@ -61,7 +61,7 @@ export function SpeciesPicker({ header, quickSave, onSelect }: SpeciesPickerProp
       <View style={styles.search}>
         <DeferredSearchField label={t('species:search')} onSearch={handleSearch} />
       </View>
-      <FlashList
+      <List
         ref={listRef}
         data={rows}
         keyExtractor={(row) => ('section' in row ? row.section : row.speciesId)}
@@ -69,8 +69,6 @@ export function SpeciesPicker({ header, quickSave, onSelect }: SpeciesPickerProp
         renderItem={renderRow}
         ListHeaderComponent={searchText ? null : header}
         ListEmptyComponent={NoSuchSpecies}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
       />
       <Divider />

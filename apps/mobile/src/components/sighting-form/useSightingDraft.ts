@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { listChangedFields, sightingDraftSchema, type SightingDraft } from '@/lib/sighting-draft';
 import { recoveredValuesPayload } from './useDraftRecovery';
 
@@ -15,11 +15,12 @@ export function useSightingDraft(buildInitialDraft: () => SightingDraft) {
   const defaultValues = { ...initialDraft, ...recoveredValuesPayload.getValue(draftKey) };
   const form = useForm({ resolver, defaultValues, shouldFocusError: false });
   const draft = useWatch({ control: form.control }) as SightingDraft;
+  const { errors } = useFormState({ control: form.control });
 
   function updateDraft(values: Partial<SightingDraft>): void {
     for (const [name, value] of Object.entries(values)) {
       // An emptied count is a step in typing, so it raises no error until Save.
-      const shouldValidate = value !== '' || name in form.formState.errors;
+      const shouldValidate = value !== '' || name in errors;
       form.setValue(name as keyof SightingDraft, value, { shouldValidate });
     }
   }
@@ -29,7 +30,7 @@ export function useSightingDraft(buildInitialDraft: () => SightingDraft) {
     initialDraft,
     draft,
     updateDraft,
-    errors: form.formState.errors,
+    errors,
     changedFields: listChangedFields(initialDraft, draft),
   };
 }

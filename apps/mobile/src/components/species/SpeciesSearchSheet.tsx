@@ -1,9 +1,8 @@
 import type { SpeciesSummary } from '@kievit/domain';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { DeferredSearchField, Divider, EmptyState, Sheet, type SheetProps } from '@/components/ui';
+import { DeferredSearchField, Divider, EmptyState, List, Sheet, type SheetProps } from '@/components/ui';
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { colors, space } from '@/theme';
 import { SpeciesRow } from './SpeciesRow';
@@ -34,7 +33,7 @@ function SpeciesSearch({ onChoose, suggestions, actionFor }: SpeciesSearchProps)
         <DeferredSearchField label={t('search')} onSearch={setSearchText} />
       </View>
       <View style={styles.results}>
-        <FlashList
+        <List
           data={results}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => (
@@ -48,8 +47,6 @@ function SpeciesSearch({ onChoose, suggestions, actionFor }: SpeciesSearchProps)
           )}
           ItemSeparatorComponent={Divider}
           ListEmptyComponent={NoSuchSpecies}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.list}
         />
       </View>

@@ -22,28 +22,21 @@ export interface ButtonProps extends Omit<TouchableProps, 'children'> {
 }
 
 /** `label` is the text on the button. Add `aria-label` where that alone does not say what it acts on. */
-export function Button({
-  look = 'main',
-  small = look === 'link',
-  icon,
-  busy = false,
-  disabled,
-  style,
-  ...rest
-}: ButtonProps) {
+export function Button({ look = 'main', small, icon, busy = false, disabled, style, ...rest }: ButtonProps) {
+  const isSmall = small ?? look === 'link';
   return (
     <Touchable
       aria-busy={busy}
       disabled={busy || disabled}
-      style={[styles.button, small && styles.small, styles[look], style]}
+      style={[styles.button, isSmall && styles.small, styles[look], style]}
       {...rest}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[INK[look]]} />
       ) : (
-        icon && <Icon name={icon} size={small ? 18 : 22} color={INK[look]} />
+        icon && <Icon name={icon} size={isSmall ? 18 : 22} color={INK[look]} />
       )}
-      <Text type={small ? 'strong' : 'button'} color={INK[look]} centered style={styles.label}>
+      <Text type={isSmall ? 'strong' : 'button'} color={INK[look]} centered style={styles.label}>
         {rest.label}
       </Text>
     </Touchable>

@@ -1,6 +1,6 @@
 import { useState, type ComponentProps } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
-import { RENDER_DELAY_MS } from '@/hooks/useDelayedValue';
+import { RENDER_DELAY_MS } from '@/lib/render-delay';
 import { SearchField } from './Field';
 
 interface DeferredSearchFieldProps extends Omit<

@@ -38,14 +38,17 @@ function Footprint({ step, walk }: { step: number; walk: SharedValue<number> }) 
 }
 
 /** A bird's tracks walking up the screen. */
-export function Loader({ text }: { text?: string }) {
+export function Loader({ text, isAnimated = true }: { text?: string; isAnimated?: boolean }) {
   const { t } = useTranslation();
   const walk = useSharedValue(0);
   useEffect(() => {
+    if (!isAnimated) return;
     walk.set(
       withRepeat(withTiming(STEPS, { duration: STEPS * durations.footstep, easing: Easing.linear }), -1),
     );
-  }, [walk]);
+    // Setting a value cancels the animation.
+    return () => walk.set(0);
+  }, [walk, isAnimated]);
   return (
     <View accessible role="progressbar" aria-label={text ?? t('loading')} style={styles.centre}>
       <View style={styles.trail}>

@@ -1,72 +1,91 @@
 import type { Page } from '@kievit/domain';
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { errorText } from '@/lib/error-text';
 import { space } from '@/theme';
 import { Banner } from './Banner';
+import { List, type ListProps } from './List';
 import { Loader } from './Loader';
-import { QueryFallback, shownData, StaleBanner } from './QueryStates';
+import { QueryFallback, shownData, StaleNotice } from './QueryStates';
 
 /** Pass it as an infinite query's `select`, which keeps the array stable between renders. */
 export const allItems = <Item,>({ pages }: InfiniteData<Page<Item>>) => pages.flatMap(({ items }) => items);
 
-interface PagedListProps<Item> extends Omit<
-  FlashListProps<Item>,
-  'ListEmptyComponent' | 'ListHeaderComponent'
-> {
+interface PagedListProps<Item> extends Omit<ListProps<Item>, 'ListEmptyComponent' | 'ListHeaderComponent'> {
   query: UseInfiniteQueryResult;
   header?: ReactNode;
   empty: ReactElement;
-  ref?: Ref<FlashListRef<Item>>;
 }
 
-function NextPage({ query }: { query: UseInfiniteQueryResult }) {
+interface NextPageProps {
+  error: Error | null;
+  isPaused: boolean;
+  isLoading: boolean;
+  onRetry: () => unknown;
+}
+
+function NextPage({ error, isPaused, isLoading, onRetry }: NextPageProps) {
   const { t } = useTranslation();
-  if (!query.hasNextPage) return null;
-  if (query.isPaused) return <Banner icon="offline" text={t('offline.banner')} style={styles.banner} />;
-  if (!query.error || query.isFetching) return <Loader />;
+  if (isPaused) return <Banner icon="offline" text={t('offline.banner')} style={styles.banner} />;
+  // The footer stays mounted outside the viewport, where a running animation would only use the battery.
+  if (!error || isLoading) return <Loader isAnimated={isLoading} />;
   return (
     <Banner
       icon="warning"
-      text={errorText(query.error)}
-      action={{ label: t('retry'), onPress: query.fetchNextPage }}
+      text={errorText(error)}
+      action={{ label: t('retry'), onPress: onRetry }}
       style={styles.banner}
     />
   );
 }
 
-/** An endless list with pull to refresh and every state. `data` is the query's items, or rows made of them. */
-export function PagedList<Item>({ query, header, empty, data, ...list }: PagedListProps<Item>) {
-  const refreshProps = usePullToRefresh(query);
-  const isGone = query.data !== undefined && shownData(query) === undefined;
+/** Returns a function that fetches the next page, and that keeps its identity during a refetch. */
+function useNextPageLoader({ isRefetching, hasNextPage, refetch, fetchNextPage }: UseInfiniteQueryResult) {
+  const isRefetchingRef = useRef(isRefetching);
+  useLayoutEffect(() => {
+    isRefetchingRef.current = isRefetching;
+  }, [isRefetching]);
+  return async () => {
+    // A running refetch is awaited first, because the list does not report its end a second time.
+    if (isRefetchingRef.current) await refetch({ cancelRefetch: false });
+    if (hasNextPage) await fetchNextPage({ cancelRefetch: false });
+  };
+}
 
-  async function loadMore() {
-    // A refresh under way is awaited first: the list does not report its end a second time.
-    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
-    if (query.hasNextPage) await query.fetchNextPage({ cancelRefetch: false });
-  }
+/** An endless list with pull to refresh and every state. `data` is the query's items, or rows made of them. */
+export function PagedList<Item>({ query, header, empty, data, ...listProps }: PagedListProps<Item>) {
+  // `query` is a new object in every render, and the list measures its rows whenever a prop changes. So the props
+  // of a filled list depend only on these fields.
+  const { error, isPaused, hasNextPage, isFetchingNextPage, isFetchNextPageError, refetch } = query;
+  const hasData = shownData(query) !== undefined;
+  const isGone = query.data !== undefined && !hasData;
+  const refreshProps = usePullToRefresh(query);
+  const loadNextPage = useNextPageLoader(query);
 
   return (
-    <FlashList
+    <List
       data={isGone ? [] : data}
       ListHeaderComponent={
         <>
           {header}
-          {!query.isFetchNextPageError && <StaleBanner query={query} style={styles.banner} />}
+          {hasData && !isFetchNextPageError && (
+            <StaleNotice error={error} onRetry={refetch} style={styles.banner} />
+          )}
         </>
       }
-      ListEmptyComponent={shownData(query) === undefined ? <QueryFallback query={query} /> : empty}
-      ListFooterComponent={<NextPage query={query} />}
+      ListEmptyComponent={hasData ? empty : <QueryFallback query={query} />}
+      ListFooterComponent={
+        hasNextPage ? (
+          <NextPage error={error} isPaused={isPaused} isLoading={isFetchingNextPage} onRetry={loadNextPage} />
+        ) : null
+      }
       {...refreshProps}
-      onEndReached={() => void loadMore()}
+      onEndReached={() => void loadNextPage()}
       onEndReachedThreshold={1.5}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      {...list}
+      {...listProps}
     />
   );
 }

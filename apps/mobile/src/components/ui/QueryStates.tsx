@@ -53,19 +53,30 @@ export function SectionFallback({
   );
 }
 
-/** Goes above data that may be out of date, because the phone is offline or a refresh failed. */
-export function StaleBanner({ query, style }: { query: QueryStatus; style?: StyleProp<ViewStyle> }) {
+interface StaleNoticeProps {
+  error: Error | null;
+  onRetry: () => unknown;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Goes above data that may be out of date, because the phone is offline or a refresh failed with `error`. */
+export function StaleNotice({ error, onRetry, style }: StaleNoticeProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  if (shownData(query) === undefined) return null;
   if (!isOnline) return <Banner icon="offline" text={t('offline.banner')} style={style} />;
-  if (!query.error) return null;
+  if (!error) return null;
   return (
     <Banner
       icon="warning"
       text={t('failed.banner')}
-      action={{ label: t('retry'), onPress: query.refetch }}
+      action={{ label: t('retry'), onPress: onRetry }}
       style={style}
     />
   );
+}
+
+/** The `StaleNotice` of `query`, once it has data. */
+export function StaleBanner({ query, style }: { query: QueryStatus; style?: StyleProp<ViewStyle> }) {
+  if (shownData(query) === undefined) return null;
+  return <StaleNotice error={query.error} onRetry={query.refetch} style={style} />;
 }

@@ -1,4 +1,4 @@
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 interface StackProps extends ViewProps {
   gap?: number;
@@ -11,19 +11,37 @@ interface StackProps extends ViewProps {
 export function Column({ gap, align, justify, grow, style, ...rest }: StackProps) {
   return (
     <View
-      style={[{ gap, alignItems: align, justifyContent: justify }, grow && { flex: 1 }, style]}
+      style={[{ gap, alignItems: align, justifyContent: justify }, grow && styles.grow, style]}
       {...rest}
     />
   );
 }
 
-export function Row({ gap = 8, align = 'center', wrap, style, ...rest }: StackProps & { wrap?: boolean }) {
+export function Row({
+  gap = 8,
+  align = 'center',
+  justify,
+  grow,
+  wrap,
+  style,
+  ...rest
+}: StackProps & { wrap?: boolean }) {
   return (
-    <Column
-      gap={gap}
-      align={align}
-      style={[{ flexDirection: 'row' }, wrap && { flexWrap: 'wrap' }, style]}
+    <View
+      style={[
+        styles.row,
+        { gap, alignItems: align, justifyContent: justify },
+        grow && styles.grow,
+        wrap && styles.wrap,
+        style,
+      ]}
       {...rest}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  grow: { flex: 1 },
+  wrap: { flexWrap: 'wrap' },
+});

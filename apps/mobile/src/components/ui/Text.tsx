@@ -1,4 +1,4 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { colors, typeScale, type ColorName, type TypeName } from '@/theme';
 
 export interface TextProps extends NativeTextProps {
@@ -20,9 +20,9 @@ export function Text({ type = 'body', color = 'ink', centered, style, ...rest }:
       // Unlike View, Text does not map aria-live to this Android prop.
       accessibilityLiveRegion={liveMode && LIVE_REGIONS[liveMode]}
       style={[
-        typeScale[type],
-        { color: colors[color] },
-        centered && { textAlign: 'center' },
+        typeStyles[type],
+        colorStyles[color],
+        centered && styles.centered,
         style,
         // When pixel rounding makes a fixed lineHeight exceed the frame, iOS shrinks the font to 4 points.
         rest.adjustsFontSizeToFit && { lineHeight: undefined },
@@ -31,3 +31,9 @@ export function Text({ type = 'body', color = 'ink', centered, style, ...rest }:
     />
   );
 }
+
+const typeStyles = StyleSheet.create(typeScale);
+const colorStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
+const styles = StyleSheet.create({ centered: { textAlign: 'center' } });

@@ -11,6 +11,7 @@ export * from './EmptyState';
 export * from './Field';
 export * from './Headings';
 export * from './IconButton';
+export * from './List';
 export * from './ListRow';
 export * from './Loader';
 export * from './OverlayHost';

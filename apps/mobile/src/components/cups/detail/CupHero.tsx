@@ -2,7 +2,7 @@ import type { Cup } from '@kievit/domain/cups';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Column, Row, Tag, Text } from '@/components/ui';
-import { useCurrentMinute } from '@/hooks/useCurrentMinute';
+import { useCurrentMinute } from '@/hooks/useClock';
 import { useMe } from '@/hooks/useMe';
 import { CupCover } from '../CupCover';
 import { useCupTexts } from '../useCupTexts';

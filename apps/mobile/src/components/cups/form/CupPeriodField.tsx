@@ -3,7 +3,7 @@ import { CUP_YEARS, getPresetPeriod, hasCupEnded, PERIOD_PRESETS, type CupPeriod
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip, DateTimeField, Labelled, Row } from '@/components/ui';
-import { useCurrentMinute } from '@/hooks/useCurrentMinute';
+import { useCurrentMinute } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 
 interface CupPeriodFieldProps {

@@ -1,9 +1,9 @@
 import type { ListEntry } from '@kievit/domain';
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import type { ListRenderItem } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { MASONRY_PADDING } from '@/components/log/SightingCard';
-import { Column, QueryFallback, StaleBanner, type QueryStatus } from '@/components/ui';
+import { Column, List, QueryFallback, StaleBanner, type QueryStatus } from '@/components/ui';
 import { space } from '@/theme';
 import { useProfileRefresh } from './useProfileRefresh';
 
@@ -22,7 +22,7 @@ interface EntryListProps {
 export function EntryList({ userId, query, entries, renderItem, header, controls, empty }: EntryListProps) {
   const refreshProps = useProfileRefresh(userId);
   return (
-    <FlashList
+    <List
       data={entries}
       keyExtractor={({ speciesId }) => speciesId}
       renderItem={renderItem}
@@ -36,7 +36,6 @@ export function EntryList({ userId, query, entries, renderItem, header, controls
         </>
       }
       ListEmptyComponent={entries ? empty : <QueryFallback query={query} />}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.list}
       {...refreshProps}
     />
