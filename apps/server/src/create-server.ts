@@ -9,6 +9,7 @@ import helmet from 'helmet';
 import { AppModule } from './app.module.ts';
 import type { ServerParts } from './core/core.module.ts';
 import { createLog, logRequests, toNestLogger } from './core/logging.ts';
+import { StablePrototypeAdapter } from './http/express-adapter.ts';
 import { serveOpenApiDocument } from './http/openapi.ts';
 import { requireTls } from './http/require-tls.ts';
 import type { Settings } from './settings.ts';
@@ -43,13 +44,15 @@ export async function createServer(
   tlsOptions?: TlsOptions,
 ): Promise<NestExpressApplication> {
   const log = createLog(settings.LOG_LEVEL, parts.logDestination);
-  const app = await NestFactory.create<NestExpressApplication>(AppModule.with(settings, parts), {
+  const adapter = new StablePrototypeAdapter();
+  const app = await NestFactory.create<NestExpressApplication>(AppModule.with(settings, parts), adapter, {
     logger: toNestLogger(log),
     bodyParser: false,
     abortOnError: false,
     httpsOptions: tlsOptions?.httpsOptions,
   });
   app.set('etag', false);
+  app.disable('x-powered-by');
   app.use(logRequests(log), helmet(), forbidCaching, compression({ threshold: COMPRESS_FROM_BYTES }));
   if (tlsOptions) {
     app.set('trust proxy', tlsOptions.trustedProxies);
