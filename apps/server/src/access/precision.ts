@@ -1,5 +1,5 @@
 /**
- * The one place that decides how precisely a viewer gets a position. Queries join one of the two
+ * The one place that decides how precisely a viewer gets a position. Queries join one of the
  * `…Spot` subqueries and read only its columns, so a rounded sighting's true point and place name never
  * leave the database. The database function `is_sensitive` holds the rule on rarity 5 and the nest.
  */
@@ -44,6 +44,9 @@ export function radarSpot(viewer: Viewer, alias: string): Sql {
   const r = raw(alias);
   return spotOf(r, sql`${r}.sensitive OR (${r}.near_home AND ${isStranger(viewer, sql`${r}.user_id`)})`);
 }
+
+/** For a row that a query reads twice. `isRounded` is the column `rounded` of its first `…Spot` subquery. */
+export const repeatSpot = (alias: string, isRounded: Sql) => spotOf(raw(alias), isRounded);
 
 const cellNames = new LRUCache<number, string>({
   max: 100_000,

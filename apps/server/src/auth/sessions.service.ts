@@ -3,6 +3,7 @@ import type { SignIn } from '@kievit/domain';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../core/clock.ts';
 import { Database, sql, type Transaction } from '../database/database.ts';
+import { defineStatement } from '../database/statement.ts';
 import { UserEntity } from '../users/user.entity.ts';
 import { toUser } from '../users/user.view.ts';
 import { SessionEntity } from './session.entity.ts';
@@ -12,6 +13,11 @@ export type Session = Pick<SessionEntity, 'userId' | 'tokenHash'>;
 const TOKEN_BYTES = 32;
 
 export const hashToken = (token: string) => hash('sha256', token, 'buffer');
+
+const selectSessionUser = defineStatement<Pick<Session, 'tokenHash'>>(
+  (getPlaceholder) =>
+    sql`SELECT user_id AS "userId" FROM session WHERE token_hash = ${getPlaceholder('tokenHash')}`,
+);
 
 @Injectable()
 export class SessionsService {
@@ -32,9 +38,7 @@ export class SessionsService {
 
   async find(token: string): Promise<Session | undefined> {
     const tokenHash = hashToken(token);
-    const [found] = await this.database.prepared<{ userId: string }>(
-      sql`SELECT user_id AS "userId" FROM session WHERE token_hash = ${tokenHash}`,
-    );
+    const [found] = await this.database.prepared<{ userId: string }>(selectSessionUser({ tokenHash }));
     return found && { userId: found.userId, tokenHash };
   }
 

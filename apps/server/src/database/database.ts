@@ -1,4 +1,3 @@
-import { hash } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import type { Pool, PoolClient } from 'pg';
 import sql, { type Sql } from 'sql-template-tag';
@@ -11,6 +10,7 @@ import {
   type QueryRunner,
 } from 'typeorm';
 import type { PostgresDriver } from 'typeorm/driver/postgres/PostgresDriver.js';
+import { getStatementName, type PreparedQuery } from './statement.ts';
 
 export { empty, join, raw, type Sql } from 'sql-template-tag';
 export { sql };
@@ -57,9 +57,9 @@ export abstract class Queries {
   }
 
   /** For hot queries that take longer to plan than to run. Each distinct text stays on the connection. */
-  async prepared<Row>({ text, values }: Sql): Promise<Row[]> {
+  async prepared<Row>({ text, values, name = getStatementName(text) }: PreparedQuery): Promise<Row[]> {
     const client = await this.getPgClient();
-    return (await client.query({ name: hash('sha1', text), text, values })).rows as Row[];
+    return (await client.query({ name, text, values })).rows as Row[];
   }
 }
 

@@ -1,7 +1,9 @@
 import { EARTH_RADIUS_KM, type Bounds, type LatLng } from '@kievit/domain';
 import { raw, sql, type Sql } from './database.ts';
 
-export const isWithinBounds = (lat: Sql, lng: Sql, { south, north, west, east }: Bounds) =>
+type SqlBounds = Record<keyof Bounds, Sql | number>;
+
+export const isWithinBounds = (lat: Sql, lng: Sql, { south, north, west, east }: SqlBounds) =>
   sql`${lat} BETWEEN ${south} AND ${north} AND ${lng} BETWEEN ${west} AND ${east}`;
 
 type SqlPoint = Record<keyof LatLng, Sql | number>;

@@ -5,29 +5,49 @@ import {
   LIMITS,
   NETHERLANDS,
   RARE_FROM,
+  type Bounds,
+  type Instant,
+  type RadarFilter,
   type RadarItem,
+  type RadarMode,
   type RadarQuery,
 } from '@kievit/domain';
-import { radarSpot, type NamedSpot } from '../access/precision.ts';
+import { radarSpot, repeatSpot, type NamedSpot } from '../access/precision.ts';
 import { maySeeRadarItem } from '../access/visibility.ts';
 import { raw, sql, type Sql } from '../database/database.ts';
 import { distanceKmSql, isWithinBounds } from '../database/geo-sql.ts';
+import { defineStatement, type GetPlaceholder, type PreparedQuery } from '../database/statement.ts';
 import { formatInstant } from '../database/time-sql.ts';
 
 export type RadarRow = Omit<RadarItem, 'placeName' | 'distanceKm'> & NamedSpot & { total: number };
 
+interface RadarParameters extends Bounds, Pick<RadarQuery, 'lat' | 'lng' | 'radiusKm'> {
+  viewerId: string;
+  since: Instant;
+}
+
+/** Each combination of `mode` and `filter` is a statement of its own. */
+interface Variant {
+  mode: RadarMode;
+  filter: RadarFilter;
+  getPlaceholder: GetPlaceholder<RadarParameters>;
+}
+
 /** `isInBox` only narrows the index scan. `isInArea` decides, on the position as the viewer gets it. */
-function buildAreaConditions({ mode, lat, lng, radiusKm }: RadarQuery): Record<'isInBox' | 'isInArea', Sql> {
-  if (mode === 'nationwide' || lat === undefined || lng === undefined) {
-    return { isInBox: sql`true`, isInArea: isWithinBounds(sql`spot.lat`, sql`spot.lng`, NETHERLANDS) };
-  }
+function buildAreaConditions({ mode, getPlaceholder }: Variant): Record<'isInBox' | 'isInArea', Sql> {
+  const bounds = {
+    south: getPlaceholder('south'),
+    north: getPlaceholder('north'),
+    west: getPlaceholder('west'),
+    east: getPlaceholder('east'),
+  };
+  const spot = { lat: sql`spot.lat`, lng: sql`spot.lng` };
+  if (mode === 'nationwide')
+    return { isInBox: sql`true`, isInArea: isWithinBounds(spot.lat, spot.lng, bounds) };
+  const centre = { lat: getPlaceholder('lat'), lng: getPlaceholder('lng') };
   return {
-    isInBox: isWithinBounds(
-      sql`cell_lat`,
-      sql`cell_lng`,
-      boundsAround({ lat, lng }, radiusKm + CELL_REACH_KM),
-    ),
-    isInArea: sql`${distanceKmSql({ lat, lng }, { lat: sql`spot.lat`, lng: sql`spot.lng` })} <= ${radiusKm}`,
+    isInBox: isWithinBounds(sql`cell_lat`, sql`cell_lng`, bounds),
+    isInArea: sql`${distanceKmSql(centre, spot)} <= ${getPlaceholder('radiusKm')}`,
   };
 }
 
@@ -35,38 +55,82 @@ function buildAreaConditions({ mode, lat, lng, radiusKm }: RadarQuery): Record<'
  * Selects the `radar_item` rows in the box that match the filter. Rare birds and each wish bird get an index
  * scan of their own: with OR or ANY, the planner reads every item in the box.
  */
-function selectCandidates(viewerId: string, { mode, filter }: RadarQuery, isInBox: Sql): Sql {
+function selectCandidates({ mode, filter, getPlaceholder }: Variant, isInBox: Sql): Sql {
   // A literal, so that a prepared plan can use the partial index on rare birds.
   const isRare = raw(`rarity >= ${RARE_FROM[mode]}`);
   const allItems = sql`SELECT * FROM radar_item WHERE ${isInBox}`;
   const rareItems = sql`${allItems} AND ${isRare}`;
   const wishedItems = sql`
     SELECT item.* FROM wish_bird w CROSS JOIN LATERAL (${allItems} AND species_id = w.species_id OFFSET 0) item
-    WHERE w.user_id = ${viewerId}`;
+    WHERE w.user_id = ${getPlaceholder('viewerId')}`;
   return {
     all: allItems,
     rare: rareItems,
     wish: wishedItems,
     'wish,rare': sql`${rareItems} UNION ALL ${wishedItems} AND NOT ${isRare}`,
-  }[filter ?? DEFAULT_RADAR_FILTER[mode]];
+  }[filter];
 }
 
-/** Selects the newest visible report of each species and cell: wish birds first, then rarest, then newest. */
-export function selectRadar(viewerId: string, query: RadarQuery, since: Date): Sql {
-  const { isInBox, isInArea } = buildAreaConditions(query);
+/** Selects the reports in the area that the viewer may see, by cell and species and then newest first. */
+function selectVisibleReports(variant: Variant): Sql {
+  const viewerId = variant.getPlaceholder('viewerId');
+  const { isInBox, isInArea } = buildAreaConditions(variant);
   // OFFSET 0 keeps the visibility subqueries from being copied into each branch of the candidates.
   return sql`
-    SELECT item.*, count(*) OVER ()::int AS total,
-      "speciesId" IN (SELECT species_id FROM wish_bird WHERE user_id = ${viewerId}) AS wished
+    SELECT r.id, r.cell, r.species_id, r.rarity, r.observed_at, spot.rounded
+    FROM (${selectCandidates(variant, isInBox)} OFFSET 0) r CROSS JOIN ${radarSpot(viewerId, 'r')} spot
+    WHERE r.observed_at > ${variant.getPlaceholder('since')} AND ${isInArea} AND ${maySeeRadarItem(viewerId, 'r')}
+    ORDER BY r.cell, r.species_id, r.observed_at DESC, r.id`;
+}
+
+/** Groups and ranks narrow rows, of which a wide area has tens of thousands, and completes only those returned. */
+function selectItems(variant: Variant): Sql {
+  const wishedIds = sql`SELECT species_id FROM wish_bird WHERE user_id = ${variant.getPlaceholder('viewerId')}`;
+  // array_agg keeps the order of its sorted subquery. With an ORDER BY of its own, it would run one sort per group.
+  return sql`
+    SELECT r.id, r.species_id AS "speciesId", r.count, spot.*, r.origin, r.photo_id AS "photoId", r.rarity,
+      ${formatInstant(sql`r.observed_at`)} AS "observedAt", ranked.wished, ranked.reports, ranked.total
     FROM (
-      SELECT DISTINCT ON (r.cell, r.species_id)
-        r.id, r.species_id AS "speciesId", r.count, spot.*, r.origin,
-        ${formatInstant(sql`r.observed_at`)} COLLATE "C" AS "observedAt",
-        r.photo_id AS "photoId", r.rarity, count(*) OVER same_item::int AS reports
-      FROM (${selectCandidates(viewerId, query, isInBox)} OFFSET 0) r CROSS JOIN ${radarSpot(viewerId, 'r')} spot
-      WHERE r.observed_at > ${since} AND ${isInArea} AND ${maySeeRadarItem(viewerId, 'r')}
-      WINDOW same_item AS (PARTITION BY r.cell, r.species_id ORDER BY r.observed_at DESC, r.id
-        ROWS BETWEEN UNBOUNDED PRECEDING AND UNBOUNDED FOLLOWING)
-      ORDER BY r.cell, r.species_id, r.observed_at DESC, r.id) item
-    ORDER BY wished DESC, rarity DESC, "observedAt" DESC, id LIMIT ${raw(String(LIMITS.radarItems))}`;
+      SELECT (array_agg(id))[1] AS id, (array_agg(rounded))[1] AS rounded, max(observed_at) AS observed_at,
+        max(rarity) AS rarity, species_id IN (${wishedIds}) AS wished,
+        count(*)::int AS reports, count(*) OVER ()::int AS total
+      FROM (${selectVisibleReports(variant)}) report
+      GROUP BY cell, species_id
+      ORDER BY wished DESC, rarity DESC, observed_at DESC, id LIMIT ${raw(String(LIMITS.radarItems))}) ranked
+    JOIN radar_item r ON r.id = ranked.id CROSS JOIN ${repeatSpot('r', sql`ranked.rounded`)} spot
+    ORDER BY ranked.wished DESC, ranked.rarity DESC, ranked.observed_at DESC, ranked.id`;
+}
+
+function defineModeStatements(mode: RadarMode) {
+  const defineVariant = (filter: RadarFilter) =>
+    defineStatement<RadarParameters>((getPlaceholder) => selectItems({ mode, filter, getPlaceholder }));
+  return {
+    all: defineVariant('all'),
+    rare: defineVariant('rare'),
+    wish: defineVariant('wish'),
+    'wish,rare': defineVariant('wish,rare'),
+  };
+}
+
+const STATEMENTS = { nearby: defineModeStatements('nearby'), nationwide: defineModeStatements('nationwide') };
+
+/** Selects the newest visible report of each species and cell: wish birds first, then rarest, then newest. */
+export function selectRadar(viewerId: string, query: RadarQuery, since: Date): PreparedQuery {
+  const { mode, filter = DEFAULT_RADAR_FILTER[mode], lat, lng, radiusKm } = query;
+  const { south, north, west, east } =
+    mode === 'nearby' && lat !== undefined && lng !== undefined
+      ? boundsAround({ lat, lng }, radiusKm + CELL_REACH_KM)
+      : NETHERLANDS;
+  const bindParameters = STATEMENTS[mode][filter];
+  return bindParameters({
+    viewerId,
+    since: since.toISOString(),
+    lat,
+    lng,
+    radiusKm,
+    south,
+    north,
+    west,
+    east,
+  });
 }
