@@ -1,9 +1,12 @@
-import { MINUTE_MS } from '@kievit/domain';
+import { MINUTE_MS, SECOND_MS } from '@kievit/domain';
 import { useQuery } from '@tanstack/react-query';
-import { createContext, use, useMemo, type PropsWithChildren } from 'react';
+import { createContext, use, useEffect, useMemo, type PropsWithChildren } from 'react';
 import { BUNDLED_CATALOGUE, indexCatalogue } from '@/lib/catalogue';
 import { fetchCatalogue } from '@/services/api/species';
 import { keptOffline } from '@/services/query-client';
+
+/** After the first screen has been rendered, and before the first keystroke. */
+const SEARCH_INDEX_DELAY_MS = 2 * SECOND_MS;
 
 const CatalogueContext = createContext(BUNDLED_CATALOGUE);
 
@@ -17,6 +20,10 @@ export function CatalogueProvider({ children }: PropsWithChildren) {
     ...keptOffline(),
   });
   const catalogue = useMemo(() => (data ? indexCatalogue(data) : BUNDLED_CATALOGUE), [data]);
+  useEffect(() => {
+    const timer = setTimeout(catalogue.prepareSearch, SEARCH_INDEX_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [catalogue]);
   return <CatalogueContext value={catalogue}>{children}</CatalogueContext>;
 }
 

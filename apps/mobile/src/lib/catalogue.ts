@@ -37,13 +37,15 @@ export function presenceNow(): (species: SpeciesSummary) => number {
 export function indexCatalogue(all: readonly SpeciesSummary[]) {
   const byId = new Map(all.map((species) => [species.id, species]));
   let search: ReturnType<typeof createNameSearch<SpeciesSummary>> | undefined;
+  const getSearch = () => (search ??= createNameSearch(all, speciesSearchNames));
   return {
     /** In taxonomic order. */
     all,
     get: (id: string) => byId.get(id) ?? notYetKnown(id),
     /** The best matches first and, among equals, the likeliest this month. */
-    search: (typed: string, weightOf = presenceNow()) =>
-      (search ??= createNameSearch(all, speciesSearchNames))(typed, { weightOf }),
+    search: (typed: string, weightOf = presenceNow()) => getSearch()(typed, { weightOf }),
+    /** Builds the search index, which the first search would otherwise do. */
+    prepareSearch: () => void getSearch(),
   };
 }
 

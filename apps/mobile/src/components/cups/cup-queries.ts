@@ -1,8 +1,7 @@
 import { MINUTE_MS } from '@kievit/domain';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
 import { allItems } from '@/components/ui';
+import { useRefetchOnFocus } from '@/hooks/useDelayedFocus';
 import { fetchCup, fetchCupBreakdown, fetchCups, fetchMissingSpecies } from '@/services/api/cups';
 import { BY_CURSOR, keptOffline, queryClient } from '@/services/query-client';
 
@@ -23,8 +22,7 @@ export function useCups() {
     ...BY_CURSOR,
     ...keptOffline(),
   });
-  const { refetch } = query;
-  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+  useRefetchOnFocus(query.refetch);
   return query;
 }
 

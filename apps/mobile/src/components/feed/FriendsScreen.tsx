@@ -1,8 +1,8 @@
 import type { Person } from '@kievit/domain';
 import type { FeedFilter, FeedGroup } from '@kievit/domain/feed';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useFocusEffect, useScrollToTop } from 'expo-router';
-import { useCallback, useRef, useState } from 'react';
+import { useScrollToTop } from 'expo-router';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +11,7 @@ import { ReactionSheet } from '@/components/reactions/ReactionSheet';
 import { useReactionSheet } from '@/components/reactions/useReactionSheet';
 import { Column, PagedList, Sheet, Wash } from '@/components/ui';
 import { useCurrentMinute } from '@/hooks/useClock';
+import { useRefetchOnFocus } from '@/hooks/useDelayedFocus';
 import { useFriendCounts } from '@/hooks/useFriends';
 import { space } from '@/theme';
 import { EmptyFeed } from './EmptyFeed';
@@ -41,7 +42,7 @@ export function FriendsScreen() {
 
   const { data: friendCounts, refetch: refetchFriendCounts } = useFriendCounts();
   const hasFriends = groups.length > 0 || filter !== 'all' || friendCounts?.friends !== 0;
-  useFocusEffect(useCallback(() => void refetchFriendCounts(), [refetchFriendCounts]));
+  useRefetchOnFocus(refetchFriendCounts);
 
   function showNewSightings() {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });

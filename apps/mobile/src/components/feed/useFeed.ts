@@ -1,8 +1,8 @@
 import { SECOND_MS } from '@kievit/domain';
 import { countNewItems } from '@kievit/domain/feed';
 import { onlineManager, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
+import { useDelayedIsFocused } from '@/hooks/useDelayedFocus';
 import { fetchSelectedPage, buildFeedQuery, trimFeed, type FeedSelection } from './feed-query';
 import { useFeedGroups } from './useFeedGroups';
 
@@ -13,7 +13,7 @@ const POLL_INTERVAL_MS = 30 * SECOND_MS;
  * reading. In between, a poll of the first page provides `newItemCount`.
  */
 export function useFeed({ filter, friendId }: FeedSelection, isAtTop: boolean) {
-  const isFocused = useIsFocused();
+  const isFocused = useDelayedIsFocused();
   const refetchPolicy = isFocused && isAtTop ? 'always' : false;
   const query = useInfiniteQuery({
     ...buildFeedQuery({ filter, friendId }),

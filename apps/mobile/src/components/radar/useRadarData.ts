@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@kievit/domain';
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo } from 'react';
+import { useDelayedIsFocused } from '@/hooks/useDelayedFocus';
 import { fetchRadar, type RadarRequest, type RadarResult } from '@/services/api/radar';
 import { keptOffline, queryClient } from '@/services/query-client';
 import { RADAR_KEY } from '@/services/query-keys';
@@ -36,7 +36,7 @@ function evictOldResults(): void {
 /** Fetches the radar for `settings` while the screen is focused, and falls back to a cached result. */
 export function useRadarData(settings: RadarSettings) {
   const request = buildRequest(settings);
-  const isFocused = useIsFocused();
+  const isFocused = useDelayedIsFocused();
   const query = useQuery({
     queryKey: [...QUERY_KEY, request],
     queryFn: request ? () => fetchRadar(request) : skipToken,

@@ -41,7 +41,7 @@ function useLocationStatus(): LocationStatus {
 /** What the radar is set to. The radius is the account's; everything else lasts until the app is closed. */
 export function useRadarSettings() {
   const { radarRadiusKm } = useMe();
-  const updateMe = useUpdateMe();
+  const { mutate: updateMe, isPending: isUpdating, variables: userChanges } = useUpdateMe();
   const fix = useStableFix(RECENTER_DISTANCE_KM);
   const locationStatus = useLocationStatus();
   const [place, setPlace] = useState<RadarPlace | null>(null);
@@ -52,7 +52,7 @@ export function useRadarSettings() {
   const canShowNearby = place !== null || locationStatus !== 'denied';
   const mode = canShowNearby ? selectedMode : 'nationwide';
   const filter = filtersByMode[mode];
-  const pendingRadiusKm = updateMe.isPending ? updateMe.variables.radarRadiusKm : undefined;
+  const pendingRadiusKm = isUpdating ? userChanges.radarRadiusKm : undefined;
 
   return {
     mode,
@@ -65,7 +65,7 @@ export function useRadarSettings() {
     order,
     setOrder,
     setMode: setSelectedMode,
-    setRadiusKm: (radiusKm: RadarRadiusKm) => updateMe.mutate({ radarRadiusKm: radiusKm }),
+    setRadiusKm: (radiusKm: RadarRadiusKm) => updateMe({ radarRadiusKm: radiusKm }),
     toggleChip: (chip: RadarChip) =>
       setFiltersByMode({ ...filtersByMode, [mode]: toggleChip(filter, chip, mode) }),
     /** Null returns to the phone's position. */

@@ -6,7 +6,6 @@ import { useConfirmLeaving } from '@/hooks/useConfirmLeaving';
 import { waitForPreciseFix } from '@/lib/gps-policy';
 import { goBack } from '@/lib/navigation';
 import { prefillPhotoPayload } from '@/lib/open-sighting-form';
-import { showStorageError } from '@/lib/outbox-messages';
 import { waitForRender } from '@/lib/render-delay';
 import {
   buildNewDraft,
@@ -25,6 +24,7 @@ import { SightingForm } from './SightingForm';
 import { useCreateSighting } from './useCreateSighting';
 import { useDraftBackup } from './useDraftBackup';
 import { useFormFix } from './useFormFix';
+import { useQuickSave } from './useQuickSave';
 import { useSightingDraft } from './useSightingDraft';
 import { useVisibilityPreference } from './useVisibilityPreference';
 
@@ -56,7 +56,6 @@ export function NewSightingScreen() {
   // The backup includes the GPS position, because the app may restart somewhere else.
   useDraftBackup(() => ({ sightingId: null, values: { ...draft, location: displayedLocation } }));
 
-  const [quickSaveSpeciesId, setQuickSaveSpeciesId] = useState<string | null>(null);
   const [hasQuickSaveTimedOut, setHasQuickSaveTimedOut] = useState(false);
 
   const resolveVisibility = (location: NamedLocation) =>
@@ -90,36 +89,25 @@ export function NewSightingScreen() {
     return true;
   }
 
-  async function quickSaveSpecies(speciesId: string): Promise<void> {
-    setQuickSaveSpeciesId(speciesId);
-    const preciseFix = await waitForPreciseFix();
-    // Closing the form during the wait cancels the save.
-    if (!navigation.isFocused()) return;
-    if (!preciseFix) {
-      setQuickSaveSpeciesId(null);
-      setHasQuickSaveTimedOut(true);
-      updateDraft({ speciesId });
-      return;
-    }
-    const location = nameLocation(preciseFix);
-    const visibility = resolveVisibility(location);
-    try {
+  const quickSave = useQuickSave({
+    onSave: async (speciesId, preciseFix) => {
+      const location = nameLocation(preciseFix);
       await createUndoableSighting({
         speciesId,
         observedAt: new Date().toISOString(),
         count: 1,
         note: '',
-        visibility,
+        visibility: resolveVisibility(location),
         ...location,
       });
-    } catch {
-      setQuickSaveSpeciesId(null);
-      showStorageError();
-      return;
-    }
-    rememberVisibility(location);
-    await closeAfterToast(goBack);
-  }
+      rememberVisibility(location);
+      await closeAfterToast(goBack);
+    },
+    onTimeout: (speciesId) => {
+      setHasQuickSaveTimedOut(true);
+      updateDraft({ speciesId });
+    },
+  });
 
   return (
     <SightingForm
@@ -136,7 +124,7 @@ export function NewSightingScreen() {
         />
       }
       // A quick-save would discard the details.
-      quickSave={hasDetails ? undefined : { pendingSpeciesId: quickSaveSpeciesId, onPress: quickSaveSpecies }}
+      quickSave={hasDetails ? undefined : quickSave}
       onSave={saveDraft}
     />
   );

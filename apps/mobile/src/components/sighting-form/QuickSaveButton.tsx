@@ -4,12 +4,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Row, Tag, Text, Touchable } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { colors, radius, TOUCH_TARGET } from '@/theme';
-
-export interface QuickSave {
-  /** The species whose save is waiting for a GPS fix. */
-  pendingSpeciesId: string | null;
-  onPress: (speciesId: string) => unknown;
-}
+import type { QuickSave } from './useQuickSave';
 
 export function QuickSaveButton({
   species,

@@ -20,10 +20,11 @@ import { ObservedAtFields } from './ObservedAtFields';
 import { PhotoField } from './PhotoField';
 import { PhotoMetadataOffer } from './PhotoMetadataOffer';
 import { PlaceField } from './PlaceField';
-import { QuickSaveHint, type QuickSave } from './QuickSaveButton';
+import { QuickSaveHint } from './QuickSaveButton';
 import { SpeciesField } from './SpeciesField';
 import { SpeciesPicker } from './SpeciesPicker';
 import { useIdentifyResult } from './useIdentifyResult';
+import type { QuickSave } from './useQuickSave';
 import type { DraftState } from './useSightingDraft';
 import { VisibilityChips } from './VisibilityChips';
 

@@ -8,9 +8,11 @@ import { DeferredSearchField, Divider, List, Text } from '@/components/ui';
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { useCurrentMonth } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsAfterFirstFrame } from '@/hooks/useIsAfterFirstFrame';
 import type { PickerRow } from '@/lib/species-suggestions';
 import { space } from '@/theme';
-import { QuickSaveButton, type QuickSave } from './QuickSaveButton';
+import { QuickSaveButton } from './QuickSaveButton';
+import type { QuickSave } from './useQuickSave';
 import { useSpeciesSuggestions } from './useSpeciesSuggestions';
 
 interface SpeciesPickerProps {
@@ -27,6 +29,8 @@ export function SpeciesPicker({ header, quickSave, onSelect }: SpeciesPickerProp
   const listRef = useRef<FlashListRef<PickerRow>>(null);
   const month = useCurrentMonth();
   const [searchText, setSearchText] = useState('');
+  // The rows are rendered while the form slides in.
+  const hasList = useIsAfterFirstFrame();
   const suggestions = useSpeciesSuggestions();
   const rows = useMemo(
     () => (searchText ? catalogue.search(searchText).map(({ id }) => ({ speciesId: id })) : suggestions),
@@ -61,16 +65,20 @@ export function SpeciesPicker({ header, quickSave, onSelect }: SpeciesPickerProp
       <View style={styles.search}>
         <DeferredSearchField label={t('species:search')} onSearch={handleSearch} />
       </View>
-      <List
-        ref={listRef}
-        data={rows}
-        keyExtractor={(row) => ('section' in row ? row.section : row.speciesId)}
-        getItemType={(row) => ('section' in row ? 'heading' : 'species')}
-        renderItem={renderRow}
-        ListHeaderComponent={searchText ? null : header}
-        ListEmptyComponent={NoSuchSpecies}
-        contentContainerStyle={styles.list}
-      />
+      <View style={styles.picker}>
+        {hasList && (
+          <List
+            ref={listRef}
+            data={rows}
+            keyExtractor={(row) => ('section' in row ? row.section : row.speciesId)}
+            getItemType={(row) => ('section' in row ? 'heading' : 'species')}
+            renderItem={renderRow}
+            ListHeaderComponent={searchText ? null : header}
+            ListEmptyComponent={NoSuchSpecies}
+            contentContainerStyle={styles.list}
+          />
+        )}
+      </View>
       <Divider />
     </View>
   );

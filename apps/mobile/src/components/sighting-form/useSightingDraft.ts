@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
+import useLatestCallback from 'use-latest-callback';
 import { listChangedFields, sightingDraftSchema, type SightingDraft } from '@/lib/sighting-draft';
 import { recoveredValuesPayload } from './useDraftRecovery';
 
@@ -17,13 +18,13 @@ export function useSightingDraft(buildInitialDraft: () => SightingDraft) {
   const draft = useWatch({ control: form.control }) as SightingDraft;
   const { errors } = useFormState({ control: form.control });
 
-  function updateDraft(values: Partial<SightingDraft>): void {
+  const updateDraft = useLatestCallback((values: Partial<SightingDraft>) => {
     for (const [name, value] of Object.entries(values)) {
       // An emptied count is a step in typing, so it raises no error until Save.
       const shouldValidate = value !== '' || name in errors;
       form.setValue(name as keyof SightingDraft, value, { shouldValidate });
     }
-  }
+  });
 
   return {
     form,

@@ -2,7 +2,10 @@ import { SECOND_MS } from '@kievit/domain';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { useCatalogue } from '@/hooks/useCatalogue';
+import { useCurrentMonth } from '@/hooks/useClock';
+import { useFormat } from '@/hooks/useFormat';
 import { mergeSightings } from '@/lib/logbook';
+import { sortSpecies } from '@/lib/species-filters';
 import { buildSuggestionRows, type PickerRow } from '@/lib/species-suggestions';
 import { logQuery } from '@/services/logbook-cache';
 import { usePendingChanges } from '@/services/outbox';
@@ -22,7 +25,10 @@ function useStableNearbyIds(): string[] | undefined {
 /** Recently logged species, then those reported nearby, then the likeliest this month. */
 export function useSpeciesSuggestions(): PickerRow[] {
   const catalogue = useCatalogue();
-  const changes = usePendingChanges();
+  const month = useCurrentMonth();
+  const { language } = useFormat();
+  // The outbox as it was when the form opened. A quick-save would otherwise reorder the rows of the closing form.
+  const [changes] = useState(usePendingChanges());
   const latestSightings = useInfiniteQuery({ ...logQuery, refetchOnMount: false }).data?.pages[0]?.items;
   const nearbyIds = useStableNearbyIds();
   return useMemo(
@@ -30,8 +36,8 @@ export function useSpeciesSuggestions(): PickerRow[] {
       buildSuggestionRows({
         recent: mergeSightings(latestSightings ?? [], changes).map(({ speciesId }) => speciesId),
         nearby: nearbyIds ?? [],
-        likely: catalogue.search('').map(({ id }) => id),
+        likely: sortSpecies(catalogue.all, 'frequency', { month, language }).map(({ id }) => id),
       }),
-    [catalogue, changes, latestSightings, nearbyIds],
+    [catalogue, changes, latestSightings, nearbyIds, month, language],
   );
 }

@@ -1,8 +1,9 @@
 import type { Page } from '@kievit/domain';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { errorText } from '@/lib/error-text';
 import { space } from '@/theme';
@@ -42,28 +43,20 @@ function NextPage({ error, isPaused, isLoading, onRetry }: NextPageProps) {
   );
 }
 
-/** Returns a function that fetches the next page, and that keeps its identity during a refetch. */
-function useNextPageLoader({ isRefetching, hasNextPage, refetch, fetchNextPage }: UseInfiniteQueryResult) {
-  const isRefetchingRef = useRef(isRefetching);
-  useLayoutEffect(() => {
-    isRefetchingRef.current = isRefetching;
-  }, [isRefetching]);
-  return async () => {
-    // A running refetch is awaited first, because the list does not report its end a second time.
-    if (isRefetchingRef.current) await refetch({ cancelRefetch: false });
-    if (hasNextPage) await fetchNextPage({ cancelRefetch: false });
-  };
-}
-
 /** An endless list with pull to refresh and every state. `data` is the query's items, or rows made of them. */
 export function PagedList<Item>({ query, header, empty, data, ...listProps }: PagedListProps<Item>) {
   // `query` is a new object in every render, and the list measures its rows whenever a prop changes. So the props
   // of a filled list depend only on these fields.
-  const { error, isPaused, hasNextPage, isFetchingNextPage, isFetchNextPageError, refetch } = query;
+  const { error, isPaused, isRefetching, hasNextPage, isFetchingNextPage, isFetchNextPageError, refetch } =
+    query;
   const hasData = shownData(query) !== undefined;
   const isGone = query.data !== undefined && !hasData;
   const refreshProps = usePullToRefresh(query);
-  const loadNextPage = useNextPageLoader(query);
+  const loadNextPage = useLatestCallback(async () => {
+    // A running refetch is awaited first, because the list does not report its end a second time.
+    if (isRefetching) await refetch({ cancelRefetch: false });
+    if (hasNextPage) await query.fetchNextPage({ cancelRefetch: false });
+  });
 
   return (
     <List
