@@ -1,7 +1,6 @@
 import { Logger as NestLogger, type LoggerService } from '@nestjs/common';
-import type { Request } from 'express';
+import type { RequestHandler, Response } from 'express';
 import { pino, type DestinationStream, type Logger } from 'pino';
-import { pinoHttp } from 'pino-http';
 
 /** Drivers attach parameters and whole requests to their errors, so only these fields are kept. */
 const describeError = (error: unknown) =>
@@ -10,27 +9,30 @@ const describeError = (error: unknown) =>
 export const createLog = (level: string, destination?: DestinationStream): Logger =>
   pino({ level, serializers: { err: describeError } }, destination);
 
-/** Logs a route's pattern and never its address, headers or body, which hold positions, names and tokens. */
-export const logRequests = (logger: Logger) => {
-  const summary = (
-    request: Request,
-    { statusCode }: { statusCode: number },
-    { responseTime }: { responseTime: number },
-  ) => ({
-    method: request.method,
-    route: (request.route as { path: string } | undefined)?.path,
-    status: statusCode,
-    ms: responseTime,
-  });
-  return pinoHttp<Request>({
-    logger,
-    quietReqLogger: true,
-    quietResLogger: true,
-    customSuccessObject: summary,
-    customErrorObject: (request, response, _error, timing: { responseTime: number }) =>
-      summary(request, response, timing),
-  });
-};
+function describeOutcome(response: Response): string {
+  if (response.statusCode >= 500) return 'request errored';
+  return response.writableFinished ? 'request completed' : 'request aborted';
+}
+
+/**
+ * Logs a route's pattern and never its address, headers or body, which hold positions, names and tokens.
+ * pino-http would create two child loggers per request, and serialize the headers even if they are not logged.
+ */
+export function logRequests(logger: Logger): RequestHandler {
+  let requestCount = 0;
+  return (request, response, next) => {
+    const reqId = ++requestCount;
+    const startedAt = Date.now();
+    response.on('close', () => {
+      const route = (request.route as { path: string } | undefined)?.path;
+      logger.info(
+        { reqId, method: request.method, route, status: response.statusCode, ms: Date.now() - startedAt },
+        describeOutcome(response),
+      );
+    });
+    next();
+  };
+}
 
 /** Sends what Nest's `Logger` is given to the same log. */
 export function toNestLogger(logger: Logger): LoggerService {
