@@ -1,6 +1,7 @@
 import { beforeAll, describe, expect, it, vi } from 'vitest';
 import { createCup } from '../../../test/support/cups.ts';
-import { raw, sql, type Sql } from '../src/database/database.ts';
+import { raw, sql } from '../src/database/database.ts';
+import type { PreparedQuery } from '../src/database/statement.ts';
 import { BIRD, startTestServer } from './support/index.ts';
 
 const SPECIES_INDEX = 'sighting_by_user_species';
@@ -23,11 +24,11 @@ async function recreateIndex(indexName: string): Promise<void> {
   await database.rows(raw(index.definition));
 }
 
-function explainQuery(query: Sql): Promise<string> {
+function explainQuery({ text, values }: PreparedQuery): Promise<string> {
   return database.transaction(async (tx) => {
     // On tables this small, a sequential scan would be cheaper than any index.
     await tx.rows(sql`SET LOCAL enable_seqscan = off`);
-    return JSON.stringify(await tx.rows(sql`EXPLAIN ${query}`));
+    return JSON.stringify(await tx.manager.query(`EXPLAIN ${text}`, values));
   });
 }
 

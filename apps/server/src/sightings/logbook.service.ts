@@ -10,7 +10,7 @@ import {
 } from '@kievit/domain';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../core/clock.ts';
-import { Database, empty, sql, type Sql } from '../database/database.ts';
+import { Database, empty, raw, sql, type Sql } from '../database/database.ts';
 import { formatInstant } from '../database/time-sql.ts';
 import { toPage } from '../http/paging.ts';
 import { CatalogueService } from '../species/catalogue.service.ts';
@@ -22,6 +22,9 @@ import {
   type LogbookScope,
 } from './logbook-page.query.ts';
 import { selectSightings, toSighting, type SightingRow } from './sighting.view.ts';
+
+/** Bounds `sightingCount`, and with it the rows that a list reads per species. */
+const MAX_COUNTED_SIGHTINGS = 10;
 
 /** One person's sightings and lists, as far as the viewer may see them. */
 @Injectable()
@@ -75,19 +78,21 @@ export class LogbookService {
 
   /** One index probe per taxon, so the cost depends on the length of the list and not on the sighting count. */
   private listFirstSightings(scope: LogbookScope, period: Sql): Promise<ListEntry[]> {
-    const secondSightingColumns =
+    const ownerColumns =
       scope.ownerId === scope.viewerId
-        ? sql`, second_id AS "secondSightingId", ${formatInstant(sql`second_observed_at`)} AS "secondSeenAt"`
+        ? sql`, second_id AS "secondSightingId", ${formatInstant(sql`second_observed_at`)} AS "secondSeenAt",
+          sighting_count::int AS "sightingCount"`
         : empty;
     return this.database.prepared<ListEntry>(sql`
       SELECT sp.id AS "speciesId", first.id AS "sightingId",
-        ${formatInstant(sql`first.observed_at`)} AS "firstSeenAt" ${secondSightingColumns}
+        ${formatInstant(sql`first.observed_at`)} AS "firstSeenAt" ${ownerColumns}
       FROM species sp CROSS JOIN LATERAL (
-        SELECT s.id, s.observed_at,
+        SELECT s.id, s.observed_at, count(*) OVER by_time AS sighting_count,
           lead(s.id) OVER by_time AS second_id, lead(s.observed_at) OVER by_time AS second_observed_at
         FROM sighting s
         WHERE s.user_id = ${scope.ownerId} AND s.species_id = sp.id ${period} AND ${isVisibleInLogbook(scope)}
-        WINDOW by_time AS (ORDER BY s.observed_at)
+        WINDOW by_time AS (
+          ORDER BY s.observed_at ROWS BETWEEN CURRENT ROW AND ${raw(String(MAX_COUNTED_SIGHTINGS - 1))} FOLLOWING)
         ORDER BY s.observed_at LIMIT 1) first
       ORDER BY first.observed_at DESC, sp.taxon_order`);
   }
