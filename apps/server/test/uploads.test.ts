@@ -2,11 +2,7 @@ import { once } from 'node:events';
 import { request as createRequest, type IncomingMessage } from 'node:http';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { createImportRequest, importRows } from '../../../test/support/imports.ts';
-import {
-  LARGE_BODY_BYTES,
-  MAX_LARGE_IMPORTS,
-  MAX_LARGE_IMPORTS_PER_USER,
-} from '../src/imports/import-body.interceptor.ts';
+import { SIZE_CLASSES } from '../src/imports/import-body.interceptor.ts';
 import { startTestServer, type Account } from './support/index.ts';
 
 const logLines: string[] = [];
@@ -15,14 +11,14 @@ const { api } = await startTestServer(
   { logDestination: { write: (line) => void logLines.push(line) } },
 );
 
-/** Sends the headers of a POST. The caller sends or aborts its body of `LARGE_BODY_BYTES`. */
-function openUpload({ token }: Account, path: string, contentType: string) {
+/** Sends the headers of a POST. The caller sends or aborts its body of `bodyBytes`. */
+function openUpload({ token }: Account, path: string, contentType: string, bodyBytes: number) {
   const request = createRequest(api.url + path, {
     method: 'POST',
     headers: {
       authorization: `Bearer ${String(token)}`,
       'content-type': contentType,
-      'content-length': LARGE_BODY_BYTES,
+      'content-length': bodyBytes,
     },
   });
   request.on('error', () => undefined).flushHeaders();
@@ -30,9 +26,9 @@ function openUpload({ token }: Account, path: string, contentType: string) {
   return request;
 }
 
-/** Opens one large import per account. `sendBodies` completes them and resolves with the sorted statuses. */
-function openLargeImports(accounts: Account[]) {
-  const requests = accounts.map((account) => openUpload(account, '/imports', 'application/json'));
+/** Opens one import per account. `sendBodies` completes them and resolves with the sorted statuses. */
+function openImports(accounts: Account[], bodyBytes: number) {
+  const requests = accounts.map((account) => openUpload(account, '/imports', 'application/json', bodyBytes));
   const statuses = requests.map(async (request) => {
     const [response] = (await once(request, 'response')) as [IncomingMessage];
     return response.resume().statusCode;
@@ -41,7 +37,7 @@ function openLargeImports(accounts: Account[]) {
     firstStatus: Promise.race(statuses),
     sendBodies: async () => {
       for (const request of requests)
-        request.end(JSON.stringify(createImportRequest([{}])).padEnd(LARGE_BODY_BYTES));
+        request.end(JSON.stringify(createImportRequest([{}])).padEnd(bodyBytes));
       return (await Promise.all(statuses)).sort();
     },
   };
@@ -50,23 +46,27 @@ function openLargeImports(accounts: Account[]) {
 const createAccounts = (accountCount: number) =>
   Promise.all(Array.from({ length: accountCount }, () => api.signUp()));
 
-describe('large imports', () => {
+describe.each(Object.entries(SIZE_CLASSES))('pending %s imports', (_name, limits) => {
+  const { minBodyBytes, maxPendingCount, maxPendingCountPerUser } = limits;
+
   it('beyond the limit per process get 429 before their body is sent', async () => {
-    const { firstStatus, sendBodies } = openLargeImports(await createAccounts(MAX_LARGE_IMPORTS + 1));
+    const { firstStatus, sendBodies } = openImports(await createAccounts(maxPendingCount + 1), minBodyBytes);
     expect(await firstStatus).toBe(429);
-    expect(await sendBodies()).toEqual([201, 201, 201, 201, 429]);
+    expect(await sendBodies()).toEqual([...Array<number>(maxPendingCount).fill(201), 429]);
   });
 
   it('beyond the limit per account get 429 before their body is sent', async () => {
-    const { firstStatus, sendBodies } = openLargeImports(
-      Array<Account>(MAX_LARGE_IMPORTS_PER_USER + 1).fill(await api.signUp()),
-    );
+    const accounts = Array<Account>(maxPendingCountPerUser + 1).fill(await api.signUp());
+    const { firstStatus, sendBodies } = openImports(accounts, minBodyBytes);
     expect(await firstStatus).toBe(429);
-    expect(await sendBodies()).toEqual([201, 201, 429]);
+    expect(await sendBodies()).toEqual([...Array<number>(maxPendingCountPerUser).fill(201), 429]);
   });
+});
 
+describe('large imports', () => {
   it('do not block a small import', async () => {
-    const { firstStatus, sendBodies } = openLargeImports(await createAccounts(MAX_LARGE_IMPORTS + 1));
+    const { minBodyBytes, maxPendingCount } = SIZE_CLASSES.large;
+    const { firstStatus, sendBodies } = openImports(await createAccounts(maxPendingCount + 1), minBodyBytes);
     await firstStatus;
     expect(await importRows(await api.signUp(), [{}])).toMatchObject({ imported: 1 });
     await sendBodies();
@@ -80,7 +80,7 @@ describe('large imports', () => {
 
 it('logs no error for a photo upload that the client aborts', async () => {
   const account = await api.signUp();
-  const request = openUpload(account, '/photos', 'multipart/form-data; boundary=part');
+  const request = openUpload(account, '/photos', 'multipart/form-data; boundary=part', 1_000_000);
   request.write('--part\r\n');
   // Each round trip lets the server handle the socket event before it.
   await account.get('/me');

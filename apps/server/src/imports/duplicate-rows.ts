@@ -2,6 +2,7 @@
 import type { Match } from '@kievit/domain/imports';
 import { sql, type Queries, type Transaction } from '../database/database.ts';
 import {
+  INSERT_CHUNK_SIZE,
   overwriteSightings,
   splitIntoChunks,
   type IdentifiedDetails,
@@ -68,13 +69,19 @@ export async function detachDuplicates(
   return batches.map(({ id }) => id);
 }
 
-/** Removes the detached duplicates of a batch, and returns them for a new match. */
-export async function deleteDetachedRows(tx: Transaction, batchId: string): Promise<MatchedRow[]> {
-  const rows = await tx.rows<{ payload: MatchedRow }>(sql`
-    WITH deleted AS (
-      DELETE FROM import_duplicate WHERE batch_id = ${batchId} AND sighting_id IS NULL RETURNING id, payload)
-    SELECT payload FROM deleted ORDER BY id`);
-  return rows.map(({ payload }) => payload);
+/** Removes the detached duplicates of a batch, and yields them in chunks for a new match. */
+export async function* drainDetachedRows(tx: Transaction, batchId: string): AsyncGenerator<MatchedRow[]> {
+  for (;;) {
+    const rows = await tx.rows<{ payload: MatchedRow }>(sql`
+      WITH deleted AS (
+        DELETE FROM import_duplicate WHERE batch_id = ${batchId} AND sighting_id IS NULL AND id <= (SELECT max(id) FROM (
+          SELECT id FROM import_duplicate WHERE batch_id = ${batchId} AND sighting_id IS NULL
+          ORDER BY id LIMIT ${INSERT_CHUNK_SIZE}) chunk)
+        RETURNING id, payload)
+      SELECT payload FROM deleted ORDER BY id`);
+    if (rows.length === 0) return;
+    yield rows.map(({ payload }) => payload);
+  }
 }
 
 export async function deleteDuplicatesBefore(queries: Queries, cutoff: Date): Promise<void> {

@@ -7,9 +7,11 @@ import { getSession } from '../auth/session.guard.ts';
 import { invalid, tooLarge, tooOften } from '../http/refusal.ts';
 import { RequestLimiter } from '../http/request-limiter.ts';
 
-export const LARGE_BODY_BYTES = 1_000_000;
-export const MAX_LARGE_IMPORTS = 4;
-export const MAX_LARGE_IMPORTS_PER_USER = 2;
+/** Each size class has its own queue, so that a medium import never waits for a large one. */
+export const SIZE_CLASSES = {
+  large: { minBodyBytes: 1_000_000, maxPendingCount: 4, maxPendingCountPerUser: 2 },
+  medium: { minBodyBytes: 100_000, maxPendingCount: 32, maxPendingCountPerUser: 8 },
+};
 /** A row needs one; the rest allows for brackets inside its texts. */
 const MAX_OPENING_BRACKETS = 20 * LIMITS.importRows;
 
@@ -63,21 +65,26 @@ function assertRowCount(body: { rows?: unknown; skippedRows?: unknown } | null):
 }
 
 /** The size of a chunked or compressed body is unknown until it has been read. */
-const isSmallBody = ({ headers }: Request) =>
-  Number(headers['content-length']) < LARGE_BODY_BYTES && !headers['content-encoding'];
+const getMaxBodyBytes = ({ headers }: Request) =>
+  headers['content-encoding'] ? Infinity : Number(headers['content-length'] ?? Infinity);
 
 /**
  * Reads the body of an import. Interceptors run after guards, so an unauthenticated body is never buffered.
- * Large bodies upload in parallel, and are then parsed and imported one at a time to bound memory.
+ * Bodies of one size class upload in parallel, and are then parsed and imported one at a time to bound memory.
  */
 @Injectable()
 export class ImportBodyInterceptor implements NestInterceptor {
-  private readonly limiter = new RequestLimiter({
-    maxPendingCount: MAX_LARGE_IMPORTS,
-    maxPendingCountPerUser: MAX_LARGE_IMPORTS_PER_USER,
-    createBusyError: () =>
-      tooOften('too_often', `The server is at its limit of ${MAX_LARGE_IMPORTS} large imports. Retry later.`),
-  });
+  private readonly queues = Object.entries(SIZE_CLASSES).map(([name, { minBodyBytes, ...limits }]) => ({
+    minBodyBytes,
+    limiter: new RequestLimiter({
+      ...limits,
+      createBusyError: () =>
+        tooOften(
+          'too_often',
+          `The server is at its limit of ${limits.maxPendingCount} ${name} imports. Retry later.`,
+        ),
+    }),
+  }));
 
   async intercept(context: ExecutionContext, next: CallHandler<unknown>) {
     const request = context.switchToHttp().getRequest<Request>();
@@ -88,13 +95,14 @@ export class ImportBodyInterceptor implements NestInterceptor {
       return lastValueFrom(next.handle());
     };
 
-    if (isSmallBody(request)) {
+    const limiter = this.queues.find(({ minBodyBytes }) => getMaxBodyBytes(request) >= minBodyBytes)?.limiter;
+    if (!limiter) {
       await readBody(request, response);
       return of(await runImport());
     }
-    const batch = await this.limiter.runTask(getSession(context).userId, async () => {
+    const batch = await limiter.runTask(getSession(context).userId, async () => {
       await readBody(request, response);
-      return this.limiter.runExclusive(runImport);
+      return limiter.runExclusive(runImport);
     });
     return of(batch);
   }

@@ -9,9 +9,9 @@ import { conflict, invalid } from '../http/refusal.ts';
 import { PhotosService } from '../photos/photos.service.ts';
 import { CatalogueService } from '../species/catalogue.service.ts';
 import {
-  deleteDetachedRows,
   deleteDuplicatesBefore,
   detachDuplicates,
+  drainDetachedRows,
   revertDuplicates,
   storeDuplicates,
 } from './duplicate-rows.ts';
@@ -130,7 +130,9 @@ export class ImportsService {
       where: { id: In(batchIds) },
       order: { createdAt: 'ASC' },
     });
-    for (const batch of batches) await this.importRows(tx, batch, await deleteDetachedRows(tx, batch.id));
+    for (const batch of batches) {
+      for await (const rows of drainDetachedRows(tx, batch.id)) await this.importRows(tx, batch, rows);
+    }
   }
 
   /** `batch.duplicates` must include `rows`. Those that become sightings move to `batch.imported`. */
