@@ -139,6 +139,18 @@ test('imports once when the response is lost and the user retries', async ({ api
   expect(await anna.get('/imports')).toMatchObject({ items: [{ imported: 1 }] });
 });
 
+test("waits and imports without a tap when the server's import queue is full", async ({ api, openApp }) => {
+  const page = await openApp(await api.signUp(), NEW_IMPORT);
+  await chooseFile(page, createCsv([createCsvRow('2020-06-01')]));
+  await page.route(`${api.url}/imports`, (route) =>
+    route.fulfill({ status: 429, json: { code: 'too_often', message: 'The import queue is full.' } }),
+  );
+  await button(page, 'Confirm import').click();
+  await expect(page.getByText('Many people are importing right now')).toBeVisible();
+  await page.unroute(`${api.url}/imports`);
+  await expect(getTotalTile(page, 'Imported: 1')).toBeVisible();
+});
+
 test('undoes an import from the list of past imports', async ({ api, openApp }) => {
   const anna = await api.signUp();
   await importRows(anna, [{}], { fileName: 'old.csv' });

@@ -163,6 +163,8 @@ export const importsEn = {
   },
   submit: {
     sending: 'Sending your sightings',
+    waiting: 'Waiting for your turn',
+    busy: 'Many people are importing right now.',
     matching: 'Checking for duplicates',
     hint: 'Keep Kievit open until this is done.',
     failed: 'The import did not finish',

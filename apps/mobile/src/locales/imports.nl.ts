@@ -167,6 +167,8 @@ export const importsNl: typeof importsEn = {
   },
   submit: {
     sending: 'Je waarnemingen worden verstuurd',
+    waiting: 'Wachten op je beurt',
+    busy: 'Veel mensen importeren nu tegelijk.',
     matching: 'Dubbele worden eruit gehaald',
     hint: 'Houd Kievit open tot dit klaar is.',
     failed: 'De import is niet afgerond',

@@ -20,7 +20,9 @@ export function NewImportScreen() {
   const { submission, uploadProgress } = useSubmitImport();
 
   if (submission.isSuccess) return <Redirect href={`/imports/${submission.data.id}`} />;
-  if (submission.isPending) return <SubmitProgress uploadProgress={uploadProgress} />;
+  if (submission.isPending) {
+    return <SubmitProgress uploadProgress={uploadProgress} isServerBusy={submission.failureCount > 0} />;
+  }
   if (submission.isError) {
     return (
       <SubmitFailure

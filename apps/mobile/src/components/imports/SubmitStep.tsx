@@ -4,12 +4,22 @@ import { errorText } from '@/lib/error-text';
 import { isRefusal } from '@/services/api/api-error';
 import { ProgressView } from './ProgressView';
 
-export function SubmitProgress({ uploadProgress }: { uploadProgress: number }) {
+interface SubmitProgressProps {
+  uploadProgress: number;
+  /** The server's import queue was full, so the request is being repeated. */
+  isServerBusy: boolean;
+}
+
+export function SubmitProgress({ uploadProgress, isServerBusy }: SubmitProgressProps) {
   const { t } = useTranslation('imports');
-  const title = uploadProgress < 1 ? t('submit.sending') : t('submit.matching');
+  const stepTitle = uploadProgress < 1 ? t('submit.sending') : t('submit.matching');
   return (
     <Screen title={t('title')} wash="mist">
-      <ProgressView title={title} detail={t('submit.hint')} progress={uploadProgress} />
+      <ProgressView
+        title={isServerBusy ? t('submit.waiting') : stepTitle}
+        detail={isServerBusy ? `${t('submit.busy')} ${t('submit.hint')}` : t('submit.hint')}
+        progress={uploadProgress}
+      />
     </Screen>
   );
 }
@@ -24,7 +34,7 @@ interface SubmitFailureProps {
 export function SubmitFailure({ error, onRetry, onReturnToPreview }: SubmitFailureProps) {
   const { t } = useTranslation(['imports', 'common']);
   const isRejected = isRefusal(error);
-  const cause = errorText(error, { too_large: t('submit.tooLarge') });
+  const cause = errorText(error, { too_large: t('submit.tooLarge'), too_often: t('submit.busy') });
   return (
     <Screen title={t('title')} leave="close" wash="mist">
       <EmptyState

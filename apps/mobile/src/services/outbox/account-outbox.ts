@@ -1,12 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { parts } from '@/platform/parts';
-import { accountIdOf, useSession } from '@/stores/session';
 import { uploadPhoto } from '../api/photos';
+import { restrictToAccount } from '../api/restrict-to-account';
 import { createSighting, deleteSighting, updateSighting } from '../api/sightings';
 import { cacheSyncedSighting, refreshQueriesAfterSync } from '../logbook-cache';
 import { keysStartingWith, readStored, storeEssential } from '../storage';
-import { ApiError, Outbox, systemClock, type OutboxStorage } from './core';
+import { Outbox, systemClock, type OutboxStorage } from './core';
 
 const storage: OutboxStorage = {
   listKeys: keysStartingWith,
@@ -14,17 +14,6 @@ const storage: OutboxStorage = {
   writeValue: storeEssential,
   removeValue: (key) => AsyncStorage.removeItem(key),
 };
-
-/** The API client sends the current token, which must never carry another account's entry. */
-function restrictToAccount<Args extends unknown[], Result>(
-  accountId: string,
-  sendRequest: (...args: Args) => Promise<Result>,
-) {
-  return (...args: Args) =>
-    accountIdOf(useSession.getState()) === accountId
-      ? sendRequest(...args)
-      : Promise.reject(new ApiError('signed_out', `Account ${accountId} is not signed in`, 401));
-}
 
 function createOutbox(accountId: string): Outbox {
   return new Outbox({
