@@ -1,7 +1,7 @@
 import { foldName, idSchema } from '@kievit/domain';
 import type { UserSearchQuery } from '@kievit/domain/people';
 import { z } from 'zod';
-import { friendIds, maySeePerson } from '../access/visibility.ts';
+import { friendIds, isFriend, maySeePerson } from '../access/visibility.ts';
 import { join, sql, type Sql } from '../database/database.ts';
 import { decodeCursor, PAGE_SIZE } from '../http/paging.ts';
 import { selectFriendsOfFriends } from './related-person.view.ts';
@@ -23,15 +23,23 @@ const SORTED_NAME = sql`person.search_name COLLATE "C"`;
 /** Characters that `foldName` drops but that are not ordinary name punctuation, such as %, _ and emoji. */
 const SYMBOL_PATTERN = /[^\p{L}\p{N}\p{M}\s'’.,-]/gu;
 
+const TRIGRAM_LENGTH = 3;
+
 const cursorSchema = z.tuple([z.int32(), z.string().regex(/^[\p{L}\p{N}]*$/u), idSchema]);
+
+/** A folded `word` contains only letters and digits, so it cannot act as a LIKE wildcard. */
+function buildWordCondition(word: string): Sql {
+  // For a LIKE pattern without a trigram, the planner can scan the whole trigram index.
+  if (word.length < TRIGRAM_LENGTH) return sql`strpos(person.search_name, ${word}) > 0`;
+  return sql`person.search_name LIKE ${`%${word}%`}`;
+}
 
 /** Every word of `searchText` must occur in the folded name, and every symbol literally in the display name. */
 function buildNameCondition(searchText: string): Sql {
-  // Folded words contain only letters and digits, so they cannot act as LIKE wildcards.
   const words = searchText.split(/\s+/).map(foldName).filter(Boolean);
   const symbols = searchText.match(SYMBOL_PATTERN) ?? [];
   const conditions = [
-    ...words.map((word) => sql`person.search_name LIKE ${`%${word}%`}`),
+    ...words.map(buildWordCondition),
     ...symbols.map((symbol) => sql`strpos(person.display_name, ${symbol}) > 0`),
   ];
   return conditions.length > 0 ? join(conditions, ' AND ') : sql`false`;
@@ -46,6 +54,7 @@ function buildCursorCondition(cursor: string | undefined, rank: Sql): Sql {
 /**
  * Selects PAGE_SIZE + 1 matches: friends, then friends of friends, then prefix matches, then the rest.
  * Each group has its own LIMIT, so a common name never requires sorting all of its matches.
+ * A group is not read at all when the groups before it fill the page.
  */
 export function buildUserSearchQuery(viewerId: string, { q, cursor }: UserSearchQuery): Sql {
   const selectGroup = ({ rank, from, where }: Record<'rank' | 'from' | 'where', Sql>) => sql`(
@@ -56,7 +65,9 @@ export function buildUserSearchQuery(viewerId: string, { q, cursor }: UserSearch
     ORDER BY rank, "searchName", person.id LIMIT ${PAGE_SIZE + 1})`;
   const isStranger = sql`person.id NOT IN (SELECT id FROM contact)`;
   const isPrefixMatch = sql`${SORTED_NAME} LIKE ${`${foldName(q)}%`}`;
-  const contacts = selectGroup({
+  const contactCount = sql`(SELECT count(*) FROM contact_match)`;
+  const prefixCount = sql`(SELECT count(*) FROM prefix_match)`;
+  const contactMatches = selectGroup({
     rank: sql`contact.rank`,
     from: sql`contact, app_user person`,
     where: sql`person.id = contact.id`,
@@ -64,21 +75,22 @@ export function buildUserSearchQuery(viewerId: string, { q, cursor }: UserSearch
   const prefixMatches = selectGroup({
     rank: sql`${PREFIX_MATCH_RANK}::int`,
     from: sql`app_user person`,
-    where: sql`${isStranger} AND ${isPrefixMatch}`,
+    where: sql`${contactCount} <= ${PAGE_SIZE} AND ${isStranger} AND ${isPrefixMatch}`,
   });
   const substringMatches = selectGroup({
     rank: sql`${SUBSTRING_MATCH_RANK}::int`,
     from: sql`app_user person`,
-    where: sql`${isStranger} AND NOT ${isPrefixMatch}`,
+    where: sql`${contactCount} + ${prefixCount} <= ${PAGE_SIZE} AND ${isStranger} AND NOT ${isPrefixMatch}`,
   });
 
   return sql`
     WITH contact AS (
-      SELECT id, min(rank) AS rank FROM (
-        SELECT id, ${FRIEND_RANK}::int AS rank FROM (${friendIds(viewerId)}) friend
-        UNION ALL
-        SELECT id, -mutual_count FROM (${selectFriendsOfFriends(viewerId)}) friend_of_friend) ranked
-      GROUP BY id)
-    ${contacts} UNION ALL ${prefixMatches} UNION ALL ${substringMatches}
+      SELECT id, ${FRIEND_RANK}::int AS rank FROM (${friendIds(viewerId)}) friend
+      UNION ALL
+      SELECT id, -mutual_count FROM (${selectFriendsOfFriends(viewerId)}) friend_of_friend
+      WHERE NOT ${isFriend(viewerId, sql`friend_of_friend.id`)}),
+    contact_match AS ${contactMatches},
+    prefix_match AS ${prefixMatches}
+    SELECT * FROM contact_match UNION ALL SELECT * FROM prefix_match UNION ALL ${substringMatches}
     ORDER BY rank, "searchName", id LIMIT ${PAGE_SIZE + 1}`;
 }
