@@ -109,7 +109,7 @@ test('the missing birds tab lists what only others have seen', async ({ api, ope
   const cupId = await createCup(anna, { members: [bas] });
   await Promise.all([anna.log(), bas.log(), anna.log({ speciesId: BIRD.bluethroat })]);
   const page = await openApp(bas, { path: `/cups/${cupId}` });
-  await openTab(page, 'Birds you miss');
+  await openTab(page, 'Still to find');
 
   await expect(page.getByRole('button').filter({ hasText: 'Seen by Anna' })).toHaveText([/Bluethroat/]);
   await expectAccessible(page);

@@ -20,7 +20,7 @@ export const common = defineTexts({
     withNew: '{{label}}, {{count}} new',
     offline: {
       title: 'You are offline',
-      text: 'This appears as soon as you have a connection again.',
+      text: 'This appears when you are back online.',
       banner: 'You are offline. This is what was last loaded.',
     },
     failed: { title: 'That did not load', banner: 'Could not refresh. This is what was last loaded.' },
@@ -74,11 +74,11 @@ export const common = defineTexts({
     clear: 'Wissen',
     loading: 'Laden',
     you: 'Jij',
-    openSettings: 'Open instellingen',
+    openSettings: 'Instellingen',
     withNew: '{{label}}, {{count}} nieuw',
     offline: {
       title: 'Je bent offline',
-      text: 'Dit verschijnt zodra je weer verbinding hebt.',
+      text: 'Dit verschijnt zodra je weer online bent.',
       banner: 'Je bent offline. Dit kan verouderd zijn.',
     },
     failed: {

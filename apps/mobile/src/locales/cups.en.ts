@@ -57,7 +57,7 @@ export const cupsEn = {
   detail: {
     leaderboard: 'Leaderboard',
     participants: 'Taking part',
-    missing: 'Birds you miss',
+    missing: 'Still to find',
     missed: 'Birds you missed',
     rowLabel: 'Place {{rank}}: {{name}}, {{score}}',
     podium: 'Podium',
@@ -77,8 +77,8 @@ export const cupsEn = {
   breakdown: {
     ownTitle: 'Your birds',
     openProfile: 'View profile',
-    hidden_one: '{{count}} undisclosed species',
-    hidden_other: '{{count}} undisclosed species',
+    hidden_one: '{{count}} hidden species',
+    hidden_other: '{{count}} hidden species',
     hiddenText: 'Not shared with you.',
     ownHiddenText: 'Changed or removed after the cup.',
     emptyTitle: 'No birds on this list',

@@ -41,7 +41,7 @@ export const exports = defineTexts({
       text: 'Je profiel, waarnemingen, foto’s, wensvogels, vrienden, reacties, cups en meldingen, als JSON-bestanden en afbeeldingen.',
       action: 'Exporteer alles',
     },
-    preparing: 'Je bestand wordt gemaakt…',
+    preparing: 'Bestand maken…',
     privacy:
       'In beide bestanden staan ook de exacte plekken van je privéwaarnemingen. Let dus op naar wie je ze stuurt.',
     offline: 'Je bent offline. Voor exporteren heb je verbinding nodig.',

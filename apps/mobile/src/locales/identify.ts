@@ -6,12 +6,12 @@ export const identify = defineTexts({
     source: {
       title: 'Which bird is this?',
       text: 'Show Kievit a photo and get the three likeliest species.',
-      singleBirdTip: 'One bird, best seen from the side',
-      cropTip: 'Far away? You can zoom in next',
+      singleBirdTip: 'One bird, ideally side-on',
+      cropTip: 'Far away? Zoom in next',
       privacyTip: 'Your photo is only kept if you log it',
     },
     crop: {
-      hint: 'Zoom and drag until the bird fills the frame.',
+      hint: 'Zoom in until the bird fills the frame.',
       zoomIn: 'Zoom in',
       zoomOut: 'Zoom out',
       moveLeft: 'Move the frame left',
@@ -24,8 +24,8 @@ export const identify = defineTexts({
     cropAgain: 'Crop again',
     otherPhoto: 'Another photo',
     loading: 'Taking a good look…',
-    confident: { title: 'Best matches', text: 'Check the field marks before you log it.' },
-    unsure: { title: 'Not sure about this one', text: 'Compare these in the guide, or crop closer.' },
+    confident: { title: 'Best matches', text: 'Always check the field marks.' },
+    unsure: { title: 'Not sure about this one', text: 'Check the guide, or crop closer.' },
     noBird: {
       title: 'No bird found',
       text: 'Is there one in the photo? Zoom in until it fills the frame.',

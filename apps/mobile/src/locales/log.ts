@@ -19,7 +19,7 @@ export const log = defineTexts({
     localOnly: 'No connection to Kievit. These are only the sightings stored on this phone.',
     empty: {
       title: 'No sightings yet',
-      text: 'Log the first bird you see. Your annual list and life list grow by themselves.',
+      text: 'Log your first bird to start your annual list and life list.',
       action: 'Log a sighting',
     },
     emptyYear: { title: 'No species in {{year}}', text: 'Log a sighting, or choose another year.' },

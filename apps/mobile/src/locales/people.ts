@@ -4,14 +4,15 @@ export const people = defineTexts({
   en: {
     mutual: {
       none: 'No mutual friends',
-      count_one: '1 mutual friend',
-      count_other: '{{count}} mutual friends',
+      count_one: '1\u00a0mutual friend',
+      count_other: '{{count}}\u00a0mutual friends',
     },
     actions: {
       add: 'Add',
       addFriend: 'Add friend',
       addLabel: 'Add friend: {{name}}',
       requested: 'Requested',
+      requestSent: 'Requested',
       requestedLabel: 'Requested: withdraw your request to {{name}}',
       accept: 'Accept',
       acceptLabel: 'Accept {{name}}',
@@ -41,7 +42,7 @@ export const people = defineTexts({
     },
     unfriendDialog: {
       title: 'Unfriend {{name}}?',
-      text: "You will only see each other's public sightings. They get no message about it.",
+      text: 'You will only see each other’s public sightings. They get no message about it.',
     },
     search: {
       title: 'Find friends',
@@ -73,14 +74,14 @@ export const people = defineTexts({
       species_other: 'species',
       rowLabel_one: '{{rank}}. {{name}}, 1 species',
       rowLabel_other: '{{rank}}. {{name}}, {{count}} species',
-      footnote: "Your friends' private sightings do not count here.",
+      footnote: 'Your friends’ private sightings do not count here.',
       emptyTitle: 'No friends yet',
       emptyText: 'Add a friend and see who finds the most species this year.',
     },
     invite: {
       title: 'Invite friends',
-      detail: 'Share your link or show your QR code',
-      text: "Out birding together? Let them scan this with their phone's camera.",
+      detail: 'Share your link or QR code',
+      text: 'Out birding together? Let them scan this with their camera.',
       qrLabel: 'QR code of your invite link',
       privacy: 'The link shows your public profile. You decide who becomes your friend.',
       share: 'Share link',
@@ -88,7 +89,7 @@ export const people = defineTexts({
       copied: 'Link copied',
       invalidTitle: 'This link is incomplete',
       invalidText: 'Ask your friend to send the invite again.',
-      message: "Let's follow each other's bird sightings on Kievit: {{url}}",
+      message: "Let's follow each other’s bird sightings on Kievit: {{url}}",
       banner: '{{name}} invited you. Send a request to follow what you both see.',
     },
     profile: {
@@ -106,6 +107,7 @@ export const people = defineTexts({
       lists: { annual: 'Annual list', life: 'Life list' },
       noSightingsTitle: 'Nothing to see yet',
       noSightingsText: 'Sightings that {{name}} shares with you appear here.',
+      noOwnSightingsText: 'The sightings that you log appear here.',
       noAnnualSpeciesTitle: 'No species in {{year}}',
       noAnnualSpeciesText: 'Try another year, or the life list.',
     },
@@ -133,15 +135,16 @@ export const people = defineTexts({
   nl: {
     mutual: {
       none: 'Geen gezamenlijke vrienden',
-      count_one: '1 gezamenlijke vriend',
-      count_other: '{{count}} gezamenlijke vrienden',
+      count_one: '1\u00a0gezamenlijke vriend',
+      count_other: '{{count}}\u00a0gezamenlijke vrienden',
     },
     actions: {
       add: 'Voeg toe',
       addFriend: 'Voeg toe als vriend',
       addLabel: 'Voeg toe als vriend: {{name}}',
       requested: 'Verstuurd',
-      requestedLabel: 'Verstuurd: trek je verzoek aan {{name}} in',
+      requestSent: 'Verzoek verstuurd',
+      requestedLabel: 'Verzoek verstuurd: trek je verzoek aan {{name}} in',
       accept: 'Accepteren',
       acceptLabel: '{{name}} accepteren',
       decline: 'Weigeren',
@@ -208,7 +211,7 @@ export const people = defineTexts({
     },
     invite: {
       title: 'Vrienden uitnodigen',
-      detail: 'Deel je link of laat je QR-code zien',
+      detail: 'Deel je link of je QR-code',
       text: 'Samen in het veld? Laat de ander dit scannen met de camera.',
       qrLabel: 'QR-code van je uitnodigingslink',
       privacy: 'De link toont je openbare profiel. Jij bepaalt wie je vriend wordt.',
@@ -235,12 +238,13 @@ export const people = defineTexts({
       lists: { annual: 'Jaarlijst', life: 'Levenslijst' },
       noSightingsTitle: 'Nog niets te zien',
       noSightingsText: 'Waarnemingen die {{name}} met jou deelt komen hier te staan.',
+      noOwnSightingsText: 'Waarnemingen die je invoert komen hier te staan.',
       noAnnualSpeciesTitle: 'Geen soorten in {{year}}',
       noAnnualSpeciesText: 'Probeer een ander jaar, of de levenslijst.',
     },
     comparison: {
       groups: { onlyThem: 'Mis jij nog', both: 'Allebei', onlyYou: 'Alleen jij' },
-      wishHint: 'Tik op de ster en je krijgt een seintje als de soort opduikt.',
+      wishHint: 'Tik op de ster, dan hoor je het als hij opduikt.',
       seenByThem: '{{date}}, door {{name}}',
       seenByYou: '{{date}}, door jou',
       empty: {

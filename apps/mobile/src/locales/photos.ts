@@ -2,13 +2,13 @@ import { defineTexts } from './define-texts';
 
 export const photos = defineTexts({
   en: {
-    title: 'Add a photo',
+    title: 'Choose a photo',
     camera: 'Take a photo',
     gallery: 'Choose from gallery',
     cameraDenied: 'Kievit may not use the camera, so only your gallery is offered.',
   },
   nl: {
-    title: 'Foto toevoegen',
+    title: 'Foto kiezen',
     camera: 'Maak een foto',
     gallery: 'Kies uit je galerij',
     cameraDenied: 'Kievit mag de camera niet gebruiken, dus je kunt alleen uit je galerij kiezen.',

@@ -6,16 +6,16 @@ export const reactions = defineTexts({
     likes: {
       title: 'Likes',
       open: 'Who liked {{species}}: {{total}}',
-      count_one: '{{count, number}} like',
-      count_other: '{{count, number}} likes',
+      count_one: '{{count, number}}\u00a0like',
+      count_other: '{{count, number}}\u00a0likes',
       empty: { title: 'No likes yet', text: 'Tap the heart to be the first.' },
     },
     comments: {
       title: 'Comments',
       open: 'Comments on {{species}}: {{total}}',
       count_zero: 'Comment',
-      count_one: '{{count, number}} comment',
-      count_other: '{{count, number}} comments',
+      count_one: '{{count, number}}\u00a0comment',
+      count_other: '{{count, number}}\u00a0comments',
       empty: {
         title: 'No comments yet',
         text: 'Say something nice, or ask a question.',
@@ -40,16 +40,16 @@ export const reactions = defineTexts({
     likes: {
       title: 'Likes',
       open: 'Wie {{species}} leuk vindt: {{total}}',
-      count_one: '{{count, number}} like',
-      count_other: '{{count, number}} likes',
+      count_one: '{{count, number}}\u00a0like',
+      count_other: '{{count, number}}\u00a0likes',
       empty: { title: 'Nog geen likes', text: 'Tik op het hartje en wees de eerste.' },
     },
     comments: {
       title: 'Reacties',
       open: 'Reacties op {{species}}: {{total}}',
       count_zero: 'Reageer',
-      count_one: '{{count, number}} reactie',
-      count_other: '{{count, number}} reacties',
+      count_one: '{{count, number}}\u00a0reactie',
+      count_other: '{{count, number}}\u00a0reacties',
       empty: {
         title: 'Nog geen reacties',
         text: 'Zeg iets aardigs, of stel een vraag.',

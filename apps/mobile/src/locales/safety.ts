@@ -6,14 +6,14 @@ export const safety = defineTexts({
       action: 'Block',
       detail: 'You disappear for each other, everywhere in Kievit',
       title: 'Block {{name}}?',
-      text: "You will no longer see each other's profile, sightings, likes or comments, and a friendship ends. They get no message about it.",
+      text: 'You will no longer see each other’s profile, sightings, likes or comments, and a friendship ends. They get no message about it.',
       done: '{{name}} is blocked',
     },
     unblock: {
       action: 'Unblock',
       label: 'Unblock {{name}}',
       title: 'Unblock {{name}}?',
-      text: "You can see each other's profile and public sightings again. A friendship does not come back by itself.",
+      text: 'You can see each other’s profile and public sightings again. A friendship does not come back by itself.',
       done: '{{name}} is unblocked',
     },
     blocked: {

@@ -38,12 +38,16 @@ export function CandidateCard({ candidate, isBest, isSelected, onSelect }: Candi
         onPress={onSelect}
         style={styles.option}
       >
-        <SpeciesPicture species={species} size={64} prefer="photo" />
+        <View>
+          <SpeciesPicture species={species} size={64} prefer="photo" />
+          {isBest && (
+            <View style={styles.bestBadge}>
+              <Icon name="crown" size={16} color="amberText" fill="amber" />
+            </View>
+          )}
+        </View>
         <Column grow gap={2}>
-          <Row gap={6}>
-            <SpeciesName name={name} style={styles.name} />
-            {isBest && <Icon name="crown" size={18} color="amberText" fill="amber" />}
-          </Row>
+          <SpeciesName name={name} />
           <Text type="scientific" color="quiet" numberOfLines={1}>
             {species.sciName}
           </Text>
@@ -79,7 +83,14 @@ const styles = StyleSheet.create({
   },
   selectedCard: { borderColor: colors.azure },
   option: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, padding: 10, paddingRight: 0 },
-  name: { flexShrink: 1 },
+  bestBadge: {
+    position: 'absolute',
+    top: -5,
+    left: -5,
+    padding: 3,
+    borderRadius: radius.pill,
+    backgroundColor: colors.card,
+  },
   scoreRow: { rowGap: 2 },
   track: { width: '38%', height: 6, borderRadius: radius.pill, backgroundColor: colors.haze },
   bar: { minWidth: 6, height: 6, borderRadius: radius.pill, backgroundColor: colors.azure },

@@ -5,14 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BlurredBackdrop } from '@/components/species/BlurredBackdrop';
 import { Button, IconButton, Loader, Screen } from '@/components/ui';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { identifyPhoto } from '@/services/api/identify';
 import { colors, radius, space } from '@/theme';
 import { CandidateList } from './CandidateList';
 import { ResultMessage } from './ResultMessage';
 
 const MAX_PREVIEW_HEIGHT = 250;
-/** Leaves room for three candidates on an average phone. */
-const PREVIEW_HEIGHT_FRACTION = 0.28;
+/** Leaves room for three candidates on an average phone, and for two on a short one. */
+const PREVIEW_HEIGHT_FRACTION = { regular: 0.28, shortScreen: 0.18 };
 
 interface ResultStepProps {
   cropUri: string;
@@ -24,7 +25,8 @@ interface ResultStepProps {
 
 export function ResultStep({ cropUri, onFinish, onCropAgain, onChangePhoto }: ResultStepProps) {
   const { t } = useTranslation(['identify', 'common']);
-  const previewHeight = Math.min(MAX_PREVIEW_HEIGHT, useWindowDimensions().height * PREVIEW_HEIGHT_FRACTION);
+  const heightFraction = PREVIEW_HEIGHT_FRACTION[useIsShortScreen() ? 'shortScreen' : 'regular'];
+  const previewHeight = Math.min(MAX_PREVIEW_HEIGHT, useWindowDimensions().height * heightFraction);
   const [selectedIndex, setSelectedIndex] = useState(0);
   const { data, isError, refetch } = useQuery({
     queryKey: ['identify', cropUri],

@@ -1,8 +1,9 @@
 import { drawSpecies } from '@kievit/artwork';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Artwork, Banner, Button, Card, Column, IconTile, Row, Screen, Text } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { usePhotoPicker } from '@/hooks/usePhotoPicker';
 import type { PhotoOrigin, PickedPhoto } from '@/services/pick-photo';
 import { FrameCorners } from './FrameCorners';
@@ -13,7 +14,7 @@ const TIPS = [
   { icon: 'lock', textKey: 'source.privacyTip' },
 ] as const;
 
-const MAX_VIEWFINDER_SIZE = 210;
+const VIEWFINDER_SIZE = { regular: 200, shortScreen: 88 };
 
 interface SourceStepProps {
   onPicked: (photo: PickedPhoto, origin: PhotoOrigin) => void;
@@ -24,7 +25,7 @@ export function SourceStep({ onPicked, onChooseByHand }: SourceStepProps) {
   const { t } = useTranslation(['identify', 'photos']);
   const isOnline = useIsOnline();
   const { openPicker, isCameraDenied } = usePhotoPicker(onPicked);
-  const viewfinderSize = Math.min(MAX_VIEWFINDER_SIZE, useWindowDimensions().height / 4);
+  const viewfinderSize = useIsShortScreen() ? VIEWFINDER_SIZE.shortScreen : VIEWFINDER_SIZE.regular;
 
   return (
     <Screen

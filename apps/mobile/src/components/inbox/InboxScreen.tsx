@@ -37,9 +37,13 @@ export function InboxScreen() {
             <Button label={t('empty.action')} icon="star" onPress={() => router.push('/settings/wishes')} />
           </EmptyState>
         }
+        contentContainerStyle={styles.list}
       />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ banner: { marginHorizontal: space.gutter, marginBottom: 12 } });
+const styles = StyleSheet.create({
+  list: { flexGrow: 1 },
+  banner: { marginHorizontal: space.gutter, marginBottom: 12 },
+});

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { Card, Column, Icon, Row, Text } from '@/components/ui';
+import { Card, Icon, Row, Text } from '@/components/ui';
 import { colors, radius } from '@/theme';
 
 const DIAGRAM_SIZE = 60;
@@ -23,19 +23,21 @@ function ZoneDiagram() {
 export function PrivacyZoneCard() {
   const { t } = useTranslation('me');
   return (
-    <Card fill="mist">
-      <Row gap={14} align="flex-start">
+    <Card fill="mist" style={styles.card}>
+      <Row gap={14}>
         <ZoneDiagram />
-        <Column grow gap={4}>
-          <Text type="strong">{t('home.zoneTitle')}</Text>
-          <Text type="secondary">{t('home.zoneText')}</Text>
-        </Column>
+        <Text type="strong" style={styles.title}>
+          {t('home.zoneTitle')}
+        </Text>
       </Row>
+      <Text type="secondary">{t('home.zoneText')}</Text>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  card: { gap: 10 },
+  title: { flex: 1 },
   diagram: {
     width: DIAGRAM_SIZE,
     height: DIAGRAM_SIZE,

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Share, StyleSheet, useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { Button, Card, Screen, Text } from '@/components/ui';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useMe } from '@/hooks/useMe';
 import { serverUrl } from '@/services/api/client';
 import { showToast } from '@/stores/overlays';
@@ -19,6 +20,7 @@ const AVATAR_SIZE = 72;
 export function InviteScreen() {
   const { t } = useTranslation('people');
   const me = useMe();
+  const hasAvatar = !useIsShortScreen();
   const qrCodeSize = Math.min(MAX_QR_CODE_SIZE, useWindowDimensions().height * QR_CODE_HEIGHT_FRACTION);
   const inviteUrl = serverUrl(appPaths.invite(me.id));
   // The URL is part of `message`, because Android ignores Share's `url` field.
@@ -42,8 +44,8 @@ export function InviteScreen() {
       }
     >
       <View style={styles.content}>
-        <Card style={styles.card}>
-          <Avatar person={me} size={AVATAR_SIZE} style={styles.avatar} />
+        <Card style={[styles.card, hasAvatar && styles.cardWithAvatar]}>
+          {hasAvatar && <Avatar person={me} size={AVATAR_SIZE} style={styles.avatar} />}
           <Text type="title" color="azureText" centered>
             {me.displayName}
           </Text>
@@ -64,14 +66,8 @@ export function InviteScreen() {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', gap: 20, paddingHorizontal: 12 },
-  card: {
-    alignItems: 'center',
-    gap: 4,
-    marginTop: AVATAR_SIZE / 2,
-    paddingTop: 0,
-    paddingBottom: space.margin,
-    boxShadow: shadows.card,
-  },
+  card: { alignItems: 'center', gap: 4, paddingBottom: space.margin, boxShadow: shadows.card },
+  cardWithAvatar: { marginTop: AVATAR_SIZE / 2, paddingTop: 0 },
   avatar: { marginTop: -AVATAR_SIZE / 2, borderWidth: 4, borderColor: colors.card },
   // Scanners need a blank margin of four modules around the code.
   qrCode: { padding: 16 },

@@ -89,18 +89,20 @@ export function RankingScreen() {
           </>
         }
         ListFooterComponent={
-          <Column gap={4} style={styles.footer}>
-            {hasFriends && (
-              <Text type="secondary" color="quiet" centered>
-                {t('ranking.footnote')}
-              </Text>
-            )}
-            <Button
-              look="link"
-              label={t('safety:blocked.title')}
-              onPress={() => router.push(peoplePaths.blocked)}
-            />
-          </Column>
+          ranking && (
+            <Column gap={4} style={styles.footer}>
+              {hasFriends && (
+                <Text type="secondary" color="quiet" centered>
+                  {t('ranking.footnote')}
+                </Text>
+              )}
+              <Button
+                look="link"
+                label={t('safety:blocked.title')}
+                onPress={() => router.push(peoplePaths.blocked)}
+              />
+            </Column>
+          )
         }
         contentContainerStyle={styles.list}
       />
@@ -109,6 +111,6 @@ export function RankingScreen() {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: space.gutter, paddingBottom: space.margin },
+  list: { flexGrow: 1, paddingHorizontal: space.gutter, paddingBottom: space.margin },
   footer: { paddingTop: 12 },
 });

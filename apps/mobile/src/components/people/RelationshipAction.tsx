@@ -20,7 +20,14 @@ export function RelationshipAction({
     case 'none':
       return <SendRequestButton key={person.id} person={person} isCompact={isCompact} />;
     case 'outgoing':
-      return <CancelRequestButton key={person.id} person={person} requestId={relationship.requestId} />;
+      return (
+        <CancelRequestButton
+          key={person.id}
+          person={person}
+          requestId={relationship.requestId}
+          isCompact={isCompact}
+        />
+      );
     case 'incoming':
       return <IncomingRequestButtons key={person.id} person={person} requestId={relationship.requestId} />;
     case 'friend':

@@ -51,9 +51,14 @@ export function SendRequestButton({ person, isCompact }: { person: Person; isCom
   );
 }
 
-export function CancelRequestButton({ person, requestId }: PendingRequestProps) {
+export function CancelRequestButton({
+  person,
+  requestId,
+  isCompact,
+}: PendingRequestProps & { isCompact: boolean }) {
   const { t } = useTranslation('people');
   const name = person.displayName;
+  const isNarrowScreen = useIsCompact();
   const cancelMutation = useRelationshipMutation(async () => {
     await cancelFriendRequest(requestId);
     return t('toasts.cancelled');
@@ -71,11 +76,25 @@ export function CancelRequestButton({ person, requestId }: PendingRequestProps) 
     if (isConfirmed) cancelMutation.mutate();
   }
 
+  if (isCompact && isNarrowScreen) {
+    return (
+      <IconButton
+        icon="undo"
+        look="soft"
+        size={TOUCH_TARGET}
+        label={t('actions.requestedLabel', { name })}
+        disabled={cancelMutation.isPending}
+        onPress={confirmCancel}
+      />
+    );
+  }
+
   return (
     <Button
       small
       look="outline"
-      label={t('actions.requested')}
+      icon={isCompact ? undefined : 'clock'}
+      label={t(isCompact ? 'actions.requested' : 'actions.requestSent')}
       aria-label={t('actions.requestedLabel', { name })}
       busy={cancelMutation.isPending}
       onPress={confirmCancel}

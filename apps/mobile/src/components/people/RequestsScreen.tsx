@@ -61,5 +61,5 @@ export function RequestsScreen() {
 const styles = StyleSheet.create({
   segments: { paddingHorizontal: space.gutter, paddingBottom: 12 },
   footer: { paddingTop: space.grid },
-  list: { paddingHorizontal: space.gutter, paddingBottom: space.margin },
+  list: { flexGrow: 1, paddingHorizontal: space.gutter, paddingBottom: space.margin },
 });

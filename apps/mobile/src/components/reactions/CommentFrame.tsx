@@ -35,7 +35,7 @@ export function CommentFrame({
         <Touchable label={author.displayName} onPress={() => onAuthorPress(author.id)} style={styles.author}>
           <Avatar person={author} size={AVATAR_SIZE} />
           <Column grow>
-            <Row gap={6}>
+            <Row wrap gap={6} style={styles.nameRow}>
               <Text type="label" numberOfLines={1} style={styles.name}>
                 {author.displayName}
               </Text>
@@ -56,6 +56,7 @@ export function CommentFrame({
 const styles = StyleSheet.create({
   card: { marginHorizontal: space.gutter, marginBottom: space.gap, paddingTop: 8, paddingRight: 4 },
   author: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: AVATAR_GAP },
+  nameRow: { rowGap: 2 },
   name: { flexShrink: 1 },
   body: { paddingTop: 2, paddingLeft: AVATAR_SIZE + AVATAR_GAP, paddingRight: space.grid },
 });

@@ -4,6 +4,7 @@ import { router, useIsFocused } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Sheet } from '@/components/ui';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { CommentThread } from './CommentThread';
 import { LikerList } from './LikerList';
 import { buildReactionsQuery } from './reactions-query';
@@ -15,11 +16,13 @@ export interface ReactionSheetProps {
   onClose: () => void;
 }
 
-const HEIGHT_FRACTION = { reading: 0.64, typing: 0.95 };
+const HEIGHT_FRACTION = { regular: 0.64, expanded: 0.95 };
 
 export function ReactionSheet({ sighting, content, isOpen, onClose }: ReactionSheetProps) {
   const { t } = useTranslation('reactions');
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+  const isShortScreen = useIsShortScreen();
+  const isExpanded = isKeyboardVisible || (isShortScreen && content === 'comments');
   // A notification can open another screen, which this modal would otherwise cover.
   const isFocused = useIsFocused();
   const { data: counts } = useQuery({ ...buildReactionsQuery(sighting.id), enabled: isOpen });
@@ -35,7 +38,7 @@ export function ReactionSheet({ sighting, content, isOpen, onClose }: ReactionSh
       onClose={onClose}
       title={t(`${content}.title`)}
       count={content === 'comments' ? counts?.commentCount : counts?.likeCount}
-      height={isKeyboardVisible ? HEIGHT_FRACTION.typing : HEIGHT_FRACTION.reading}
+      height={isExpanded ? HEIGHT_FRACTION.expanded : HEIGHT_FRACTION.regular}
     >
       {content === 'comments' ? (
         <CommentThread key={sighting.id} sighting={sighting} onPersonPress={openProfile} />

@@ -2,10 +2,11 @@ import type { BlockedPerson } from '@kievit/domain/people';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { PersonRow } from '@/components/people/PersonRow';
+import { PersonSummary } from '@/components/people/PersonRow';
 import { useRelationshipMutation } from '@/components/people/useRelationshipMutation';
-import { allItems, Button, EmptyState, PagedList, Screen } from '@/components/ui';
+import { allItems, Button, Card, EmptyState, PagedList, Row, Screen } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { fetchBlockedPeople, unblockUser } from '@/services/api/safety';
 import { BY_CURSOR } from '@/services/query-client';
 import { ask } from '@/stores/overlays';
@@ -14,6 +15,7 @@ import { space } from '@/theme';
 function BlockedPersonCard({ person }: { person: BlockedPerson }) {
   const { t } = useTranslation('safety');
   const format = useFormat();
+  const isCompact = useIsCompact();
   const name = person.displayName;
   const unblockMutation = useRelationshipMutation(async () => {
     await unblockUser(person.id);
@@ -29,22 +31,27 @@ function BlockedPersonCard({ person }: { person: BlockedPerson }) {
     if (isConfirmed) unblockMutation.mutate();
   }
 
-  return (
-    <PersonRow
-      person={person}
-      detail={t('blocked.since', { date: format.shortDate(person.blockedAt) })}
-      end={
-        <Button
-          small
-          look="outline"
-          label={t('unblock.action')}
-          aria-label={t('unblock.label', { name })}
-          busy={unblockMutation.isPending}
-          onPress={confirmUnblock}
-          style={styles.button}
-        />
-      }
+  const unblockButton = (
+    <Button
+      small
+      look="outline"
+      label={t('unblock.action')}
+      aria-label={t('unblock.label', { name })}
+      busy={unblockMutation.isPending}
+      onPress={confirmUnblock}
     />
+  );
+  return (
+    <Card style={styles.card}>
+      <Row>
+        <PersonSummary
+          person={person}
+          detail={t('blocked.since', { date: format.shortDate(person.blockedAt) })}
+        />
+        {!isCompact && unblockButton}
+      </Row>
+      {isCompact && unblockButton}
+    </Card>
   );
 }
 
@@ -72,7 +79,6 @@ export function BlockedScreen() {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: space.gutter, paddingBottom: space.margin },
-
-  button: { maxWidth: '50%' },
+  list: { flexGrow: 1, paddingHorizontal: space.gutter, paddingBottom: space.margin },
+  card: { gap: 10, marginBottom: space.gap, padding: 12 },
 });

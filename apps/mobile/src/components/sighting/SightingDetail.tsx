@@ -86,7 +86,7 @@ export function SightingDetail({ sighting, query, showComments, onDelete }: Sigh
               <Row wrap gap={6}>
                 <RarityBadge species={species} />
                 {lifeList?.get(speciesId)?.sightingId === id && (
-                  <Tag icon="sparkle" fill="amber" label={t('detail.lifer')} />
+                  <Tag icon="crown" fill="sand" color="amberText" label={t('detail.lifer')} />
                 )}
                 {!isOwn && lifeList?.has(speciesId) === false && (
                   <Tag icon="sparkle" label={t('species:neverSeen')} />

@@ -33,7 +33,11 @@ export function NoSharedSightings({ profile }: { profile: Profile }) {
     <EmptyState
       bird="herons"
       title={t('profile.noSightingsTitle')}
-      text={t('profile.noSightingsText', { name: profile.displayName })}
+      text={
+        profile.relationship.status === 'self'
+          ? t('profile.noOwnSightingsText')
+          : t('profile.noSightingsText', { name: profile.displayName })
+      }
     />
   );
 }
