@@ -63,7 +63,8 @@ export const importsEn = {
       'It is not saved as UTF-8 text, so letters such as ë would be damaged. Choose the original download, or save it from your spreadsheet as “CSV UTF-8”.',
     unknownFormat:
       'It does not look like an export from Waarneming.nl, eBird or Merlin: there are no columns for species and date. Choose the original download.',
-    corruptZip: 'The ZIP is damaged or incomplete. Download it again.',
+    corruptZip:
+      'The ZIP is damaged, incomplete or has a password. Download it again, or unpack it and choose the CSV.',
     noCsvInZip:
       'It is a spreadsheet workbook, or a ZIP without a CSV file. Choose the original download, or save it as “CSV UTF-8”.',
     multipleCsvInZip: 'The ZIP holds several CSV files. Unpack it and import them one by one.',

@@ -65,7 +65,8 @@ export const importsNl: typeof importsEn = {
       'Het is niet als UTF-8-tekst opgeslagen, dus letters als ë zouden beschadigd raken. Kies de oorspronkelijke download, of sla het in je spreadsheet op als ‘CSV UTF-8’.',
     unknownFormat:
       'Het lijkt geen export van Waarneming.nl, eBird of Merlin: er zijn geen kolommen voor soort en datum. Kies de oorspronkelijke download.',
-    corruptZip: 'De ZIP is beschadigd of onvolledig. Download hem opnieuw.',
+    corruptZip:
+      'De ZIP is beschadigd, onvolledig of heeft een wachtwoord. Download hem opnieuw, of pak hem uit en kies de CSV.',
     noCsvInZip:
       'Het is een werkmap van een spreadsheet, of een ZIP zonder CSV-bestand. Kies de oorspronkelijke download, of sla het op als ‘CSV UTF-8’.',
     multipleCsvInZip: 'In de ZIP zitten meerdere CSV-bestanden. Pak hem uit en importeer ze een voor een.',

@@ -15,6 +15,9 @@ function extractCsvEntry(archive: Uint8Array): Promise<Uint8Array> {
   return inflateEntry(archive, entry);
 }
 
+/** ASCII text in UTF-16 without a byte order mark is also valid UTF-8, with NUL as every other character. */
+const isUtf16 = (bytes: Uint8Array) => bytes.subarray(0, 2).includes(0);
+
 /** On phones `TextDecoder` is implemented in JavaScript, and takes seconds for a file of 50,000 rows. */
 async function decodeUtf8(bytes: Uint8Array): Promise<string> {
   const decoder = new TextDecoder('utf-8', { fatal: true });
@@ -32,6 +35,7 @@ async function decodeUtf8(bytes: Uint8Array): Promise<string> {
 export async function extractCsvText(fileBytes: Uint8Array): Promise<string> {
   assertFileSize(fileBytes.length);
   const csvBytes = isZip(fileBytes) ? await extractCsvEntry(fileBytes) : fileBytes;
+  if (isUtf16(csvBytes)) throw new ImportFileError({ code: 'notUtf8' });
   try {
     return await decodeUtf8(csvBytes);
   } catch (error) {

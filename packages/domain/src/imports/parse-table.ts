@@ -9,6 +9,8 @@ import {
   type Field,
   type Layout,
 } from './layouts.ts';
+import { restoreSingleColumnFile } from './single-column.ts';
+import { yieldToEventLoop } from './yield-to-event-loop.ts';
 
 /** One data row. A field whose column or cell is absent is the empty string. */
 export interface CsvRecord {
@@ -31,6 +33,8 @@ const PADDED_QUOTED_CELL = /(^|[,;]) *("[^"]*(?:""[^"]*)*")/gm;
 const HEADER_SEARCH_ROW_COUNT = 30;
 const HEADER_SEARCH_LENGTH = 16_384;
 const CHUNK_LENGTH = 131_072;
+/** Copying a complete object is faster than adding its properties one by one, which matters at 50,000 rows. */
+const EMPTY_CELLS = Object.fromEntries(FIELDS.map((field) => [field, ''])) as CsvRecord['cells'];
 
 const countColumns = ({ columnIndexes }: HeaderRow) => Object.keys(columnIndexes).length;
 const hasContent = (cell: string) => cell.trim() !== '';
@@ -72,10 +76,10 @@ function isDataRow(row: string[], rowNumber: number, header: HeaderRow): boolean
 }
 
 function createRecord(row: string[], rowNumber: number, { headers, columnIndexes }: HeaderRow): CsvRecord {
-  const cells = {} as Record<Field, string>;
+  const cells = { ...EMPTY_CELLS };
   for (const field of FIELDS) {
     const index = columnIndexes[field];
-    cells[field] = index === undefined ? '' : (row[index]?.trim() ?? '');
+    if (index !== undefined) cells[field] = row[index]?.trim() ?? '';
   }
   const hasExtraCells = row.slice(headers.length).some(hasContent);
   // Short rows are normal for eBird, but a row that ends before its privacy column must not pass as open.
@@ -125,7 +129,9 @@ export async function parseTable(
 ): Promise<{ layout: Layout; records: CsvRecord[] }> {
   if (!hasContent(csvText)) throw new ImportFileError({ code: 'noRows' });
   // Papa Parse supports one line ending per file, and edited files mix them.
-  const text = csvText.replace(/\r\n?/g, '\n');
+  const normalizedText = csvText.replace(/\r\n?/g, '\n');
+  await yieldToEventLoop();
+  const text = restoreSingleColumnFile(normalizedText);
   const header = findHeaderRow(text);
   const layout = detectLayout(header.headers);
   const records = await parseRecords(removeQuotePadding(text, header), header, onProgress);

@@ -13,6 +13,7 @@ it.each([
   ['a header without rows', 'species,date\n', 'noRows'],
   ['Latin-1', Buffer.from(VALID_CSV, 'latin1'), 'notUtf8'],
   ['UTF-16', Buffer.from(`\ufeff${VALID_CSV}`, 'utf16le'), 'notUtf8'],
+  ['UTF-16 without a byte order mark', Buffer.from(createCsv([{}]), 'utf16le'), 'notUtf8'],
   ['an unrelated table', 'account,amount\n1,2\n', 'unknownFormat'],
   ['an iNaturalist export', 'id,observed_on,scientific_name\n1,2020-01-01,Pica pica\n', 'unknownFormat'],
   ['a workbook', zipSync({ 'xl/workbook.xml': VALID_BYTES }), 'noCsvInZip'],
