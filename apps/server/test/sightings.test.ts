@@ -91,6 +91,15 @@ describe('the logbook', () => {
     });
   });
 
+  it("counts a species' sightings per period in own lists", async () => {
+    const anna = await api.signUp();
+    for (const year of [2023, 2024, 2025]) await anna.log({ observedAt: `${year}-03-01T10:00:00.000Z` });
+    expect(await anna.get<Lists>('/me/lists?year=2025')).toMatchObject({
+      annual: [{ sightingCount: 1 }],
+      life: [{ sightingCount: 3 }],
+    });
+  });
+
   it('derives both lists by Amsterdam years, and drops a species with its only sighting', async () => {
     const anna = await api.signUp();
     await anna.log({ speciesId: BIRD.lapwing, observedAt: '2024-12-31T22:30:00.000Z' });
