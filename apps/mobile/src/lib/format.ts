@@ -13,6 +13,7 @@ import {
   type SpeciesFacts,
 } from '@kievit/domain';
 import { i18n } from '@/locales';
+import { errorText } from './error-text';
 
 const LOCALES = { nl: 'nl-NL', en: 'en-GB' };
 
@@ -40,6 +41,8 @@ export function createFormat(language: Language, today: string) {
     time: amsterdamClock,
     /** The name of month 1 to 12. */
     month: (month: number) => monthOf(Date.UTC(2000, month - 1, 15)),
+    /** For use during render, where React Compiler would keep the result of `errorText` after a language change. */
+    error: (error: unknown) => errorText(error),
     number: (value: number) => numbers.format(value),
     species: (species: Pick<SpeciesFacts, 'nameNl' | 'nameEn'>) => speciesName(species, language),
     distance: (km: number) =>

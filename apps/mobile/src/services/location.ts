@@ -47,6 +47,15 @@ function report({ coords, timestamp }: Location.LocationObject): void {
   });
 }
 
+/** A new GPS fix takes seconds, so the radar starts with the system's last one. This shows no prompt. */
+export async function restoreLastLocation(): Promise<void> {
+  if (!(await checkLocationPermission())) return;
+  const position = await Location.getLastKnownPositionAsync({ maxAge: LAST_KNOWN_MAX_AGE_MS }).catch(
+    () => null,
+  );
+  if (position) report(position);
+}
+
 /** Asks for a new fix and keeps `useLocation` current, until the returned function is called. */
 export function watchLocation(): () => void {
   const options = { accuracy: Location.Accuracy.High };
@@ -54,11 +63,6 @@ export function watchLocation(): () => void {
   const watching = checkLocationPermission()
     .then((granted) => {
       if (!granted) return undefined;
-      // A new GPS fix takes seconds, and the radar can already load for the system's last one.
-      Location.getLastKnownPositionAsync({ maxAge: LAST_KNOWN_MAX_AGE_MS }).then(
-        (position) => position && report(position),
-        () => undefined,
-      );
       // A watch may stay silent while the phone lies still.
       Location.getCurrentPositionAsync(options).then(report, () => undefined);
       // Only the request above may show Android's location settings dialog. Declining it would reject the

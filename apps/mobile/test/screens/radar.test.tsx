@@ -1,7 +1,9 @@
 import type { RadarItem } from '@kievit/domain';
 import { Image } from 'expo-image';
+import { getCurrentPositionAsync, getLastKnownPositionAsync, type LocationObjectCoords } from 'expo-location';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import MapView, { Marker } from 'react-native-maps';
+import { useLocation } from '@/services/location';
 import { queryClient } from '@/services/query-client';
 import { advanceTimers } from '../support/actions';
 import { mockAnimateToRegion, mockRedraw } from '../support/fake-maps';
@@ -69,4 +71,14 @@ it('mounts a new marker after the existing ones, whatever its priority', async (
   await act(() => queryClient.invalidateQueries({ queryKey: ['radar'] }));
   await screen.findByLabelText(/Red-footed Falcon/);
   expect(screen.UNSAFE_getAllByType(Marker).at(-1)).toHaveProperty('props.identifier', FALCON.id);
+});
+
+it('loads the radar around the last known position while the GPS has no fix', async () => {
+  const coords = { latitude: 53.2, longitude: 5.8, accuracy: 30 } as LocationObjectCoords;
+  jest.mocked(getLastKnownPositionAsync).mockResolvedValueOnce({ coords, timestamp: Date.now() });
+  jest.mocked(getCurrentPositionAsync).mockRejectedValueOnce(new Error('No fix'));
+  useLocation.setState(useLocation.getInitialState());
+  await openRadar();
+  const requestParams = fakeServer.requests.map(({ params }) => params);
+  expect(requestParams).toContainEqual(expect.objectContaining({ lat: 53.2, lng: 5.8, radiusKm: 10 }));
 });

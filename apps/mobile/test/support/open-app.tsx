@@ -1,6 +1,6 @@
 import type { User } from '@kievit/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { cleanup } from '@testing-library/react-native';
+import { act, cleanup } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { View } from 'react-native';
 import { NATIVE_PARTS } from '@/platform/native';
@@ -62,5 +62,8 @@ export async function openApp(path: string, { user = ANNA, routes, parts }: AppO
     await startSession({ token: 'token', user });
     useSession.setState({ isRestored: true, isLocationExplained: true });
   }
-  return renderRouter('./src/app', { initialUrl: path });
+  const app = renderRouter('./src/app', { initialUrl: path });
+  // Settles the promises that the first effects have started.
+  await act(() => jest.advanceTimersByTimeAsync(0));
+  return app;
 }

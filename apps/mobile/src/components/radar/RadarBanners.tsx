@@ -5,7 +5,6 @@ import { Banner } from '@/components/ui';
 import { useCurrentMinute } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { errorText } from '@/lib/error-text';
 import { askLocationPermission } from '@/services/location';
 import { colors, shadows, space } from '@/theme';
 import { useEmptyAction } from './useEmptyAction';
@@ -56,7 +55,7 @@ export function ConnectionBanner({ data: { query, result } }: { data: RadarData 
   return (
     <Banner
       icon="warning"
-      text={time ? t('banner.staleFailed', { time }) : errorText(query.error)}
+      text={time ? t('banner.staleFailed', { time }) : format.error(query.error)}
       action={{ label: t('common:retry'), onPress: query.refetch }}
       style={styles.banner}
     />

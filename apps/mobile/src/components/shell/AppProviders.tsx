@@ -8,6 +8,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { DialogUnderlay, OverlayHost } from '@/components/ui';
 import { FormatProvider } from '@/hooks/useFormat';
 import { watchConnectivity } from '@/services/connectivity';
+import { restoreLastLocation } from '@/services/location';
 import { queryClient } from '@/services/query-client';
 import { restoreSession } from '@/services/session';
 import { useSession } from '@/stores/session';
@@ -22,6 +23,7 @@ export function AppProviders({ children }: PropsWithChildren) {
 
   useEffect(() => {
     void restoreSession();
+    void restoreLastLocation();
     return watchConnectivity();
   }, []);
   useEffect(() => {

@@ -4,31 +4,30 @@ import { useIsFocused } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useEffect, useState } from 'react';
 
+const RADAR_ROUTE = 'index';
+const PRELOADED_ROUTES = ['log', 'friends', 'species', 'me'];
 const IDLE_DELAY_MS = SECOND_MS;
 
-/** Calls `onIdle` once the tabs have been in front for `IDLE_DELAY_MS` without a running query. */
+/** Calls `onIdle` after `IDLE_DELAY_MS` without a running query. */
 function IdleTimer({ onIdle }: { onIdle: () => void }) {
-  const isFocused = useIsFocused();
   const isFetching = useIsFetching() > 0;
   useEffect(() => {
-    if (!isFocused || isFetching) return;
+    if (isFetching) return;
     const timer = setTimeout(onIdle, IDLE_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [isFocused, isFetching, onIdle]);
+  }, [isFetching, onIdle]);
   return null;
 }
 
 /**
- * Mounts the inactive tabs one at a time, so that a first visit costs no more than a return. It waits while the
- * radar is loading or a screen such as the sighting form covers the tabs.
+ * Mounts the other tabs one at a time, so that a first visit costs no more than a return. It runs only while the
+ * radar is in front: the map moves without the JavaScript thread, but typing and list scrolling would stall.
  */
-export function TabPreloader({
-  routeNames,
-  navigation,
-}: { routeNames: string[] } & Pick<BottomTabBarProps, 'navigation'>) {
+export function TabPreloader({ state, navigation }: BottomTabBarProps) {
+  const isRadarFocused = useIsFocused() && state.routes[state.index]?.name === RADAR_ROUTE;
   const [preloadedCount, setPreloadedCount] = useState(0);
-  const routeName = routeNames[preloadedCount];
-  if (routeName === undefined) return null;
+  const routeName = PRELOADED_ROUTES[preloadedCount];
+  if (!isRadarFocused || routeName === undefined) return null;
 
   const preloadTab = () => {
     navigation.preload(routeName);

@@ -4,8 +4,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
+import { useFormat } from '@/hooks/useFormat';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
-import { errorText } from '@/lib/error-text';
 import { space } from '@/theme';
 import { Banner } from './Banner';
 import { List, type ListProps } from './List';
@@ -30,13 +30,14 @@ interface NextPageProps {
 
 function NextPage({ error, isPaused, isLoading, onRetry }: NextPageProps) {
   const { t } = useTranslation();
+  const format = useFormat();
   if (isPaused) return <Banner icon="offline" text={t('offline.banner')} style={styles.banner} />;
   // The footer stays mounted outside the viewport, where a running animation would only use the battery.
   if (!error || isLoading) return <Loader isAnimated={isLoading} />;
   return (
     <Banner
       icon="warning"
-      text={errorText(error)}
+      text={format.error(error)}
       action={{ label: t('retry'), onPress: onRetry }}
       style={styles.banner}
     />

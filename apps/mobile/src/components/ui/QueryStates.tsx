@@ -2,8 +2,8 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
+import { useFormat } from '@/hooks/useFormat';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { errorText } from '@/lib/error-text';
 import { statusOf } from '@/services/api/api-error';
 import { Banner } from './Banner';
 import { Button } from './Button';
@@ -21,13 +21,14 @@ export const shownData = <Data,>({ data, error }: { data: Data; error: unknown }
 /** What to show in place of data that is not there: loading, offline, gone or failed. */
 export function QueryFallback({ query }: { query: QueryStatus }) {
   const { t } = useTranslation();
+  const format = useFormat();
   if (statusOf(query.error) === 404)
     return <EmptyState bird="swallows" title={t('missing.title')} text={t('missing.text')} />;
   if (query.isPaused)
     return <EmptyState icon="offline" title={t('offline.title')} text={t('offline.text')} />;
   if (!query.error || query.isFetching) return <Loader />;
   return (
-    <EmptyState icon="warning" title={t('failed.title')} text={errorText(query.error)}>
+    <EmptyState icon="warning" title={t('failed.title')} text={format.error(query.error)}>
       <Button label={t('retry')} icon="refresh" onPress={query.refetch} />
     </EmptyState>
   );
@@ -42,12 +43,13 @@ export function SectionFallback({
   offlineContent: ReactElement;
 }) {
   const { t } = useTranslation();
+  const format = useFormat();
   if (query.isPaused) return offlineContent;
   if (!query.error || query.isFetching) return <Loader />;
   return (
     <Banner
       icon="warning"
-      text={errorText(query.error)}
+      text={format.error(query.error)}
       action={{ label: t('retry'), onPress: query.refetch }}
     />
   );
