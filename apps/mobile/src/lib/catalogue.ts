@@ -34,15 +34,17 @@ export function presenceNow(): (species: SpeciesSummary) => number {
   return ({ monthlyPct }) => monthlyPct[month - 1] ?? 0;
 }
 
+const sortByRarity = (species: readonly SpeciesSummary[]) => [...species].sort((a, b) => a.rarity - b.rarity);
+
 export function indexCatalogue(all: readonly SpeciesSummary[]) {
   const byId = new Map(all.map((species) => [species.id, species]));
   let search: ReturnType<typeof createNameSearch<SpeciesSummary>> | undefined;
-  const getSearch = () => (search ??= createNameSearch(all, speciesSearchNames));
+  const getSearch = () => (search ??= createNameSearch(sortByRarity(all), speciesSearchNames));
   return {
     /** In taxonomic order. */
     all,
     get: (id: string) => byId.get(id) ?? notYetKnown(id),
-    /** The best matches first and, among equals, the likeliest this month. */
+    /** Ordered by match quality, then by frequency in this month, then from common to rare. */
     search: (typed: string, weightOf = presenceNow()) => getSearch()(typed, { weightOf }),
     /** Builds the search index, which the first search would otherwise do. */
     prepareSearch: () => void getSearch(),

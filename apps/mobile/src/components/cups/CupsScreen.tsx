@@ -70,6 +70,6 @@ export function CupsScreen() {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: space.gutter, paddingBottom: space.gutter },
+  list: { flexGrow: 1, paddingHorizontal: space.gutter, paddingBottom: space.gutter },
   heading: { paddingBottom: 10 },
 });

@@ -62,10 +62,12 @@ export function SpeciesListSegment({
         <>
           {header}
           <StaleBanner query={query} style={segmentStyles.banner} />
-          <Row justify="space-between" style={styles.summary}>
-            <Text type="section">{entries && t('count', { count: entries.length })}</Text>
-            {kind === 'annual' && <YearChip year={year} lifeList={lifeList} onChange={setYear} />}
-          </Row>
+          {lifeList && (
+            <Row justify="space-between" style={styles.summary}>
+              <Text type="section">{entries && t('count', { count: entries.length })}</Text>
+              {kind === 'annual' && <YearChip year={year} lifeList={lifeList} onChange={setYear} />}
+            </Row>
+          )}
         </>
       }
       ListEmptyComponent={renderEmptyState()}

@@ -13,5 +13,5 @@ export interface SegmentProps {
 
 export const segmentStyles = StyleSheet.create({
   content: { paddingHorizontal: MASONRY_PADDING, paddingBottom: ADD_BUTTON_SIZE + space.margin },
-  banner: { margin: space.grid },
+  banner: { marginHorizontal: space.grid - MASONRY_PADDING, marginVertical: space.grid },
 });

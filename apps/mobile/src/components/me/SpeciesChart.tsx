@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Banner, Card, Column, IconButton, Row, SectionFallback, Text } from '@/components/ui';
+import { Banner, Card, Column, IconButton, IconTile, Row, SectionFallback, Text } from '@/components/ui';
 import { useStats } from '@/hooks/useStats';
 import { colors } from '@/theme';
 import { MonthBars } from './MonthBars';
@@ -21,9 +21,12 @@ function ChartContent({ year }: { year: number }) {
   const hasBars = [...stats.speciesPerMonth, ...stats.previousYearSpeciesPerMonth].some((count) => count > 0);
   if (hasBars) return <MonthBars stats={stats} />;
   return (
-    <Text color="quiet" centered>
-      {stats.sightingCount === 0 ? t('stats.noSightings') : t('stats.emptyYear', { year })}
-    </Text>
+    <Column align="center" gap={8}>
+      <IconTile icon="binoculars" />
+      <Text color="quiet" centered>
+        {stats.sightingCount === 0 ? t('stats.noSightings') : t('stats.emptyYear', { year })}
+      </Text>
+    </Column>
   );
 }
 

@@ -90,7 +90,7 @@ export function RadarScreen() {
         </PlaceBar>
         <RadarFilters settings={settings} />
         <LocationBanner settings={settings} onChoosePlace={openPlaceSheet} />
-        <ConnectionBanner data={data} />
+        {(!isListOpen || data.result) && <ConnectionBanner data={data} />}
         {!isListOpen && settings.canShowNearby && <EmptyBanner settings={settings} data={data} />}
       </View>
       <RadarSheet

@@ -48,4 +48,4 @@ export function LikerList({ sightingId, onPersonPress }: LikerListProps) {
   );
 }
 
-const styles = StyleSheet.create({ list: { paddingHorizontal: space.gutter } });
+const styles = StyleSheet.create({ list: { flexGrow: 1, paddingHorizontal: space.gutter } });

@@ -36,13 +36,13 @@ export function QuickSaveButton({
   );
 }
 
-export function QuickSaveHint() {
+export function QuickSaveHint({ isWaiting }: { isWaiting: boolean }) {
   const { t } = useTranslation('sighting');
   return (
     <Row gap={6} justify="center" aria-hidden>
       <Tag label="+1" fill="sky" />
       <Text type="secondary" color="quiet" style={styles.legendText}>
-        {t('quickSave.hint')}
+        {t(isWaiting ? 'quickSave.waiting' : 'quickSave.hint')}
       </Text>
     </Row>
   );

@@ -114,7 +114,7 @@ export function SightingForm(props: SightingFormProps) {
         onLeave={isChangingSpecies ? () => setIsChangingSpecies(false) : undefined}
         footer={
           <>
-            {availableQuickSave && <QuickSaveHint />}
+            {availableQuickSave && <QuickSaveHint isWaiting={availableQuickSave.pendingSpeciesId !== null} />}
             {visibilityChips}
           </>
         }

@@ -33,7 +33,15 @@ export function Banner({ text, icon = 'info', action, style }: BannerProps) {
 }
 
 const styles = StyleSheet.create({
-  banner: { minHeight: 44, paddingHorizontal: 14, borderRadius: radius.field, backgroundColor: colors.sand },
+  banner: {
+    minHeight: 44,
+    paddingHorizontal: 13,
+    // The fill alone is invisible on the sand wash.
+    borderWidth: 1,
+    borderColor: colors.amber,
+    borderRadius: radius.field,
+    backgroundColor: colors.sand,
+  },
   text: { flex: 1, paddingVertical: 10 },
   action: { justifyContent: 'center', maxWidth: '36%' },
 });

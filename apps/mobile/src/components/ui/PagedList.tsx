@@ -53,6 +53,8 @@ export function PagedList<Item>({ query, header, empty, data, ...listProps }: Pa
   const hasData = shownData(query) !== undefined;
   const isGone = query.data !== undefined && !hasData;
   const refreshProps = usePullToRefresh(query);
+  const listPadding = Number(StyleSheet.flatten([listProps.contentContainerStyle]).paddingHorizontal ?? 0);
+  const noticeMargin = Math.max(0, space.grid - listPadding);
   const loadNextPage = useLatestCallback(async () => {
     // A running refetch is awaited first, because the list does not report its end a second time.
     if (isRefetching) await refetch({ cancelRefetch: false });
@@ -66,7 +68,11 @@ export function PagedList<Item>({ query, header, empty, data, ...listProps }: Pa
         <>
           {header}
           {hasData && !isFetchNextPageError && (
-            <StaleNotice error={error} onRetry={refetch} style={styles.banner} />
+            <StaleNotice
+              error={error}
+              onRetry={refetch}
+              style={[styles.banner, { marginHorizontal: noticeMargin }]}
+            />
           )}
         </>
       }
