@@ -147,6 +147,18 @@ describe('a row that refines a life-list sighting', () => {
     expect(await readLog(account)).toMatchObject([{ note: 'Edited' }]);
   });
 
+  it('is replaced by another sighting of that day when its batch is undone', async () => {
+    const eveningRow = { observedAt: '2020-06-15T17:00:00.000Z' };
+    const { account, undoBatch, getReport } = await importIntoNewAccount(
+      [ESTIMATED_ROW],
+      [EXACT_ROW],
+      [eveningRow],
+    );
+    await undoBatch(1);
+    expect(await readLog(account)).toMatchObject([eveningRow]);
+    expect(await getReport(0)).toMatchObject({ imported: 0, duplicates: 1 });
+  });
+
   it('is replaced by the same row of a third import when its batch is undone', async () => {
     const { account, undoBatch } = await importIntoNewAccount(FILES.Merlin, FILES.eBird, FILES.eBird);
     await undoBatch(1);

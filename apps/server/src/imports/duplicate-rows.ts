@@ -40,8 +40,8 @@ export async function storeDuplicates(
   );
 }
 
-/** Reverts the batch's refinements, except of sightings edited since. Returns the ids of the reverted sightings. */
-export async function revertDuplicates(tx: Transaction, batchId: string): Promise<string[]> {
+/** Reverts the batch's refinements, except of sightings edited since. Returns the reverted sightings. */
+export async function revertDuplicates(tx: Transaction, batchId: string): Promise<IdentifiedDetails[]> {
   const rows = await tx.rows<{ details: IdentifiedDetails }>(sql`
     WITH deleted AS (
       DELETE FROM import_duplicate WHERE batch_id = ${batchId} RETURNING sighting_id, previous_details, created_at)
@@ -50,7 +50,7 @@ export async function revertDuplicates(tx: Transaction, batchId: string): Promis
       AND (SELECT s.updated_at <= deleted.created_at FROM sighting s WHERE s.id = deleted.sighting_id)`);
   const previousDetails = rows.map(({ details }) => details);
   await overwriteSightings(tx, previousDetails);
-  return previousDetails.map(({ id }) => id);
+  return previousDetails;
 }
 
 /** Detaches the duplicates of the batch's sightings and of `revertedIds`. Returns the ids of their batches. */

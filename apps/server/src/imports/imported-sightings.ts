@@ -1,16 +1,14 @@
+import { TIME_ZONE } from '@kievit/domain';
 import { listMatchWindows, type ImportRow, type Occurrence } from '@kievit/domain/imports';
 import { storedPosition } from '../access/precision.ts';
 import { sql, type Sql, type Transaction } from '../database/database.ts';
 import { searchTextOf } from '../sightings/sighting.entity.ts';
 import type { ImportBatchEntity } from './import-batch.entity.ts';
 
-/** A row whose species is in the catalogue. */
-export type MatchedRow = ImportRow & Occurrence;
+/** The values that a row whose species is in the catalogue writes to a sighting. */
+export type MatchedRow = Occurrence & Pick<ImportRow, 'count' | 'visibility' | 'placeName' | 'note'>;
 
-/** The values that an import writes to a sighting. */
-export type SightingDetails = Occurrence & Pick<ImportRow, 'count' | 'visibility' | 'placeName' | 'note'>;
-
-export type IdentifiedDetails = SightingDetails & { id: string };
+export type IdentifiedDetails = MatchedRow & { id: string };
 export type StoredSighting = IdentifiedDetails & { isEdited: boolean };
 
 /** Bounds the size of one statement and the time for which building it blocks the event loop. */
@@ -64,7 +62,7 @@ const DETAIL_COLUMNS = sql`observed_at, count, visibility, place_name, note, sea
   lat, lng, cell, cell_lat, cell_lng, is_position_estimated`;
 
 /** Selects `DETAIL_COLUMNS`. Passes one array per column, since a statement takes at most 65,535 parameters. */
-function selectDetails(rows: SightingDetails[]): Sql {
+function selectDetails(rows: MatchedRow[]): Sql {
   const texts = rows.map(({ placeName, note }) => ({ placeName: placeName ?? null, note: note ?? '' }));
   const positions = rows.map(({ lat, lng }) =>
     lat === null || lng === null ? null : storedPosition({ lat, lng }),
@@ -124,4 +122,19 @@ export async function deleteBatchSightings(tx: Transaction, batchId: string): Pr
     WITH deleted AS (DELETE FROM sighting WHERE import_batch_id = ${batchId} RETURNING photo_id)
     SELECT DISTINCT photo_id AS id FROM deleted WHERE photo_id IS NOT NULL`);
   return photos.map(({ id }) => id);
+}
+
+/** Deletes those of `ids` that have another sighting of their species on their day, and nothing that a user added. */
+export function deleteRedundantSightings(tx: Transaction, ids: string[]) {
+  return tx.rows<{ id: string; batchId: string }>(sql`
+    DELETE FROM sighting s
+    WHERE id = ANY (${ids}::uuid[]) AND updated_at = created_at AND note = ''
+      AND NOT EXISTS (SELECT FROM sighting_like WHERE sighting_id = s.id)
+      AND NOT EXISTS (SELECT FROM comment WHERE sighting_id = s.id)
+      AND EXISTS (
+        SELECT FROM sighting other
+        WHERE other.user_id = s.user_id AND other.species_id = s.species_id AND other.id <> s.id
+          AND date_trunc('day', other.observed_at, ${TIME_ZONE}) = date_trunc('day', s.observed_at, ${TIME_ZONE})
+        OFFSET 0)
+    RETURNING id, import_batch_id AS "batchId"`);
 }

@@ -21,8 +21,10 @@ import { getOwnBatch, toImportBatch, UNDO_PERIOD_MS } from './import-batch.view.
 import {
   createMatchedRow,
   deleteBatchSightings,
+  deleteRedundantSightings,
   findDuplicateCandidates,
   insertSightings,
+  type IdentifiedDetails,
   type MatchedRow,
 } from './imported-sightings.ts';
 
@@ -104,9 +106,11 @@ export class ImportsService {
         throw conflict('undo_expired', `The undo period of import ${id} ended at ${undoDeadline}.`);
 
       await this.events.emit(tx, 'sightingsChanging', { userId });
-      const revertedIds = await revertDuplicates(tx, id);
+      const revertedSightings = await revertDuplicates(tx, id);
+      const revertedIds = revertedSightings.map((sighting) => sighting.id);
       const overlappingBatchIds = await detachDuplicates(tx, id, revertedIds);
       const photoIds = await deleteBatchSightings(tx, id);
+      await this.rematchSightings(tx, revertedSightings);
       await this.restoreDetachedRows(tx, overlappingBatchIds);
       await this.photos.release(tx, ...photoIds);
       await tx.rows(sql`DELETE FROM import_row WHERE batch_id = ${id}`);
@@ -122,6 +126,22 @@ export class ImportsService {
       await tx.lock(`imports:${userId}`);
       return toImportBatch(await writeBatch(tx), this.clock.now());
     });
+  }
+
+  /** A sighting that has lost its exact position becomes a duplicate of any other sighting of that day. */
+  private async rematchSightings(tx: Transaction, sightings: IdentifiedDetails[]): Promise<void> {
+    const deleted = await deleteRedundantSightings(
+      tx,
+      sightings.map(({ id }) => id),
+    );
+    const batchIdsBySighting = new Map(deleted.map(({ id, batchId }) => [id, batchId]));
+    for (const batchId of new Set(batchIdsBySighting.values())) {
+      const batch = await tx.manager.findOneByOrFail(ImportBatchEntity, { id: batchId });
+      const rows = sightings.filter(({ id }) => batchIdsBySighting.get(id) === batchId);
+      batch.imported -= rows.length;
+      batch.duplicates += rows.length;
+      await this.importRows(tx, batch, rows);
+    }
   }
 
   /** Matches the rows again that these batches skipped as duplicates of an undone batch. */
