@@ -49,7 +49,7 @@ export const importsEn = {
     steps: 'How to get your file',
     choose: 'Choose a file',
     chooseAnother: 'Choose another file',
-    limits: 'CSV or ZIP, up to {{rowLimit, number}} rows. An export from Kievit works too.',
+    limits: 'CSV or ZIP, up to {{rowLimit, number}} rows. A Kievit export works too.',
     reading: 'Reading your file',
   },
   problems: {

@@ -6,6 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SpeciesPicture } from '@/components/species/SpeciesPicture';
 import { Button, Card, Row, Screen, Text } from '@/components/ui';
 import { useSpecies } from '@/hooks/useCatalogue';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { openLink } from '@/lib/open-link';
 import { colors, radius } from '@/theme';
 import { FileTile } from './FileTile';
@@ -21,6 +22,7 @@ const PICTURE_HEIGHT_FRACTION = 0.24;
 /** Explains how to export from the source. `children` are shown first, for a problem with the last file. */
 export function FileStep({ sourceKind, onPickFile, children }: PropsWithChildren<FileStepProps>) {
   const { t } = useTranslation('imports');
+  const isShortScreen = useIsShortScreen();
   const { url, speciesId } = SOURCES[sourceKind];
   const species = useSpecies(speciesId);
   const pictureSize = Math.round(useWindowDimensions().height * PICTURE_HEIGHT_FRACTION);
@@ -37,7 +39,9 @@ export function FileStep({ sourceKind, onPickFile, children }: PropsWithChildren
     <Screen title={t('file.title', { source: name })} wash="mist" footer={footer}>
       {children}
       <Card style={styles.card}>
-        {!children && <SpeciesPicture species={species} size={pictureSize} style={styles.picture} />}
+        {!children && !isShortScreen && (
+          <SpeciesPicture species={species} size={pictureSize} style={styles.picture} />
+        )}
         <Text type="title" role="heading">
           {t('file.steps')}
         </Text>
