@@ -131,13 +131,13 @@ function findRefinements<Row extends Occurrence, Stored extends Occurrence>(
 
 /** Returns the distinct windows whose stored sightings `matchDuplicates` needs for `rows`. */
 export function listMatchWindows(rows: readonly Occurrence[]): MatchWindow[] {
-  return [...indexByDay(rows).values()].map(({ speciesId, observedAtMs }) => {
-    const day = amsterdamDay(observedAtMs);
-    return {
-      speciesId,
-      startMs: startOfAmsterdamDay(day).getTime(),
-      endMs: startOfAmsterdamDay(addDays(day, 1)).getTime(),
-    };
+  const speciesIdsByDay = new Map<string, string[]>();
+  for (const { speciesId, observedAtMs } of rows)
+    appendToGroup(speciesIdsByDay, amsterdamDay(observedAtMs), speciesId);
+  return [...speciesIdsByDay].flatMap(([day, speciesIds]) => {
+    const startMs = startOfAmsterdamDay(day).getTime();
+    const endMs = startOfAmsterdamDay(addDays(day, 1)).getTime();
+    return [...new Set(speciesIds)].map((speciesId) => ({ speciesId, startMs, endMs }));
   });
 }
 
