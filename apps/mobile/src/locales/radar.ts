@@ -27,7 +27,7 @@ export const radar = defineTexts({
       nearby: 'Within {{radiusKm}} km',
       nationwide: 'Netherlands',
       cached: 'Last loaded',
-      locating: 'Finding your position',
+      locating: 'Locating you',
       period: 'Last 7 days',
       truncated: 'Showing {{itemCount, number}} of {{total, number}}',
       truncatedHint: 'There are more. Narrow your search to see the rest.',
