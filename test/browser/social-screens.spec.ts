@@ -65,6 +65,39 @@ test('the empty Friends tab and its screens fit and are accessible', async ({ vi
   await checkScreen(page, 'Inbox', 'Alles is rustig');
 });
 
+test('a loading list fits and is accessible', async ({ api, viewer, openApp }) => {
+  const page = await openApp(viewer, { path: '/me' });
+  await page.route(`${api.url}/blocks*`, () => undefined);
+  await button(page, 'Geblokkeerde personen').click();
+  await expect(page.getByRole('heading', { name: 'Geblokkeerde personen' })).toBeVisible();
+  await expectUsableScreen(page.getByRole('progressbar', { name: 'Laden' }));
+});
+
+test('a list that failed to load fits and is accessible', async ({ api, viewer, openApp }) => {
+  const page = await openApp(viewer, { path: '/me' });
+  await page.route(`${api.url}/blocks*`, (route) => route.abort());
+  await checkScreen(page, 'Geblokkeerde personen', 'Laden is niet gelukt');
+});
+
+test('an uncached list fits and is accessible offline', async ({ viewer, openApp }) => {
+  const page = await openApp(viewer, { path: '/me' });
+  await expect(page.getByRole('group', { name: 'Levenslijst: 0' })).toBeVisible();
+  await page.context().setOffline(true);
+  await checkScreen(page, 'Geblokkeerde personen', 'Dit verschijnt zodra je weer online bent.');
+});
+
+test('a sent request fits and is accessible', async ({ viewer, otherUser, openApp }) => {
+  await viewer.post('/friends/requests', { userId: otherUser.id });
+  const page = await openApp(viewer, { path: appPaths.friendRequests });
+  await getTab(page, 'Verstuurd').click();
+  await expectUsableScreen(button(page, /^Verzoek verstuurd: trek/));
+});
+
+test("the viewer's own empty profile fits and is accessible", async ({ viewer, openApp }) => {
+  const page = await openApp(viewer, { path: appPaths.person(viewer.id) });
+  await expectUsableScreen(getText(page, 'Waarnemingen die je invoert komen hier te staan.'));
+});
+
 test('the feed and what it opens fit and are accessible', async ({ viewer, otherUser, openApp }) => {
   await befriend(viewer, otherUser);
   const observedAt = new Date().toISOString();
