@@ -181,6 +181,17 @@ describe('rounding', () => {
     expect(await whatBasGets(id)).toMatchObject({ radar: [shown], detail: shown });
   });
 
+  it.each([
+    { newestObserver: 'the resident', residentAgeMs: 0, isRounded: true },
+    { newestObserver: 'a visitor', residentAgeMs: 2 * HOUR_MS, isRounded: false },
+  ])('gives a folded item the precision of its newest report, by $newestObserver', async (testCase) => {
+    await anna.patch('/me', { homeLat: UTRECHT.lat, homeLng: UTRECHT.lng });
+    await anna.log({ observedAt: ago(testCase.residentAgeMs) });
+    await bas.log({ observedAt: ago(HOUR_MS) });
+    const expectedPosition = testCase.isRounded ? roundToGrid(UTRECHT) : UTRECHT;
+    expect((await nearby(bas, 'filter=all')).items).toMatchObject([{ reports: 2, ...expectedPosition }]);
+  });
+
   it('rounds earlier sightings near a home as soon as it is set', async () => {
     const [garden, park] = [await anna.log(), await anna.log(kmNorth(2))];
     await anna.patch('/me', { homeLat: UTRECHT.lat + 0.002, homeLng: UTRECHT.lng });

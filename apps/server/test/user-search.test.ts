@@ -20,7 +20,7 @@ const searchUsers = (q: string, cursor = '') =>
 
 const searchNames = async (q: string) => (await searchUsers(q)).items.map(({ displayName }) => displayName);
 
-it.each(['zoe', 'ZOË', 'berg', 'vanden', 'berg zoe', 'van-den-berg'])(
+it.each(['zoe', 'ZOË', 'berg', 'vanden', 'berg zoe', 'van-den-berg', 'rg', 'zoe b'])(
   'finds "Zoë van den Berg" with q=%s',
   async (q) => {
     await signUpUsers(['Zoë van den Berg', 'Daan Smit']);

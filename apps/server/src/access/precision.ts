@@ -15,12 +15,17 @@ export interface NamedSpot {
   placeName: string | null;
 }
 
-const spotOf = (row: Sql, isRounded: Sql) => sql`LATERAL (
+/** `decision` is a query for one row with the column `rounded`. */
+const selectSpot = (row: Sql, decision: Sql) => sql`LATERAL (
   SELECT rounded, ${row}.cell,
     CASE WHEN rounded THEN ${row}.cell_lat ELSE ${row}.lat END AS lat,
     CASE WHEN rounded THEN ${row}.cell_lng ELSE ${row}.lng END AS lng,
     CASE WHEN NOT rounded THEN ${row}.place_name END AS "placeName"
-  FROM (SELECT coalesce(${isRounded}, false) AS rounded OFFSET 0) decided_once)`;
+  FROM (${decision}) decision)`;
+
+/** OFFSET 0 evaluates `isRounded` once per row, instead of once per column. */
+const decideSpot = (row: Sql, isRounded: Sql) =>
+  selectSpot(row, sql`SELECT coalesce(${isRounded}, false) AS rounded OFFSET 0`);
 
 const isStranger = (viewer: Viewer, ownerId: Sql) =>
   sql`(${ownerId} <> ${viewer} AND NOT ${isFriend(viewer, ownerId)})`;
@@ -31,7 +36,7 @@ export function sightingSpot(
   aliases: { sighting: string; species: string; observer: string },
 ): Sql {
   const [s, species, observer] = [raw(aliases.sighting), raw(aliases.species), raw(aliases.observer)];
-  return spotOf(
+  return decideSpot(
     s,
     sql`${s}.user_id <> ${viewer} AND ${s}.cell IS NOT NULL AND (
       is_sensitive(${species}.rarity, ${species}.nest_sensitive, ${s}.observed_at)
@@ -42,11 +47,12 @@ export function sightingSpot(
 /** For a row of `radar_item`. A sensitive bird is rounded on its observer's own radar too. */
 export function radarSpot(viewer: Viewer, alias: string): Sql {
   const r = raw(alias);
-  return spotOf(r, sql`${r}.sensitive OR (${r}.near_home AND ${isStranger(viewer, sql`${r}.user_id`)})`);
+  return decideSpot(r, sql`${r}.sensitive OR (${r}.near_home AND ${isStranger(viewer, sql`${r}.user_id`)})`);
 }
 
 /** For a row that a query reads twice. `isRounded` is the column `rounded` of its first `…Spot` subquery. */
-export const repeatSpot = (alias: string, isRounded: Sql) => spotOf(raw(alias), isRounded);
+export const repeatSpot = (alias: string, isRounded: Sql) =>
+  selectSpot(raw(alias), sql`SELECT ${isRounded} AS rounded`);
 
 const cellNames = new LRUCache<number, string>({
   max: 100_000,
