@@ -2,7 +2,7 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { createApp } from '@/create-app';
 import { restampBrowserFixes } from './src/browser-location';
-import './src/inactive-screens.css';
+import './src/phone-behavior.css';
 import { BROWSER_PARTS } from './src/parts';
 import { Preview } from './src/Preview';
 import { installSimulatedLocation } from './src/simulated-location';

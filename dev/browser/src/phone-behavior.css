@@ -8,3 +8,8 @@
   display: flex !important;
   content-visibility: hidden;
 }
+
+/* On a phone, only inputs and `selectable` text take a selection. Both override this rule. */
+body {
+  user-select: none;
+}
