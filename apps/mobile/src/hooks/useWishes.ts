@@ -1,5 +1,5 @@
-import { MINUTE_MS, type Wish } from '@kievit/domain';
-import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { MINUTE_MS } from '@kievit/domain';
+import { queryOptions, useMutation, useQueryClient } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import { fetchWishes, fetchWishReports, setWish } from '@/services/api/wishes';
 import { findFirstUnconfirmedChange } from '@/services/optimistic-rollback';

@@ -3,7 +3,6 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { useConfirmLeaving } from '@/hooks/useConfirmLeaving';
-import { waitForPreciseFix } from '@/lib/gps-policy';
 import { goBack } from '@/lib/navigation';
 import { prefillPhotoPayload } from '@/lib/open-sighting-form';
 import { waitForRender } from '@/lib/render-delay';
