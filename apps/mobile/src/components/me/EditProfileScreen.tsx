@@ -6,8 +6,8 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, ErrorLine, Field, Screen, Text } from '@/components/ui';
 import { useConfirmLeaving } from '@/hooks/useConfirmLeaving';
+import { useFormat } from '@/hooks/useFormat';
 import { useMe, useUpdateMe } from '@/hooks/useMe';
-import { errorText } from '@/lib/error-text';
 import { goBack } from '@/lib/navigation';
 import { uploadPhoto } from '@/services/api/photos';
 import { refreshAccountData } from '@/services/query-client';
@@ -25,6 +25,7 @@ const resolver = zodResolver(profileFormSchema);
 
 export function EditProfileScreen() {
   const { t } = useTranslation(['me', 'common', 'signIn']);
+  const format = useFormat();
   const user = useMe();
   const [initialValues] = useState(() => getProfileFormValues(user));
   const { control, handleSubmit, formState } = useForm({ resolver, defaultValues: initialValues });
@@ -60,7 +61,7 @@ export function EditProfileScreen() {
       title={t('profile.title')}
       footer={
         <>
-          <ErrorLine>{save.error ? errorText(save.error) : undefined}</ErrorLine>
+          <ErrorLine>{save.error ? format.error(save.error) : undefined}</ErrorLine>
           <Button label={t('common:save')} busy={save.isPending} onPress={handleSavePress} />
         </>
       }

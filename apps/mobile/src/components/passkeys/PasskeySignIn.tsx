@@ -18,7 +18,7 @@ export function PasskeySignIn() {
   return (
     <Column>
       <Button look="link" icon="key" label={t('signIn')} busy={signIn.isPending} onPress={handlePress} />
-      <ErrorLine>{describePasskeyError(signIn.error)}</ErrorLine>
+      <ErrorLine>{describePasskeyError(signIn.error, t)}</ErrorLine>
     </Column>
   );
 }

@@ -31,7 +31,7 @@ function AddPasskeyButton() {
   if (!canUsePasskeys()) return <Banner text={t('promptErrors.notSupported')} />;
   return (
     <>
-      <ErrorLine>{describePasskeyError(registration.error)}</ErrorLine>
+      <ErrorLine>{describePasskeyError(registration.error, t)}</ErrorLine>
       <Button
         icon="plus"
         label={t('add')}

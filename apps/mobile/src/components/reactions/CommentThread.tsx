@@ -4,8 +4,8 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState } from 'react';
 import { ReportSheet } from '@/components/safety/ReportSheet';
 import { PagedList } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
 import { useMe } from '@/hooks/useMe';
-import { errorText } from '@/lib/error-text';
 import { CommentInput } from './CommentInput';
 import { CommentSubject } from './CommentSubject';
 import { NoComments } from './NoComments';
@@ -24,6 +24,7 @@ type CommentRow = Comment | UnsentComment;
 export function CommentThread({ sighting, onPersonPress }: CommentThreadProps) {
   const { query, draft, sendError, submitComment, sendComment, removeComment } = useComments(sighting.id);
   const [reportSubject, setReportSubject] = useState<{ kind: 'comment'; id: string } | null>(null);
+  const format = useFormat();
   const isOwnSighting = useMe().id === sighting.userId;
   const listRef = useRef<FlashListRef<CommentRow>>(null);
 
@@ -74,7 +75,7 @@ export function CommentThread({ sighting, onPersonPress }: CommentThreadProps) {
       />
       <CommentInput
         value={draft.text}
-        sendErrorText={sendError && hasUnsentRow ? errorText(sendError) : undefined}
+        sendErrorText={sendError && hasUnsentRow ? format.error(sendError) : undefined}
         onChangeText={draft.setText}
         onSubmit={handleSubmit}
       />

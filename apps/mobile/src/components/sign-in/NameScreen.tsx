@@ -4,8 +4,8 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button, Field, Text } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
 import { useUpdateMe } from '@/hooks/useMe';
-import { errorText } from '@/lib/error-text';
 import { signOut } from '@/services/session';
 import { FlockArtwork } from './WelcomeArtwork';
 import { WelcomeFrame } from './WelcomeFrame';
@@ -14,6 +14,7 @@ const resolver = zodResolver(z.object({ displayName: displayNameSchema }));
 
 export function NameScreen() {
   const { t } = useTranslation('signIn');
+  const format = useFormat();
   const { control, handleSubmit } = useForm({ resolver, defaultValues: { displayName: '' } });
   const { field, fieldState } = useController({ control, name: 'displayName' });
   const update = useUpdateMe({ showsOwnError: true });
@@ -21,7 +22,7 @@ export function NameScreen() {
     void handleSubmit((name) => {
       update.mutate(name);
     })();
-  const failure = update.error ? errorText(update.error) : undefined;
+  const failure = update.error ? format.error(update.error) : undefined;
 
   return (
     <WelcomeFrame
