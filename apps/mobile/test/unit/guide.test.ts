@@ -2,6 +2,7 @@ import { SPECIES_GROUPS, type MediaKind, type SpeciesMedia } from '@kievit/domai
 import { BUNDLED_SPECIES } from '@kievit/domain/catalogue';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { BUNDLED_CATALOGUE } from '@/lib/catalogue';
 import { filterSpecies, NO_FILTERS, sortSpecies, type SpeciesFilters } from '@/lib/species-filters';
 import { buildSlides } from '@/lib/species-pictures';
 
@@ -10,6 +11,13 @@ const REDWING = 'turdus-iliacus';
 const MALLARD = 'anas-platyrhynchos';
 
 const listIds = (items: { id: string }[]) => items.map(({ id }) => id);
+
+describe('catalogue search', () => {
+  it('lists a summer visitor before vagrants in a month when all are absent', () => {
+    const results = BUNDLED_CATALOGUE.search('sprinkhaan', () => 0);
+    expect(listIds(results)).toEqual(['locustella-naevia', 'helopsaltes-certhiola', 'locustella-lanceolata']);
+  });
+});
 
 describe('filterSpecies', () => {
   const context = { wishedIds: new Set([SWIFT, REDWING]), seenIds: new Set([MALLARD, SWIFT]), month: 1 };
