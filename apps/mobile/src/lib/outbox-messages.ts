@@ -1,9 +1,10 @@
+import type { TFunction } from 'i18next';
 import { i18n } from '@/locales';
 import { showToast } from '@/stores/overlays';
 
 /** Why an entry failed and what the user can do about it. */
-export function getFailureReason(errorCode: string | null | undefined): string {
-  const reasons = i18n.t('log:outbox.reasons', { returnObjects: true });
+export function getFailureReason(errorCode: string | null | undefined, t: TFunction<'log'>): string {
+  const reasons = t('outbox.reasons', { returnObjects: true });
   const reasonsByCode: Record<string, string> = reasons;
   return reasonsByCode[errorCode ?? 'other'] ?? reasons.other;
 }

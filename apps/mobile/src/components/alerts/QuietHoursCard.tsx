@@ -25,6 +25,7 @@ export function QuietHoursCard({ settings: { quietStart, quietEnd }, saveSetting
             <Column grow>
               <DateTimeField
                 mode="time"
+                isInvalid={quietStart === quietEnd}
                 label={t('start')}
                 value={quietStart}
                 onChange={(time) => saveSettings({ quietStart: time, quietEnd })}
@@ -33,6 +34,7 @@ export function QuietHoursCard({ settings: { quietStart, quietEnd }, saveSetting
             <Column grow>
               <DateTimeField
                 mode="time"
+                isInvalid={quietStart === quietEnd}
                 label={t('end')}
                 value={quietEnd}
                 onChange={(time) => saveSettings({ quietStart, quietEnd: time })}

@@ -1,21 +1,22 @@
 import type { SpeciesMedia } from '@kievit/domain';
 import { getLicenceUrl } from '@kievit/domain/guide';
+import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Column, Icon, ListRow, RowsCard, Sheet, Text, Touchable } from '@/components/ui';
 import { openLink } from '@/lib/open-link';
-import { i18n } from '@/locales';
 
-const translateLicence = (licence: string) =>
-  licence === 'Public domain' ? i18n.t('guide:credits.publicDomain') : licence;
+const translateLicence = (licence: string, t: TFunction<'guide'>) =>
+  licence === 'Public domain' ? t('credits.publicDomain') : licence;
 
-function formatLicence({ licence, edited }: SpeciesMedia): string {
-  const name = translateLicence(licence);
-  return edited ? `${name} · ${i18n.t('guide:credits.edited')}` : name;
+function formatLicence({ licence, edited }: SpeciesMedia, t: TFunction<'guide'>): string {
+  const name = translateLicence(licence, t);
+  return edited ? `${name} · ${t('credits.edited')}` : name;
 }
 
-export const formatCredit = (media: SpeciesMedia) => `${media.author} · ${formatLicence(media)}`;
+export const formatCredit = (media: SpeciesMedia, t: TFunction<'guide'>) =>
+  `${media.author} · ${formatLicence(media, t)}`;
 
 function CreditField({ label, value }: { label: string; value: string }) {
   return (
@@ -47,7 +48,7 @@ function CreditDetails({ media }: { media: SpeciesMedia }) {
     <>
       <Card style={styles.fields}>
         <CreditField label={t('credits.author')} value={media.author} />
-        <CreditField label={t('credits.licence')} value={translateLicence(media.licence)} />
+        <CreditField label={t('credits.licence')} value={translateLicence(media.licence, t)} />
         {media.edited && <CreditField label={t('credits.changes')} value={changes} />}
         {media.note !== '' && <CreditField label={t('credits.note')} value={media.note} />}
       </Card>
@@ -81,12 +82,12 @@ export function MediaCredit({ media }: { media: SpeciesMedia }) {
   return (
     <>
       <Touchable
-        label={t('credits.label', { credit: formatCredit(media) })}
+        label={t('credits.label', { credit: formatCredit(media, t) })}
         onPress={() => setIsOpen(true)}
         style={styles.credit}
       >
         <Icon name="info" size={16} color="quiet" />
-        <CreditLines author={media.author} licence={formatLicence(media)} />
+        <CreditLines author={media.author} licence={formatLicence(media, t)} />
       </Touchable>
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={t('credits.title')}>
         <CreditDetails media={media} />

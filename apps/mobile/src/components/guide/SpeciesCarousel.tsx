@@ -63,7 +63,7 @@ export function SpeciesCarousel({ species, media, actions }: SpeciesCarouselProp
       const element = <SpeciesDrawing species={species} style={StyleSheet.absoluteFill} />;
       return { label, element, caption: t('credits.drawingLicence') };
     }
-    return { label, source: getFullSizeUrl(slide.url), caption: slide.media && formatCredit(slide.media) };
+    return { label, source: getFullSizeUrl(slide.url), caption: slide.media && formatCredit(slide.media, t) };
   };
 
   return (

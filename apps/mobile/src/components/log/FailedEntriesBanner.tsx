@@ -21,7 +21,7 @@ function FailedEntryCard({ entry, onPress }: { entry: OutboxEntry; onPress: () =
     <Card style={styles.card}>
       <SpeciesRow species={species} detail={format.day(sighting.observedAt)} onPress={onPress} />
       <Text type="secondary" color="danger">
-        {operation === 'delete' ? t('outbox.deleteFailed') : getFailureReason(errorCode)}
+        {operation === 'delete' ? t('outbox.deleteFailed') : getFailureReason(errorCode, t)}
       </Text>
       <RetryButton sighting={sighting} />
     </Card>

@@ -23,6 +23,7 @@ export function ObservedAtFields({ value, error, onChange }: ObservedAtFieldsPro
         <View style={styles.date}>
           <DateTimeField
             mode="date"
+            isInvalid={error !== undefined}
             label={t('date')}
             value={day}
             onChange={(newDay) => onChange(combineDayAndTime(newDay, time))}
@@ -31,6 +32,7 @@ export function ObservedAtFields({ value, error, onChange }: ObservedAtFieldsPro
         <View style={styles.time}>
           <DateTimeField
             mode="time"
+            isInvalid={error !== undefined}
             label={t('time')}
             value={time}
             onChange={(newTime) => onChange(combineDayAndTime(day, newTime))}

@@ -7,12 +7,12 @@ import { getFailureReason } from '@/lib/outbox-messages';
 
 /** Explains why a sighting has not reached the server. Renders nothing for a synced one. */
 export function SyncNotice({ sighting }: { sighting: LocalSighting }) {
-  const { t } = useTranslation('sighting');
+  const { t } = useTranslation(['log', 'sighting']);
   if (sighting.syncState === 'synced') return null;
-  if (sighting.syncState === 'queued') return <Banner icon="clock" text={t('detail.queued')} />;
+  if (sighting.syncState === 'queued') return <Banner icon="clock" text={t('sighting:detail.queued')} />;
   return (
     <Card style={styles.card}>
-      <Text color="danger">{getFailureReason(sighting.errorCode)}</Text>
+      <Text color="danger">{getFailureReason(sighting.errorCode, t)}</Text>
       <RetryButton sighting={sighting} />
     </Card>
   );

@@ -80,7 +80,7 @@ export const fieldOutline = ({
 }): StyleProp<ViewStyle> => [
   styles.outline,
   active && { borderColor: colors.azure },
-  Boolean(error) && { borderColor: colors.danger },
+  Boolean(error) && styles.invalid,
 ];
 
 type InputProps = Omit<TextInputProps, 'value' | 'onChangeText'> & {
@@ -154,11 +154,12 @@ export function SearchField({
   );
 }
 
-export function DateTimeField({ error, hint, ...input }: DateTimeInputProps & FrameProps) {
+/** A date and a time share one error line, which the parent renders. `isInvalid` only marks the outline. */
+export function DateTimeField({ isInvalid, ...input }: DateTimeInputProps & { isInvalid?: boolean }) {
   const { DateTimeInput } = parts();
   return (
-    <Labelled label={input.label} error={error} hint={hint}>
-      <View style={fieldOutline({ active: true, error })}>
+    <Labelled label={input.label}>
+      <View style={[fieldOutline({ active: true }), isInvalid && styles.invalid]}>
         <DateTimeInput {...input} />
       </View>
     </Labelled>
@@ -176,6 +177,7 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
+  invalid: { borderColor: colors.danger },
   // The frame shows the focus, so the input needs no ring of its own.
   input: {
     flex: 1,

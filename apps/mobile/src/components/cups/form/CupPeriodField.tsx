@@ -51,6 +51,7 @@ export function CupPeriodField({ value: { startDate, endDate }, isInvalid, onCha
         <View style={styles.date}>
           <DateTimeField
             mode="date"
+            isInvalid={isInvalid}
             label={t('form.startDate')}
             value={startDate}
             onChange={handleStartDateChange}
@@ -59,6 +60,7 @@ export function CupPeriodField({ value: { startDate, endDate }, isInvalid, onCha
         <View style={styles.date}>
           <DateTimeField
             mode="date"
+            isInvalid={isInvalid}
             label={t('form.endDate')}
             value={endDate}
             onChange={(newEndDate) => onChange({ startDate, endDate: newEndDate })}
