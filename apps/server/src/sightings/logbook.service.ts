@@ -78,22 +78,22 @@ export class LogbookService {
 
   /** One index probe per taxon, so the cost depends on the length of the list and not on the sighting count. */
   private listFirstSightings(scope: LogbookScope, period: Sql): Promise<ListEntry[]> {
-    const ownerColumns =
-      scope.ownerId === scope.viewerId
-        ? sql`, second_id AS "secondSightingId", ${formatInstant(sql`second_observed_at`)} AS "secondSeenAt",
-          sighting_count::int AS "sightingCount"`
-        : empty;
+    const isOwner = scope.ownerId === scope.viewerId;
+    const ownerColumns = isOwner
+      ? sql`, ids[2] AS "secondSightingId", ${formatInstant(sql`times[2]`)} AS "secondSeenAt",
+        cardinality(ids) AS "sightingCount"`
+      : empty;
+    const earliestSightings = sql`
+      SELECT s.id, s.observed_at FROM sighting s
+      WHERE s.user_id = ${scope.ownerId} AND s.species_id = sp.id ${period} AND ${isVisibleInLogbook(scope)}
+      ORDER BY s.observed_at LIMIT ${raw(String(isOwner ? MAX_COUNTED_SIGHTINGS : 1))}`;
+    // array_agg keeps the order of its sorted subquery.
     return this.database.prepared<ListEntry>(sql`
-      SELECT sp.id AS "speciesId", first.id AS "sightingId",
-        ${formatInstant(sql`first.observed_at`)} AS "firstSeenAt" ${ownerColumns}
+      SELECT sp.id AS "speciesId", ids[1] AS "sightingId", ${formatInstant(sql`times[1]`)} AS "firstSeenAt"
+        ${ownerColumns}
       FROM species sp CROSS JOIN LATERAL (
-        SELECT s.id, s.observed_at, count(*) OVER by_time AS sighting_count,
-          lead(s.id) OVER by_time AS second_id, lead(s.observed_at) OVER by_time AS second_observed_at
-        FROM sighting s
-        WHERE s.user_id = ${scope.ownerId} AND s.species_id = sp.id ${period} AND ${isVisibleInLogbook(scope)}
-        WINDOW by_time AS (
-          ORDER BY s.observed_at ROWS BETWEEN CURRENT ROW AND ${raw(String(MAX_COUNTED_SIGHTINGS - 1))} FOLLOWING)
-        ORDER BY s.observed_at LIMIT 1) first
-      ORDER BY first.observed_at DESC, sp.taxon_order`);
+        SELECT array_agg(id) AS ids, array_agg(observed_at) AS times FROM (${earliestSightings}) s) earliest
+      WHERE ids IS NOT NULL
+      ORDER BY times[1] DESC, sp.taxon_order`);
   }
 }
