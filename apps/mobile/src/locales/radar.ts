@@ -81,7 +81,7 @@ export const radar = defineTexts({
       cached: 'Laatst geladen',
       locating: 'Positie bepalen',
       period: 'Laatste 7 dagen',
-      truncated: 'Je ziet er {{itemCount, number}} van de {{total, number}}',
+      truncated: '{{itemCount, number}} van de {{total, number}}',
       truncatedHint: 'Er zijn er meer. Zoek gerichter om de rest te zien.',
     },
     order: { best: 'Toppers', nearest: 'Dichtbij', newest: 'Recent' },

@@ -26,6 +26,7 @@ export function RadarSheetHeader({ settings, data, isOpen, onToggle, onLayout }:
   const { mode, radiusKm, locationStatus } = settings;
   const { query, result, isFallback, isAwaitingCenter } = data;
   const isLoading = query.isLoading || (isAwaitingCenter && locationStatus === 'pending');
+  const isTruncated = result !== undefined && result.total > result.items.length;
   // Unlike a Pressable, a tap gesture fails as soon as the touch turns into a drag of the sheet.
   const tap = Gesture.Tap().maxDistance(TAP_SLOP).runOnJS(true).onEnd(onToggle);
 
@@ -36,7 +37,7 @@ export function RadarSheetHeader({ settings, data, isOpen, onToggle, onLayout }:
   }
 
   function getSubtitle(): string {
-    if (result && result.total > result.items.length) {
+    if (isTruncated) {
       return t('list.truncated', { itemCount: result.items.length, total: result.total });
     }
     if (result && isFallback && !isLoading) return format.age(result.fetchedAt, nowMs);
@@ -52,7 +53,7 @@ export function RadarSheetHeader({ settings, data, isOpen, onToggle, onLayout }:
               {getTitle()}
             </Text>
             {isLoading && <ActivityIndicator aria-label={t('common:loading')} color={colors.azureText} />}
-            {!isLoading && result && (
+            {!isLoading && result && !isTruncated && (
               <Text type="section" color="azureText">
                 {format.number(result.total)}
               </Text>

@@ -38,7 +38,7 @@ export function AppProviders({ children }: PropsWithChildren) {
           <StatusBar style="dark" />
           <FormatProvider>
             <DialogUnderlay>{children}</DialogUnderlay>
-            <OverlayHost />
+            <OverlayHost id="app" />
           </FormatProvider>
         </QueryClientProvider>
       </KeyboardProvider>

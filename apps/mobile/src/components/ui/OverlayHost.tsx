@@ -1,12 +1,11 @@
-import { useEffect, useId, type PropsWithChildren } from 'react';
+import { useEffect, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOverlays } from '@/stores/overlays';
 import { Dialog } from './Dialog';
 import { ToastView } from './ToastView';
 
 /** Shows the toast and the dialog. A modal covers the whole app, so each has a host and the topmost one draws. */
-export function OverlayHost() {
-  const id = useId();
+export function OverlayHost({ id }: { id: string }) {
   const { toast, question, hosts } = useOverlays();
 
   useEffect(() => {

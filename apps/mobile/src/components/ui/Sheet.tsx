@@ -1,4 +1,4 @@
-import { createContext, use, useEffect, useState, type PropsWithChildren } from 'react';
+import { createContext, use, useEffect, useId, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -48,6 +48,8 @@ function SheetModal({ isOpen, onClose, title, count, height, children }: PropsWi
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
+  const hostId = useId();
+  const isCovered = useOverlays(({ hosts }) => hosts.slice(0, -1).includes(hostId));
   useCloseOnBlur(onClose, isOpen);
 
   // The keyboard belongs to an input behind a sheet that opens, or inside one that closes.
@@ -75,6 +77,7 @@ function SheetModal({ isOpen, onClose, title, count, height, children }: PropsWi
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      aria-hidden={isCovered}
       onRequestClose={handleBackPress}
     >
       <GestureHandlerRootView onAccessibilityEscape={onClose} style={[styles.fill, isOpen && styles.scrim]}>
@@ -104,7 +107,7 @@ function SheetModal({ isOpen, onClose, title, count, height, children }: PropsWi
             </SheetPanel>
           </KeyboardAvoidingView>
         </DialogUnderlay>
-        {isOpen && <OverlayHost />}
+        {isOpen && <OverlayHost id={hostId} />}
       </GestureHandlerRootView>
     </Modal>
   );
