@@ -114,3 +114,11 @@ test("the owner deletes a friend's comment", async ({ api, openApp }) => {
   await expect(annaPage.getByText('No comments yet')).toBeVisible();
   await expect.poll(() => viewer.get(`${sightingPath}/comments`)).toMatchObject({ items: [] });
 });
+
+test('the report sheet above the comments is accessible', async ({ feed: { page, anna, sightingPath } }) => {
+  await anna.post(`${sightingPath}/comments`, { id: crypto.randomUUID(), text: 'Still there' });
+  await openComments(page);
+  await button(page, 'Report comment by Anna').click();
+  await expect(button(page, 'Something else')).toBeInViewport({ ratio: 1 });
+  await expectAccessible(page);
+});
