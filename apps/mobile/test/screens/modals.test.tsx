@@ -12,7 +12,7 @@ function Layout() {
       <DialogUnderlay>
         <Stack />
       </DialogUnderlay>
-      <OverlayHost />
+      <OverlayHost id="app" />
     </>
   );
 }
@@ -56,7 +56,8 @@ it('unmounts a nested sheet before its parent', async () => {
   pressButton('Open inner');
   await finishAnimations();
 
-  pressButton('Close outer');
+  // Unlike the real Modal, Jest's mock passes the covered sheet's aria-hidden on to its subtree.
+  fireEvent.press(screen.getByLabelText('Close outer', { includeHiddenElements: true }));
   expect(countModals()).toBe(1);
   await finishAnimations();
   expect(countModals()).toBe(0);
