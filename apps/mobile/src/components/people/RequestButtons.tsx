@@ -1,6 +1,6 @@
 import type { Person } from '@kievit/domain';
 import { useTranslation } from 'react-i18next';
-import { Button, IconButton } from '@/components/ui';
+import { Button, IconButton, type ButtonProps, type IconButtonProps } from '@/components/ui';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import {
   acceptFriendRequest,
@@ -18,31 +18,43 @@ interface PendingRequestProps {
   requestId: string;
 }
 
+interface RequestButtonProps extends Pick<ButtonProps, 'icon' | 'look' | 'label' | 'busy' | 'onPress'> {
+  'aria-label': string;
+  /** In a list row, the button shows only its label. */
+  isCompact: boolean;
+  /** Replaces that label on a narrow screen. */
+  iconOnly: Pick<IconButtonProps, 'icon' | 'look'>;
+}
+
+function RequestButton({ isCompact, iconOnly, icon, ...buttonProps }: RequestButtonProps) {
+  const isNarrowScreen = useIsCompact();
+  if (isCompact && isNarrowScreen) {
+    return (
+      <IconButton
+        {...iconOnly}
+        size={TOUCH_TARGET}
+        label={buttonProps['aria-label']}
+        disabled={buttonProps.busy}
+        onPress={buttonProps.onPress}
+      />
+    );
+  }
+  return <Button small icon={isCompact ? undefined : icon} {...buttonProps} />;
+}
+
 export function SendRequestButton({ person, isCompact }: { person: Person; isCompact: boolean }) {
   const { t } = useTranslation('people');
   const name = person.displayName;
-  const isNarrowScreen = useIsCompact();
   const sendMutation = useRelationshipMutation(async () => {
     const { status } = await sendFriendRequest(person.id);
     return t(status === 'accepted' ? 'toasts.accepted' : 'toasts.sent', { name });
   });
-  if (isCompact && isNarrowScreen) {
-    return (
-      <IconButton
-        icon="addPerson"
-        look="sky"
-        size={TOUCH_TARGET}
-        label={t('actions.addLabel', { name })}
-        disabled={sendMutation.isPending}
-        onPress={sendMutation.mutate}
-      />
-    );
-  }
 
   return (
-    <Button
-      small
-      icon={isCompact ? undefined : 'addPerson'}
+    <RequestButton
+      isCompact={isCompact}
+      iconOnly={{ icon: 'addPerson', look: 'sky' }}
+      icon="addPerson"
       label={t(isCompact ? 'actions.add' : 'actions.addFriend')}
       aria-label={t('actions.addLabel', { name })}
       busy={sendMutation.isPending}
@@ -58,7 +70,6 @@ export function CancelRequestButton({
 }: PendingRequestProps & { isCompact: boolean }) {
   const { t } = useTranslation('people');
   const name = person.displayName;
-  const isNarrowScreen = useIsCompact();
   const cancelMutation = useRelationshipMutation(async () => {
     await cancelFriendRequest(requestId);
     return t('toasts.cancelled');
@@ -76,24 +87,12 @@ export function CancelRequestButton({
     if (isConfirmed) cancelMutation.mutate();
   }
 
-  if (isCompact && isNarrowScreen) {
-    return (
-      <IconButton
-        icon="undo"
-        look="soft"
-        size={TOUCH_TARGET}
-        label={t('actions.requestedLabel', { name })}
-        disabled={cancelMutation.isPending}
-        onPress={confirmCancel}
-      />
-    );
-  }
-
   return (
-    <Button
-      small
+    <RequestButton
+      isCompact={isCompact}
+      iconOnly={{ icon: 'undo', look: 'soft' }}
+      icon="clock"
       look="outline"
-      icon={isCompact ? undefined : 'clock'}
       label={t(isCompact ? 'actions.requested' : 'actions.requestSent')}
       aria-label={t('actions.requestedLabel', { name })}
       busy={cancelMutation.isPending}
