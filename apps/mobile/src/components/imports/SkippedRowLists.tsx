@@ -1,10 +1,9 @@
 import { listSkippedRows, type ParsedRow, type SkippedRow, type SkipReason } from '@kievit/domain/imports';
-import { FlashList } from '@shopify/flash-list';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { allItems, Card, Column, PagedList, Tag, Text } from '@/components/ui';
+import { allItems, Card, Column, List, PagedList, Tag, Text } from '@/components/ui';
 import { fetchSkippedRows } from '@/services/api/imports';
 import { BY_CURSOR } from '@/services/query-client';
 import { space } from '@/theme';
@@ -40,7 +39,7 @@ export function DraftSkippedRows({ rows, reason }: { rows: ParsedRow[]; reason: 
     () => listSkippedRows(rows.filter((row) => row.reason === reason)),
     [rows, reason],
   );
-  return <FlashList data={skippedRows} renderItem={renderSkippedRow} contentContainerStyle={styles.list} />;
+  return <List data={skippedRows} renderItem={renderSkippedRow} contentContainerStyle={styles.list} />;
 }
 
 export function BatchSkippedRows({ batchId, reason }: { batchId: string; reason: SkipReason }) {

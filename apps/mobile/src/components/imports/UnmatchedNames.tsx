@@ -1,10 +1,9 @@
 import { foldName, type SpeciesSummary } from '@kievit/domain';
 import type { NameMappings, UnmatchedName } from '@kievit/domain/imports';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, SearchField, Section, Sheet, Text } from '@/components/ui';
+import { Button, List, SearchField, Section, Sheet, Text } from '@/components/ui';
 import { useDelayedValue } from '@/hooks/useDelayedValue';
 import { space } from '@/theme';
 import { MappingSheet, useMappingSheet } from './MappingSheet';
@@ -41,7 +40,7 @@ function NameSearch({
       <View style={styles.padded}>
         <SearchField label={t('names.search')} value={searchText} onChangeText={setSearchText} />
       </View>
-      <FlashList
+      <List
         data={matchingNames}
         keyExtractor={({ sourceName }) => sourceName}
         renderItem={({ item }) => renderName(item)}
@@ -50,7 +49,6 @@ function NameSearch({
             {t('names.noResults')}
           </Text>
         }
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.padded}
       />
