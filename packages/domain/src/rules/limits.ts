@@ -19,4 +19,6 @@ export const LIMITS = {
   importRows: 50_000,
   importBytes: 50 * MEGABYTE,
   radarItems: 500,
+  /** The highest `sightingCount` of a list entry. It means this many or more. */
+  countedSightings: 10,
 } as const;
