@@ -1,8 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { createContext, use, useMemo } from 'react';
-import { mergeLists, type LocalListEntry } from '@/lib/logbook';
-import { buildListsQuery, deriveNewYearLists, getCachedSightings } from '@/services/logbook-cache';
-import { usePendingChanges } from '@/services/outbox';
+import { mergeLists } from '@/lib/merge-lists';
+import type { LocalListEntry, LocalLists } from '@/lib/species-lists';
+import { buildListsQuery, deriveNewYearLists, getSyncedSightings } from '@/services/logbook-cache';
+import { useOutboxEntries, type OutboxEntry } from '@/services/outbox';
 import { useCurrentYear } from './useClock';
 
 /** The server's lists, without the outbox. The default is the current year. */
@@ -15,12 +16,23 @@ export function useListsQuery(selectedYear?: number) {
   });
 }
 
+function applyOutbox(lists: LocalLists, entries: readonly OutboxEntry[]): LocalLists {
+  const changes = new Map(
+    entries.map(({ operation, sighting }) => [sighting.id, operation === 'delete' ? null : sighting]),
+  );
+  // A new sighting has no previous state, so a save does not search the loaded log for one.
+  const syncedIds = entries
+    .filter(({ operation }) => operation !== 'create')
+    .map(({ sighting }) => sighting.id);
+  return mergeLists(lists, changes, getSyncedSightings(syncedIds));
+}
+
 /** The user's lists including the outbox. `lists` is undefined until the server's lists have been loaded once. */
 export function useLists(year?: number) {
-  const changes = usePendingChanges();
+  const entries = useOutboxEntries();
   const query = useListsQuery(year);
   const { data } = query;
-  const lists = useMemo(() => data && mergeLists(data, changes, getCachedSightings), [data, changes]);
+  const lists = useMemo(() => data && applyOutbox(data, entries), [data, entries]);
   return { query, lists };
 }
 

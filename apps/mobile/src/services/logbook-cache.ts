@@ -1,7 +1,8 @@
-import { SECOND_MS, type Lists, type Page, type Sighting } from '@kievit/domain';
+import { SECOND_MS, startOfAmsterdamYear, type Lists, type Page, type Sighting } from '@kievit/domain';
 import { infiniteQueryOptions, queryOptions, type InfiniteData, type QueryKey } from '@tanstack/react-query';
 import { getCurrentYear } from '@/lib/current-date';
-import { mergeLists, updatePages } from '@/lib/logbook';
+import { updatePages } from '@/lib/logbook';
+import { buildLists, mergeLists, type SyncedSightings } from '@/lib/merge-lists';
 import { fetchLists, fetchOwnSightings, fetchSighting } from './api/sightings';
 import { BY_CURSOR, keptOffline, queryClient } from './query-client';
 
@@ -26,18 +27,24 @@ const isLogbookQuery = (query: { queryKey: QueryKey }) => isPagesQuery(query) ||
 const getLogPages = () => queryClient.getQueryData<SightingPages>([LOG_KEY])?.pages ?? [];
 const isLogLong = () => getLogPages().length > MAX_REFETCHED_PAGES;
 
-/** The loaded part of the user's own log, newest first, followed by those of `extraIds` that have been opened. */
-export const getCachedSightings = (extraIds: string[] = []) => [
-  ...getLogPages().flatMap(({ items }) => items),
-  ...extraIds.flatMap((id) => queryClient.getQueryData<Sighting>([SIGHTING_KEY, id]) ?? []),
-];
-
-function findCachedSighting(id: string): Sighting | undefined {
+/** Searches the loaded pages of the log and of its search results. */
+function findLoadedSightings(ids: ReadonlySet<string>): Sighting[] {
+  if (ids.size === 0) return [];
   return queryClient
     .getQueriesData<SightingPages>({ predicate: isPagesQuery })
     .flatMap(([, data]) => data?.pages ?? [])
-    .flatMap(({ items }) => items)
-    .find((sighting) => sighting.id === id);
+    .flatMap(({ items }) => items.filter(({ id }) => ids.has(id)));
+}
+
+/** The cached data that `mergeLists` needs for edits and deletions of `changedIds`. */
+export function getSyncedSightings(changedIds: string[]): SyncedSightings {
+  const getOpenedSighting = (id: string) => queryClient.getQueryData<Sighting>([SIGHTING_KEY, id]);
+  const openedSightings = changedIds.flatMap((id) => getOpenedSighting(id) ?? []);
+  const otherIds = new Set(changedIds.filter((id) => !getOpenedSighting(id)));
+  return {
+    logPages: getLogPages(),
+    previousSightings: [...openedSightings, ...findLoadedSightings(otherIds)],
+  };
 }
 
 export const logQuery = infiniteQueryOptions({
@@ -67,15 +74,18 @@ export function deriveNewYearLists(): Lists | undefined {
   const year = getCurrentYear();
   const previous = queryClient.getQueryData<Lists>([LISTS_KEY, year - 1]);
   if (!previous) return undefined;
-  const cachedById = new Map(getCachedSightings().map((sighting) => [sighting.id, sighting]));
-  return mergeLists({ year, annual: [], life: previous.life }, cachedById, getCachedSightings);
+  const yearStart = startOfAmsterdamYear(year).toISOString();
+  const sightings = getLogPages().flatMap(({ items }) =>
+    items.filter(({ observedAt }) => observedAt >= yearStart),
+  );
+  return { year, annual: buildLists(year, sightings).annual, life: previous.life };
 }
 
 export const buildSightingQuery = (id: string) =>
   queryOptions({
     queryKey: [SIGHTING_KEY, id],
     queryFn: () => fetchSighting(id),
-    initialData: () => findCachedSighting(id),
+    initialData: () => findLoadedSightings(new Set([id]))[0],
     initialDataUpdatedAt: 0,
     staleTime: 0,
     ...keptOffline(20),
@@ -102,10 +112,10 @@ export async function cacheSyncedSighting(id: string, sighting: Sighting | null)
   });
   await queryClient.cancelQueries({ queryKey: [SIGHTING_KEY, id] });
 
-  // The lists go first, because they read the sighting's previous state from the other queries.
+  const syncedSightings = getSyncedSightings([id]);
   queryClient.setQueriesData<Lists>(
     { predicate: isListsQuery },
-    (lists) => lists && mergeLists(lists, new Map([[id, sighting]]), getCachedSightings),
+    (lists) => lists && mergeLists(lists, new Map([[id, sighting]]), syncedSightings),
   );
   const updateData = (data: SightingPages) => ({ ...data, pages: updatePages(data.pages, id, sighting) });
   const hasSighting = ({ items }: Page<Sighting>) => items.some((item) => item.id === id);

@@ -1,4 +1,4 @@
-import type { Sighting } from '@kievit/domain';
+import { LIMITS, type Page, type Sighting } from '@kievit/domain';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { fetchOwnSightings } from '@/services/api/sightings';
 import {
@@ -6,7 +6,6 @@ import {
   buildSightingQuery,
   cacheSyncedSighting,
   deriveNewYearLists,
-  getCachedSightings,
   logQuery,
   refreshQueriesAfterSync,
   trimLogPages,
@@ -17,6 +16,9 @@ vi.mock('@/services/api/sightings', () => ({ fetchOwnSightings: vi.fn() }));
 
 const HERON = { id: 'a', speciesId: 'heron', observedAt: '2026-12-31T12:00:00.000Z' } as Sighting;
 const EMPTY_PAGE = { items: [], nextCursor: null };
+
+const getCachedSightings = () =>
+  queryClient.getQueryData(logQuery.queryKey)?.pages.flatMap(({ items }) => items);
 
 function cacheEmptyPages(length: number): void {
   const pages = Array.from({ length }, () => EMPTY_PAGE);
@@ -64,6 +66,40 @@ describe('a species with three sightings outside the loaded log', () => {
   });
 });
 
+describe('a species with 12 sightings, of which the server counts 10', () => {
+  const { queryKey } = buildListsQuery(2026);
+  const herons = Array.from({ length: 12 }, (_, index) => ({
+    ...HERON,
+    id: `heron-${12 - index}`,
+    observedAt: `${2012 - index}-05-01T00:00:00.000Z`,
+  }));
+  const entry = {
+    speciesId: 'heron',
+    sightingId: 'heron-1',
+    firstSeenAt: '2001-05-01T00:00:00.000Z',
+    secondSightingId: 'heron-2',
+    secondSeenAt: '2002-05-01T00:00:00.000Z',
+    sightingCount: LIMITS.countedSightings,
+  };
+
+  async function deleteLoadedSightings(page: Page<Sighting>) {
+    queryClient.setQueryData(queryKey, { year: 2026, annual: [], life: [entry] });
+    queryClient.setQueryData(logQuery.queryKey, { pages: [page], pageParams: [undefined] });
+    for (const { id } of page.items) await cacheSyncedSighting(id, null);
+    return queryClient.getQueryData(queryKey)?.life;
+  }
+
+  it('stays listed after the newest 9 and the earliest 2 are deleted', async () => {
+    await deleteLoadedSightings({ items: herons.slice(0, 9), nextCursor: 'next' });
+    for (const id of ['heron-1', 'heron-2']) await cacheSyncedSighting(id, null);
+    expect(queryClient.getQueryData(queryKey)?.life).toMatchObject([{ speciesId: 'heron' }]);
+  });
+
+  it('leaves the list after all are deleted from a fully loaded log', async () => {
+    expect(await deleteLoadedSightings({ items: herons, nextCursor: null })).toEqual([]);
+  });
+});
+
 it('discards a response that was in flight during the sync', async () => {
   vi.mocked(fetchOwnSightings).mockReturnValue(
     new Promise((resolve) => setTimeout(() => resolve(EMPTY_PAGE), 100)),
@@ -92,4 +128,10 @@ it('keeps the life list when the year changes offline', async () => {
   await cacheSyncedSighting(HERON.id, HERON);
   vi.setSystemTime('2026-12-31T23:30:00Z');
   expect(deriveNewYearLists()).toMatchObject({ year: 2027, annual: [], life: [{ speciesId: 'heron' }] });
+});
+
+it("starts the new year's list with the loaded sightings of that year", async () => {
+  await cacheSyncedSighting(HERON.id, { ...HERON, observedAt: '2026-12-31T23:10:00.000Z' });
+  vi.setSystemTime('2026-12-31T23:30:00Z');
+  expect(deriveNewYearLists()?.annual).toMatchObject([{ speciesId: 'heron' }]);
 });

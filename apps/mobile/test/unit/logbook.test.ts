@@ -1,8 +1,10 @@
-import { amsterdamYear, HOUR_MS, type Lists } from '@kievit/domain';
-import { BUNDLED_SPECIES } from '@kievit/domain/catalogue';
+import { HOUR_MS } from '@kievit/domain';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { createSightingMatcher, findMilestone, mergeLists, mergeSightings, updatePages } from '@/lib/logbook';
+import { mergeSightings, updatePages } from '@/lib/logbook';
+import { buildLists } from '@/lib/merge-lists';
+import { createSightingMatcher } from '@/lib/sighting-matcher';
+import { findMilestone } from '@/lib/species-lists';
 
 const buildSighting = (id: string, speciesId: string, observedAt: string | number) => ({
   id,
@@ -11,10 +13,8 @@ const buildSighting = (id: string, speciesId: string, observedAt: string | numbe
 });
 type TestSighting = ReturnType<typeof buildSighting>;
 
-const EMPTY_LISTS: Lists = { year: 2027, annual: [], life: [] };
 const indexById = (sightings: TestSighting[]) =>
   new Map(sightings.map((sighting) => [sighting.id, sighting]));
-const buildLists = (sightings: TestSighting[]) => mergeLists(EMPTY_LISTS, indexById(sightings), () => []);
 const sortNewestFirst = (sightings: TestSighting[]) =>
   sightings.toSorted((a, b) => b.observedAt.localeCompare(a.observedAt));
 
@@ -53,87 +53,6 @@ describe('mergeSightings', () => {
   });
 });
 
-describe('mergeLists', () => {
-  it('equals deriving the lists from the changed sightings', () => {
-    const listFirstIds = (sightings: TestSighting[]) =>
-      sightings
-        .filter((item) => sightings.findLast(({ speciesId }) => speciesId === item.speciesId) === item)
-        .map(({ id }) => id);
-    fc.assert(
-      fc.property(scenarioArbitrary, ({ synced, changes, expected }) => {
-        const { life, annual } = mergeLists(buildLists(synced), changes, () => synced);
-        const expectedInYear = expected.filter(({ observedAt }) => amsterdamYear(observedAt) === 2027);
-        expect(life.map(({ sightingId }) => sightingId)).toEqual(listFirstIds(expected));
-        expect(annual.map(({ sightingId }) => sightingId)).toEqual(listFirstIds(expectedInYear));
-      }),
-    );
-  });
-
-  describe('without cached sightings', () => {
-    const secondSeenAt = '2020-05-01T00:00:00.000Z';
-    const entry = {
-      speciesId: 'owl',
-      sightingId: 'a',
-      firstSeenAt: '2019-05-01T00:00:00.000Z',
-      secondSightingId: 'b',
-      secondSeenAt,
-    };
-    const deleteSightings = (sightingCount: number | undefined, ids: string[], cached: TestSighting[] = []) =>
-      mergeLists(
-        { ...EMPTY_LISTS, life: [{ ...entry, sightingCount }] },
-        new Map(ids.map((id) => [id, null])),
-        () => cached,
-      ).life;
-
-    it('replaces a deleted first sighting with the second', () => {
-      expect(deleteSightings(2, ['a'])).toEqual([
-        { speciesId: 'owl', sightingId: 'b', firstSeenAt: secondSeenAt, sightingCount: 1 },
-      ]);
-    });
-
-    it.each([2, undefined])(
-      'drops the species with both sightings if sightingCount is %s',
-      (sightingCount) => {
-        expect(deleteSightings(sightingCount, ['a', 'b'])).toEqual([]);
-      },
-    );
-
-    it('keeps a species that has a third sighting', () => {
-      expect(deleteSightings(3, ['a', 'b'])).toMatchObject([
-        { speciesId: 'owl', isFirstSightingUnknown: true },
-      ]);
-    });
-
-    it('drops the species when the third sighting is deleted too', () => {
-      expect(deleteSightings(3, ['a', 'b', 'c'], [buildSighting('c', 'owl', '2021-05-01')])).toEqual([]);
-    });
-  });
-
-  it('lists the right species when only the changed sightings are cached', () => {
-    const collectSpeciesIds = (items: { speciesId: string }[]) =>
-      new Set(items.map(({ speciesId }) => speciesId));
-    fc.assert(
-      fc.property(scenarioArbitrary, ({ synced, changes, expected }) => {
-        const cached = synced.filter(({ id }) => changes.has(id));
-        const { life, annual } = mergeLists(buildLists(synced), changes, () => cached);
-        const expectedInYear = expected.filter(({ observedAt }) => amsterdamYear(observedAt) === 2027);
-        expect(collectSpeciesIds(life)).toEqual(collectSpeciesIds(expected));
-        expect(collectSpeciesIds(annual)).toEqual(collectSpeciesIds(expectedInYear));
-      }),
-      { numRuns: 1000 },
-    );
-  });
-
-  it('counts a queued sighting of 31 December 23:30 UTC in the next year', () => {
-    expect(buildLists([buildSighting('a', 'owl', '2026-12-31T23:30:00Z')]).annual).toHaveLength(1);
-  });
-
-  it('counts every catalogue entry, subspecies included, as one species', () => {
-    const lists = buildLists(BUNDLED_SPECIES.map(({ id }) => buildSighting(id, id, '2027-05-01')));
-    expect(lists.life).toHaveLength(597);
-  });
-});
-
 describe('updatePages', () => {
   const may = buildSighting('may', 'owl', '2027-05-01');
   const march = buildSighting('march', 'owl', '2027-03-01');
@@ -161,7 +80,7 @@ describe('updatePages', () => {
 });
 
 describe('findMilestone', () => {
-  const lists = buildLists([
+  const lists = buildLists(2027, [
     buildSighting('a', 'heron', '2027-02-01'),
     buildSighting('b', 'tit', '2026-02-01'),
   ]);

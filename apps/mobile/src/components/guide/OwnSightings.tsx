@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Column, ListRow, RowsCard, SectionHeading } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useLifeList } from '@/hooks/useLists';
-import type { LocalListEntry } from '@/lib/logbook';
+import type { LocalListEntry } from '@/lib/species-lists';
 import { openSightingForm } from '@/lib/open-sighting-form';
 
 function openFirstSighting({ isFirstSightingUnknown, sightingId }: LocalListEntry): void {

@@ -5,7 +5,7 @@ import { SpeciesPicture } from '@/components/species/SpeciesPicture';
 import { Column, Text, Touchable } from '@/components/ui';
 import { useSpecies } from '@/hooks/useCatalogue';
 import { useFormat } from '@/hooks/useFormat';
-import { getEntryPath, type LocalListEntry } from '@/lib/logbook';
+import { getEntryPath, type LocalListEntry } from '@/lib/species-lists';
 import { colors, radius, space } from '@/theme';
 
 /** Opens the sighting that added the newest species to the life list. */

@@ -8,7 +8,7 @@ import { SpeciesRow } from '@/components/species/SpeciesRow';
 import { Column, Text } from '@/components/ui';
 import { useSpecies } from '@/hooks/useCatalogue';
 import { useFormat } from '@/hooks/useFormat';
-import { getEntryPath, type LocalListEntry } from '@/lib/logbook';
+import { getEntryPath, type LocalListEntry } from '@/lib/species-lists';
 import { colors, radius, space } from '@/theme';
 
 interface ListEntryRowProps {

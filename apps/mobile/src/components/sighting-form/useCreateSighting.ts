@@ -6,7 +6,7 @@ import { useCatalogue } from '@/hooks/useCatalogue';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLists } from '@/hooks/useLists';
-import { findMilestone } from '@/lib/logbook';
+import { findMilestone } from '@/lib/species-lists';
 import { openEditForm } from '@/lib/open-sighting-form';
 import { showStorageError } from '@/lib/outbox-messages';
 import { useOutbox, type EditableFields } from '@/services/outbox';
