@@ -5,10 +5,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Column, Icon, ListRow, RowsCard, Sheet, Text, Touchable } from '@/components/ui';
+import { translateAuthor, translateLicence, translateNote } from '@/lib/credit-text';
 import { openLink } from '@/lib/open-link';
-
-const translateLicence = (licence: string, t: TFunction<'guide'>) =>
-  licence === 'Public domain' ? t('credits.publicDomain') : licence;
 
 function formatLicence({ licence, edited }: SpeciesMedia, t: TFunction<'guide'>): string {
   const name = translateLicence(licence, t);
@@ -16,7 +14,7 @@ function formatLicence({ licence, edited }: SpeciesMedia, t: TFunction<'guide'>)
 }
 
 export const formatCredit = (media: SpeciesMedia, t: TFunction<'guide'>) =>
-  `${media.author} · ${formatLicence(media, t)}`;
+  `${translateAuthor(media.author, t)} · ${formatLicence(media, t)}`;
 
 function CreditField({ label, value }: { label: string; value: string }) {
   return (
@@ -47,10 +45,10 @@ function CreditDetails({ media }: { media: SpeciesMedia }) {
   return (
     <>
       <Card style={styles.fields}>
-        <CreditField label={t('credits.author')} value={media.author} />
+        <CreditField label={t('credits.author')} value={translateAuthor(media.author, t)} />
         <CreditField label={t('credits.licence')} value={translateLicence(media.licence, t)} />
         {media.edited && <CreditField label={t('credits.changes')} value={changes} />}
-        {media.note !== '' && <CreditField label={t('credits.note')} value={media.note} />}
+        {media.note !== '' && <CreditField label={t('credits.note')} value={translateNote(media.note, t)} />}
       </Card>
       {(media.sourceUrl ?? licenceUrl) && (
         <RowsCard>
@@ -87,7 +85,7 @@ export function MediaCredit({ media }: { media: SpeciesMedia }) {
         style={styles.credit}
       >
         <Icon name="info" size={16} color="quiet" />
-        <CreditLines author={media.author} licence={formatLicence(media, t)} />
+        <CreditLines author={translateAuthor(media.author, t)} licence={formatLicence(media, t)} />
       </Touchable>
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={t('credits.title')}>
         <CreditDetails media={media} />
