@@ -1,14 +1,20 @@
 import { TIME_ZONE } from '@kievit/domain';
-import { listMatchWindows, type ImportRow, type Occurrence } from '@kievit/domain/imports';
+import {
+  listMatchWindows,
+  type ImportRow,
+  type Occurrence,
+  type StoredOccurrence,
+} from '@kievit/domain/imports';
 import { storedPosition } from '../access/precision.ts';
 import { sql, type Sql, type Transaction } from '../database/database.ts';
 import { searchTextOf } from '../sightings/sighting.entity.ts';
 import type { ImportBatchEntity } from './import-batch.entity.ts';
+import { updateOrigins } from './import-origins.ts';
 
 /** The values that a row whose species is in the catalogue writes to a sighting. */
 export type MatchedRow = Occurrence & Pick<ImportRow, 'count' | 'visibility' | 'placeName' | 'note'>;
 
-export type IdentifiedDetails = MatchedRow & { id: string };
+export type IdentifiedDetails = MatchedRow & StoredOccurrence & { id: string };
 export type StoredSighting = IdentifiedDetails & { isEdited: boolean };
 
 /** Bounds the size of one statement and the time for which building it blocks the event loop. */
@@ -27,20 +33,30 @@ export const createMatchedRow = (row: ImportRow, speciesId: string): MatchedRow 
   visibility: row.visibility === 'private' ? 'private' : 'friends',
 });
 
-/** One index probe per window, so the cost depends on the size of the import and not of the account. */
+const CANDIDATE_COLUMNS = sql`s.id, s.species_id AS "speciesId",
+  round(date_part('epoch', s.observed_at) * 1000) AS "observedAtMs", s.lat, s.lng,
+  s.is_position_estimated AS "isPositionEstimated", s.count, s.visibility, s.place_name AS "placeName", s.note`;
+
+/**
+ * Returns the sightings in the windows of `rows`, and all that have an origin. With one index probe per window, the
+ * cost depends on the size of the import and the number of edits, and not on the size of the account.
+ */
 export function findDuplicateCandidates(tx: Transaction, userId: string, rows: MatchedRow[]) {
   // OFFSET 0 stops the planner from flattening the subquery into a join on species alone, which is quadratic.
   return tx.rows<StoredSighting>(sql`
-    SELECT s.id, w."speciesId", round(date_part('epoch', s.observed_at) * 1000) AS "observedAtMs", s.lat, s.lng,
-      s.is_position_estimated AS "isPositionEstimated", s.count, s.visibility, s.place_name AS "placeName", s.note,
-      s.updated_at > s.created_at AS "isEdited"
+    SELECT ${CANDIDATE_COLUMNS}, s.updated_at > s.created_at AS "isEdited", NULL AS origin
     FROM json_to_recordset(${JSON.stringify(listMatchWindows(rows))}::json)
       AS w("speciesId" text, "startMs" float8, "endMs" float8)
     CROSS JOIN LATERAL (
       SELECT * FROM sighting
       WHERE user_id = ${userId} AND species_id = w."speciesId"
         AND observed_at >= to_timestamp(w."startMs" / 1000) AND observed_at < to_timestamp(w."endMs" / 1000)
-      OFFSET 0) s`);
+      OFFSET 0) s
+    WHERE s.id NOT IN (SELECT sighting_id FROM import_origin WHERE user_id = ${userId})
+    UNION ALL
+    SELECT ${CANDIDATE_COLUMNS}, true, origin.occurrence
+    FROM import_origin origin JOIN sighting s ON s.id = origin.sighting_id
+    WHERE origin.user_id = ${userId}`);
 }
 
 async function findNewSpeciesIds(tx: Transaction, userId: string, rows: MatchedRow[]): Promise<string[]> {
@@ -113,6 +129,7 @@ export async function overwriteSightings(tx: Transaction, sightings: IdentifiedD
       UPDATE sighting SET (${DETAIL_COLUMNS}) = (SELECT ${DETAIL_COLUMNS} FROM (SELECT details.*) new_values)
       FROM (${selectDetails(chunk)}) details
       WHERE sighting.id = (${chunk.map(({ id }) => id)}::uuid[])[details.ordinal]`);
+    await updateOrigins(tx, chunk);
   }
 }
 

@@ -18,6 +18,7 @@ import {
 import { deleteUnmatchedRows, insertFailedRows, partitionRows } from './failed-rows.ts';
 import { ImportBatchEntity } from './import-batch.entity.ts';
 import { getOwnBatch, toImportBatch, UNDO_PERIOD_MS } from './import-batch.view.ts';
+import { insertOrigin } from './import-origins.ts';
 import {
   createMatchedRow,
   deleteBatchSightings,
@@ -42,6 +43,9 @@ export class ImportsService {
     jobs.schedule('expire-import-duplicates', '33 2 * * *', () =>
       deleteDuplicatesBefore(database, clock.ago(UNDO_PERIOD_MS)),
     );
+    events.on('sightingSaved', async (tx, { before }) => {
+      if (before?.source === 'import') await insertOrigin(tx, before);
+    });
   }
 
   async createImport(userId: string, request: NewImport): Promise<ImportBatch> {

@@ -10,6 +10,12 @@ export interface Occurrence {
   isPositionEstimated?: boolean;
 }
 
+export interface StoredOccurrence extends Occurrence {
+  id: string;
+  /** The values that an imported sighting had before the user edited it. */
+  origin?: Occurrence | null;
+}
+
 /** The half-open interval [`startMs`, `endMs`) in which a sighting of the species can be a duplicate. */
 export interface MatchWindow {
   speciesId: string;
@@ -26,7 +32,7 @@ export interface Match<Row, Stored> {
 export interface MatchResult<Row, Stored> {
   uniqueRows: Row[];
   duplicates: Match<Row, Stored>[];
-  /** Duplicates with an exact position, whose stored sighting has none. */
+  /** Duplicates with an exact position, whose stored sighting was imported without one. */
   refinements: Match<Row, Stored>[];
 }
 
@@ -37,8 +43,13 @@ const getMinuteKey = ({ speciesId, observedAtMs }: Occurrence) =>
   `${speciesId}|${Math.floor(observedAtMs / MINUTE_MS)}`;
 const getDayKey = ({ speciesId, observedAtMs }: Occurrence) => `${speciesId}|${amsterdamDay(observedAtMs)}`;
 
-const hasExactPosition = <Item extends Occurrence>(occurrence: Item): occurrence is Item & LatLng =>
+export const hasExactPosition = <Item extends Occurrence>(occurrence: Item): occurrence is Item & LatLng =>
   occurrence.lat !== null && occurrence.lng !== null && !occurrence.isPositionEstimated;
+
+const getOrigin = (sighting: StoredOccurrence) => sighting.origin ?? sighting;
+
+export const hasEditedTime = (sighting: StoredOccurrence) =>
+  sighting.observedAtMs !== getOrigin(sighting).observedAtMs;
 
 function appendToGroup<Item>(groups: Map<string, Item[]>, key: string, item: Item): void {
   const group = groups.get(key);
@@ -83,9 +94,9 @@ class PositionIndex<Item extends LatLng> {
   }
 }
 
-function groupByMinute<Item extends Occurrence>(occurrences: Item[]): Map<string, Item[]> {
+function groupByKey<Item>(items: Item[], getKey: (item: Item) => string): Map<string, Item[]> {
   const groups = new Map<string, Item[]>();
-  for (const occurrence of occurrences) appendToGroup(groups, getMinuteKey(occurrence), occurrence);
+  for (const item of items) appendToGroup(groups, getKey(item), item);
   return groups;
 }
 
@@ -112,21 +123,29 @@ function matchByDistance<Row extends LatLng, Stored extends LatLng>(rows: Row[],
   return { uniqueRows, duplicates };
 }
 
-/** Pairs each sighting without an exact position with the earliest of `exactRows` on its day. */
-function findRefinements<Row extends Occurrence, Stored extends Occurrence>(
-  exactRows: readonly Row[],
-  sightings: readonly Stored[],
+/** Sorts rows by how near they are to the time and position that the user set, and then by time. */
+function createRowComparator(sighting: StoredOccurrence) {
+  const getTimeGap = (row: Occurrence) =>
+    hasEditedTime(sighting) ? Math.abs(row.observedAtMs - sighting.observedAtMs) : 0;
+  const getDistance = (row: LatLng) => (hasExactPosition(sighting) ? distanceKm(row, sighting) : 0);
+  return (a: Occurrence & LatLng, b: Occurrence & LatLng) =>
+    getTimeGap(a) - getTimeGap(b) || getDistance(a) - getDistance(b) || a.observedAtMs - b.observedAtMs;
+}
+
+/** Pairs each of `sightings` with a different one of `exactRows` that has its species and day, or its origin's. */
+function findRefinements<Row extends Occurrence & LatLng, Stored extends StoredOccurrence>(
+  exactRows: Row[],
+  sightings: Stored[],
 ): Match<Row, Stored>[] {
-  const inexactSightingsByDay = indexByDay(sightings.filter((sighting) => !hasExactPosition(sighting)));
-  if (inexactSightingsByDay.size === 0) return [];
-  const earliestRows = new Map<Stored, Row>();
-  for (const row of exactRows) {
-    const sighting = inexactSightingsByDay.get(getDayKey(row));
-    if (!sighting) continue;
-    const earliestRow = earliestRows.get(sighting);
-    if (!earliestRow || row.observedAtMs < earliestRow.observedAtMs) earliestRows.set(sighting, row);
+  if (sightings.length === 0) return [];
+  const rowsByDay = groupByKey(exactRows, getDayKey);
+  const refinements: Match<Row, Stored>[] = [];
+  for (const sighting of sightings) {
+    const dayRows = rowsByDay.get(getDayKey(sighting)) ?? rowsByDay.get(getDayKey(getOrigin(sighting)));
+    const row = dayRows?.sort(createRowComparator(sighting)).shift();
+    if (row) refinements.push({ row, sighting });
   }
-  return [...earliestRows].map(([sighting, row]) => ({ row, sighting }));
+  return refinements;
 }
 
 /** Returns the distinct windows whose stored sightings `matchDuplicates` needs for `rows`. */
@@ -142,28 +161,36 @@ export function listMatchWindows(rows: readonly Occurrence[]): MatchWindow[] {
 }
 
 /**
- * Compares `rows` with the stored `sightings` and with each other. Two exact positions match on species, minute
- * and 100 m; any other pair on species and Amsterdam day.
+ * Compares `rows` with the stored `sightings`, with their origins and with each other. Two exact positions match on
+ * species, minute and 100 m; any other pair on species and Amsterdam day.
  */
-export function matchDuplicates<Row extends Occurrence, Stored extends Occurrence>(
+export function matchDuplicates<Row extends Occurrence, Stored extends StoredOccurrence>(
   rows: readonly Row[],
   sightings: readonly Stored[],
 ): MatchResult<Row, Stored> {
+  const sightingVersions = sightings.flatMap((sighting) =>
+    sighting.origin ? [sighting, { ...sighting, ...sighting.origin }] : [sighting],
+  );
+
   // Exact rows go first, so that one wins over an inexact row of the same day in any file order.
-  const sightingsByMinute = groupByMinute(sightings.filter(hasExactPosition));
-  const minuteResults = [...groupByMinute(rows.filter(hasExactPosition))].map(([minuteKey, group]) =>
-    matchByDistance(group, sightingsByMinute.get(minuteKey)),
+  const sightingsByMinute = groupByKey(sightingVersions.filter(hasExactPosition), getMinuteKey);
+  const minuteResults = [...groupByKey(rows.filter(hasExactPosition), getMinuteKey)].map(
+    ([minuteKey, group]) => matchByDistance(group, sightingsByMinute.get(minuteKey)),
   );
   const duplicates: Match<Row, Stored>[] = minuteResults.flatMap((result) => result.duplicates);
-  const unmatchedRows: Row[] = minuteResults.flatMap((result) => result.uniqueRows);
+  const unmatchedRows = minuteResults.flatMap((result) => result.uniqueRows);
 
-  const refinements = findRefinements(unmatchedRows, sightings);
+  const matchedIds = new Set(duplicates.map(({ sighting }) => sighting.id));
+  const refinements = findRefinements(
+    unmatchedRows,
+    sightings.filter((sighting) => !hasExactPosition(getOrigin(sighting)) && !matchedIds.has(sighting.id)),
+  );
   const refiningRows = new Set(refinements.map(({ row }) => row));
-  const uniqueRows = unmatchedRows.filter((row) => !refiningRows.has(row));
+  const uniqueRows: Row[] = unmatchedRows.filter((row) => !refiningRows.has(row));
 
   const inexactRows = rows.filter((row) => !hasExactPosition(row));
   if (inexactRows.length === 0) return { uniqueRows, duplicates, refinements };
-  const sightingsByDay = indexByDay(sightings);
+  const sightingsByDay = indexByDay(sightingVersions);
   const uniqueDayKeys = new Set(uniqueRows.map(getDayKey));
   for (const row of inexactRows) {
     const dayKey = getDayKey(row);

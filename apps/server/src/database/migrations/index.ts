@@ -11,6 +11,7 @@ import { LogbookTotals1799300000009 } from './1799300000009-logbook-totals.ts';
 import { TimelineIndex1799400000000 } from './1799400000000-timeline-index.ts';
 import { ImportDuplicates1799400000100 } from './1799400000100-import-duplicates.ts';
 import { JobHeartbeats1799400000101 } from './1799400000101-job-heartbeats.ts';
+import { ImportOrigins1799500000100 } from './1799500000100-import-origins.ts';
 
 /** In order. A released migration never changes: add another. */
 export const MIGRATIONS = [
@@ -27,4 +28,5 @@ export const MIGRATIONS = [
   TimelineIndex1799400000000,
   ImportDuplicates1799400000100,
   JobHeartbeats1799400000101,
+  ImportOrigins1799500000100,
 ];
