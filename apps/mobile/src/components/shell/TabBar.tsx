@@ -13,49 +13,58 @@ export const TABS = [
   { route: 'me', name: 'me', icon: 'person' },
 ] as const;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+interface TabButtonProps {
+  tab: (typeof TABS)[number];
+  routeKey: string | undefined;
+  isActive: boolean;
+  badgeCount: number;
+  navigation: BottomTabBarProps['navigation'];
+}
+
+function TabButton({ tab, routeKey, isActive, badgeCount, navigation }: TabButtonProps) {
   const { t } = useTranslation();
-  const requests = useIncomingRequestCount();
+  const label = t(`tabs.${tab.name}`);
+  const color = isActive ? 'azureText' : 'quiet';
+
+  function openTab(): void {
+    // Lists listen for this to scroll back to the top.
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    if (!isActive) navigation.navigate(tab.route);
+  }
+
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isActive}
+      label={badgeCount > 0 ? t('withNew', { label, count: badgeCount }) : label}
+      onPress={openTab}
+      style={styles.tab}
+    >
+      <View>
+        <Icon name={tab.icon} color={color} fill={isActive ? 'sky' : undefined} />
+        <CountBadge count={badgeCount} style={styles.badge} />
+      </View>
+      <Text type="tag" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const requestCount = useIncomingRequestCount();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {TABS.map(({ route, name, icon }) => {
-        const target = state.routes.find((candidate) => candidate.name === route);
-        const isActive = target === state.routes[state.index];
-        const label = t(`tabs.${name}`);
-        const count = name === 'friends' ? requests : 0;
-        const open = () => {
-          // Lists listen for this to scroll back to the top.
-          navigation.emit({ type: 'tabPress', target: target?.key, canPreventDefault: true });
-          if (!isActive) navigation.navigate(route);
-        };
-        return (
-          <Touchable
-            key={route}
-            role="tab"
-            aria-selected={isActive}
-            label={count > 0 ? t('withNew', { label, count }) : label}
-            onPress={open}
-            style={styles.tab}
-          >
-            <View>
-              <Icon
-                name={icon}
-                color={isActive ? 'azureText' : 'quiet'}
-                fill={isActive ? 'sky' : undefined}
-              />
-              <CountBadge count={count} style={styles.badge} />
-            </View>
-            <Text
-              type="tag"
-              color={isActive ? 'azureText' : 'quiet'}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
-            >
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {TABS.map((tab) => (
+        <TabButton
+          key={tab.route}
+          tab={tab}
+          routeKey={state.routes.find(({ name }) => name === tab.route)?.key}
+          isActive={state.routes[state.index]?.name === tab.route}
+          badgeCount={tab.name === 'friends' ? requestCount : 0}
+          navigation={navigation}
+        />
+      ))}
     </View>
   );
 }
