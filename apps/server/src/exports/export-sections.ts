@@ -143,6 +143,15 @@ export const EXPORT_SECTIONS: ExportSection[] = [
   },
   { fileName: 'import-rows.json', tables: ['import_row'], readPages: readImportRowPages },
   {
+    fileName: 'import-origins.json',
+    tables: ['import_origin'],
+    readPages: createSinglePageReader(
+      (userId) => sql`
+        SELECT sighting_id AS "sightingId", occurrence FROM import_origin
+        WHERE user_id = ${userId} ORDER BY sighting_id`,
+    ),
+  },
+  {
     fileName: 'passkeys.json',
     tables: ['passkey'],
     readPages: createSinglePageReader(

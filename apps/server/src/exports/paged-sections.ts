@@ -12,6 +12,7 @@ interface ExportedSighting extends Pick<
   'id' | 'lat' | 'lng' | 'count' | 'placeName' | 'note' | 'visibility'
 > {
   observedAt: Date;
+  isPositionEstimated: boolean;
   sciName: string;
   nameNl: string;
   nameEn: string;
@@ -21,7 +22,8 @@ const buildSightingPageQuery = (userId: string, keysetCondition: Sql) => sql`
   SELECT s.id, s.species_id AS "speciesId", sp.sci_name AS "sciName", sp.name_nl AS "nameNl",
     sp.name_en AS "nameEn", s.observed_at AS "observedAt", s.lat, s.lng, s.cell, s.place_name AS "placeName",
     s.count, s.note, s.photo_id AS "photoId", s.visibility, s.source, s.import_batch_id AS "importBatchId",
-    s.created_at AS "createdAt", s.updated_at AS "updatedAt", s.hidden_at AS "hiddenAt"
+    s.created_at AS "createdAt", s.updated_at AS "updatedAt", s.hidden_at AS "hiddenAt",
+    s.is_position_estimated AS "isPositionEstimated"
   FROM (
     SELECT * FROM (${selectTimeline(userId)}) s ${keysetCondition}
     ORDER BY s.observed_at, s.id LIMIT ${SIGHTING_PAGE_SIZE}) s
