@@ -80,8 +80,7 @@ function createImportRow(row: ParsedRow, visibility: ImportVisibility): ImportRo
   if (observedAt === null || count === null) {
     throw new Error(`Importable row ${rowNumber} has no observedAt or count`);
   }
-  const estimatedPosition = row.position ? null : estimatePosition(row.placeName, row.regionCode);
-  const position = row.position ?? estimatedPosition;
+  const position = row.position ?? estimatePosition(row.placeName, row.regionCode);
   // Undefined properties are left out of the JSON body, which matters at 50,000 rows.
   return {
     rowNumber,
@@ -91,7 +90,7 @@ function createImportRow(row: ParsedRow, visibility: ImportVisibility): ImportRo
     observedAt,
     lat: position?.lat ?? null,
     lng: position?.lng ?? null,
-    isPositionEstimated: estimatedPosition ? true : undefined,
+    isPositionEstimated: position && row.flags.includes('noCoordinates') ? true : undefined,
     count,
     placeName: row.placeName || undefined,
     note: row.note || undefined,

@@ -19,6 +19,7 @@ const HEADERS_BY_FIELD = {
   regionCode: ['state/province', 's/p'],
   lat: ['lat', 'latitude', 'breedtegraad'],
   lng: ['lng', 'longitude', 'lon', 'lengtegraad'],
+  isPositionEstimated: ['position estimated'],
   note: ['notes', 'note', 'observation details', 'species comments', 'opmerkingen', 'toelichting'],
   checklistNote: ['checklist comments'],
   isCertain: ['is certain', 'zeker'],

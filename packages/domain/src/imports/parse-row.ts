@@ -121,11 +121,13 @@ function readCount(cells: Cells): FieldResult<number> {
   return count > LIMITS.count.max ? { value: LIMITS.count.max, flag: 'countCapped' } : { value: count };
 }
 
-function readPosition({ lat, lng }: Cells): FieldResult<LatLng> {
+function readPosition({ lat, lng, isPositionEstimated }: Cells): FieldResult<LatLng> {
   const position = parsePosition(lat, lng);
   const isPlaceholder = position?.lat === 0 && position.lng === 0;
   if ((!lat && !lng) || isPlaceholder) return { value: null, flag: 'noCoordinates' };
-  return position ? { value: position } : createFailure('invalidPosition', `${lat}; ${lng}`);
+  if (!position) return createFailure('invalidPosition', `${lat}; ${lng}`);
+  // Our own export carries the estimate for a sighting whose source had no coordinates.
+  return { value: position, flag: parseBoolean(isPositionEstimated) ? 'noCoordinates' : undefined };
 }
 
 function decodeText(text: string, { textFormat }: Layout): string {

@@ -10,6 +10,7 @@ export interface CsvSighting extends Pick<
   observedAt: Date;
   commonName: string;
   scientificName: string;
+  isPositionEstimated?: boolean;
 }
 
 const HEADERS = [
@@ -25,6 +26,7 @@ const HEADERS = [
   'visibility',
   'utc offset minutes',
   'kievit id',
+  'position estimated',
 ] as const;
 
 /** Without the byte order mark, Excel decodes the file as Windows-1252. */
@@ -54,6 +56,7 @@ function createCsvRow(sighting: CsvSighting): Record<(typeof HEADERS)[number], s
     visibility: sighting.visibility,
     'utc offset minutes': Math.round((localTime.getTime() - sighting.observedAt.getTime()) / MINUTE_MS),
     'kievit id': sighting.id,
+    'position estimated': String(sighting.isPositionEstimated ?? false),
   };
 }
 

@@ -4,7 +4,9 @@ import { estimatePosition } from '../../src/imports/estimate-position.ts';
 import {
   applyMappings,
   buildImportRequest,
+  formatSightingsCsvRows,
   listUnmatchedNames,
+  SIGHTINGS_CSV_HEADER,
   summarizeRows,
 } from '../../src/imports/index.ts';
 import { createCsv, readContent, readFixture, readRows } from './support.ts';
@@ -47,6 +49,27 @@ describe('buildImportRequest', () => {
     const { rows } = await buildFixtureRequest('merlin-lifelist-13col.csv');
     expect(rows[0]).toMatchObject({ lat: 52.4333, lng: 5.4333, isPositionEstimated: true });
   });
+
+  it.each([true, undefined])(
+    'reads isPositionEstimated %s back from our own export',
+    async (isPositionEstimated) => {
+      const position = { lat: 52.1, lng: 5.1, isPositionEstimated };
+      const sighting = {
+        ...position,
+        id: randomUUID(),
+        observedAt: new Date('2020-06-15T10:00:00Z'),
+        commonName: 'Grey Heron',
+        scientificName: 'Ardea cinerea',
+        count: 1,
+        placeName: 'Utrecht',
+        note: '',
+        visibility: 'private',
+      } as const;
+      const file = await readContent(SIGHTINGS_CSV_HEADER + formatSightingsCsvRows([sighting]));
+      const { rows } = buildImportRequest({ ...file, id: randomUUID(), fileName: '', visibility: 'private' });
+      expect(rows).toMatchObject([position]);
+    },
+  );
 });
 
 describe('unmatched names', async () => {
