@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CountBadge, Icon, Text, Touchable } from '@/components/ui';
@@ -21,7 +22,13 @@ interface TabButtonProps {
   navigation: BottomTabBarProps['navigation'];
 }
 
-function TabButton({ tab, routeKey, isActive, badgeCount, navigation }: TabButtonProps) {
+const TabButton = memo(function TabButton({
+  tab,
+  routeKey,
+  isActive,
+  badgeCount,
+  navigation,
+}: TabButtonProps) {
   const { t } = useTranslation();
   const label = t(`tabs.${tab.name}`);
   const color = isActive ? 'azureText' : 'quiet';
@@ -49,7 +56,7 @@ function TabButton({ tab, routeKey, isActive, badgeCount, navigation }: TabButto
       </Text>
     </Touchable>
   );
-}
+});
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const requestCount = useIncomingRequestCount();
