@@ -1,5 +1,5 @@
 import { SECOND_MS, MINUTE_MS, type Page } from '@kievit/domain';
-import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, notifyManager, QueryClient } from '@tanstack/react-query';
 import { errorText } from '@/lib/error-text';
 import { showToast } from '@/stores/overlays';
 import { isRefusal } from './api/api-error';
@@ -16,6 +16,9 @@ declare module '@tanstack/react-query' {
     };
   }
 }
+
+// With the default timer, an optimistic update would miss the frame that follows its tap.
+notifyManager.setScheduler(queueMicrotask);
 
 export const queryClient = new QueryClient({
   defaultOptions: {
