@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Banner, ListRow, RowsCard, Sheet, type SheetProps } from '@/components/ui';
@@ -7,6 +7,7 @@ import type { PickedPhoto } from '@/services/pick-photo';
 
 type PhotoSourceSheetProps = Pick<SheetProps, 'isOpen' | 'onClose'> & {
   onPicked: (photo: PickedPhoto) => void;
+  children?: ReactNode;
 };
 
 /**
@@ -15,20 +16,15 @@ type PhotoSourceSheetProps = Pick<SheetProps, 'isOpen' | 'onClose'> & {
  */
 const PICKER_DISMISSAL_MS = Platform.OS === 'ios' ? 600 : 0;
 
-/** Camera or gallery; the children are further rows. It stays open under the picker, which iOS would close with it. */
-export function PhotoSourceSheet({
-  isOpen,
-  onClose,
-  onPicked,
-  children,
-}: PropsWithChildren<PhotoSourceSheetProps>) {
+/** Mounted only while the sheet is open, so that each opening reads the current camera permission. */
+function PhotoSources({ onClose, onPicked, children }: Omit<PhotoSourceSheetProps, 'isOpen'>) {
   const { t } = useTranslation('photos');
   const { openPicker, isCameraDenied } = usePhotoPicker((photo) => {
     onPicked(photo);
     setTimeout(onClose, PICKER_DISMISSAL_MS);
   });
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={t('title')}>
+    <>
       {isCameraDenied && <Banner icon="camera" text={t('cameraDenied')} />}
       <RowsCard>
         {!isCameraDenied && (
@@ -37,6 +33,16 @@ export function PhotoSourceSheet({
         <ListRow icon="picture" label={t('gallery')} onPress={() => openPicker('gallery')} />
         {children}
       </RowsCard>
+    </>
+  );
+}
+
+/** Camera or gallery; the children are further rows. It stays open under the picker, which iOS would close with it. */
+export function PhotoSourceSheet({ isOpen, ...sourceProps }: PhotoSourceSheetProps) {
+  const { t } = useTranslation('photos');
+  return (
+    <Sheet isOpen={isOpen} onClose={sourceProps.onClose} title={t('title')}>
+      <PhotoSources {...sourceProps} />
     </Sheet>
   );
 }
