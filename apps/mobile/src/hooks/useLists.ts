@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { createContext, use, useMemo } from 'react';
 import { mergeLists } from '@/lib/merge-lists';
-import type { LocalListEntry, LocalLists } from '@/lib/species-lists';
+import type { LocalLists } from '@/lib/species-lists';
 import { buildListsQuery, deriveNewYearLists, getSyncedSightings } from '@/services/logbook-cache';
 import { useOutboxEntries, type OutboxEntry } from '@/services/outbox';
 import { useCurrentYear } from './useClock';
@@ -36,7 +36,12 @@ export function useLists(year?: number) {
   return { query, lists };
 }
 
-export const LifeListContext = createContext<ReadonlyMap<string, LocalListEntry> | undefined>(undefined);
+export const CurrentListsContext = createContext<LocalLists | undefined>(undefined);
 
-/** The life list by species id, or undefined while it is not known. */
+/** The result of `useLists()` a frame later, without a query or a merge of the caller's own. */
+export const useCurrentLists = () => use(CurrentListsContext);
+
+export const LifeListContext = createContext<ReadonlyMap<string, string> | undefined>(undefined);
+
+/** The id of the first sighting by species id, or undefined while the life list is not known. */
 export const useLifeList = () => use(LifeListContext);

@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 import { AlertsRunner } from '@/components/alerts/AlertsRunner';
-import { LifeListProvider } from '@/components/log/LifeListProvider';
+import { ListsProvider } from '@/components/log/ListsProvider';
 import { OutboxRunner } from '@/components/log/OutboxRunner';
 import { PendingInvite } from '@/components/people/PendingInvite';
 import { useDraftRecovery } from '@/components/sighting-form/useDraftRecovery';
@@ -15,11 +15,11 @@ export default function SignedInLayout() {
   useDraftRecovery();
   return (
     <CatalogueProvider>
-      <LifeListProvider>
+      <ListsProvider>
         <WishedIdsProvider>
           <Stack screenOptions={{ headerShown: false }} />
         </WishedIdsProvider>
-      </LifeListProvider>
+      </ListsProvider>
       <OutboxRunner />
       <AlertsRunner />
       <PendingInvite />

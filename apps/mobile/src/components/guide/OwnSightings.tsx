@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Column, ListRow, RowsCard, SectionHeading } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
-import { useLifeList } from '@/hooks/useLists';
+import { useCurrentLists } from '@/hooks/useLists';
 import type { LocalListEntry } from '@/lib/species-lists';
 import { openSightingForm } from '@/lib/open-sighting-form';
 
@@ -15,8 +15,8 @@ function openFirstSighting({ isFirstSightingUnknown, sightingId }: LocalListEntr
 export function OwnSightings({ speciesId }: { speciesId: string }) {
   const { t } = useTranslation('guide');
   const format = useFormat();
-  const lifeList = useLifeList();
-  const entry = lifeList?.get(speciesId);
+  const lifeList = useCurrentLists()?.life;
+  const entry = lifeList?.find((candidate) => candidate.speciesId === speciesId);
   return (
     <Column gap={10}>
       <SectionHeading title={t('yourSightings.title')} />

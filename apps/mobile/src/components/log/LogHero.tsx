@@ -4,7 +4,7 @@ import { Column, Row, Text } from '@/components/ui';
 import { useCurrentHour } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
-import { useLists } from '@/hooks/useLists';
+import { useCurrentLists } from '@/hooks/useLists';
 import { useMe } from '@/hooks/useMe';
 import { space } from '@/theme';
 import { AddSightingButton } from './AddSightingButton';
@@ -24,7 +24,7 @@ export function LogHero({ hasAddButton }: { hasAddButton: boolean }) {
   const hour = useCurrentHour();
   const minHeight = useHeroHeight();
   const { displayName } = useMe();
-  const { lists } = useLists();
+  const lists = useCurrentLists();
   const isShortScreen = useIsShortScreen();
   const latestLifer = lists && lists.life.length >= MIN_SPECIES_FOR_LATEST_LIFER ? lists.life[0] : undefined;
   return (

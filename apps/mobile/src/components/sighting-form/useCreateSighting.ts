@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useLists } from '@/hooks/useLists';
+import { useCurrentLists } from '@/hooks/useLists';
 import { findMilestone } from '@/lib/species-lists';
 import { openEditForm } from '@/lib/open-sighting-form';
 import { showStorageError } from '@/lib/outbox-messages';
@@ -22,7 +22,7 @@ export function useCreateSighting() {
   const catalogue = useCatalogue();
   const outbox = useOutbox();
   const isOnline = useIsOnline();
-  const { lists } = useLists();
+  const lists = useCurrentLists();
 
   function showSavedToast(fields: EditableFields, options?: Pick<Toast, 'actions' | 'durationMs'>): void {
     const text = t('toast.saved', { name: format.species(catalogue.get(fields.speciesId)) });

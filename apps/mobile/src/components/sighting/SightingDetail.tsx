@@ -85,7 +85,7 @@ export function SightingDetail({ sighting, query, showComments, onDelete }: Sigh
               </Text>
               <Row wrap gap={6}>
                 <RarityBadge species={species} />
-                {lifeList?.get(speciesId)?.sightingId === id && (
+                {lifeList?.get(speciesId) === id && (
                   <Tag icon="crown" fill="sand" color="amberText" label={t('detail.lifer')} />
                 )}
                 {!isOwn && lifeList?.has(speciesId) === false && (
