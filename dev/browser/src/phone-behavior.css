@@ -7,6 +7,8 @@
 [style*='z-index: -1'] > [aria-hidden='true'] {
   display: flex !important;
   content-visibility: hidden;
+  /* A preloaded screen is the last child of its stack. */
+  z-index: -1 !important;
 }
 
 /* On a phone, only inputs and `selectable` text take a selection. Both override this rule. */

@@ -16,16 +16,21 @@ let prefillListeners: PrefillListener[] = [];
 
 export const prefillPhotoPayload = createRoutePayload<PickedPhoto>();
 
+/** Only this route is preloaded, because `router.replace` reuses a preloaded screen without the new parameters. */
+const BLANK_FORM_PATH = '/sighting/blank';
+
 function prepareFormRoute({ speciesId, photo }: FormPrefill) {
   const photoKey = photo && prefillPhotoPayload.storeValue(photo);
   return { pathname: '/sighting/new', params: { speciesId, photoKey } };
 }
 
+export const preloadSightingForm = () => router.prefetch(BLANK_FORM_PATH);
+
 /** Opens the form for a new sighting. */
-export function openSightingForm(prefill: FormPrefill = {}): void {
+export function openSightingForm(prefill?: FormPrefill): void {
   // The toast of the previous save would cover the form's visibility chips.
   hideCurrentToast();
-  router.push(prepareFormRoute(prefill));
+  router.push(prefill ? prepareFormRoute(prefill) : BLANK_FORM_PATH);
 }
 
 export function openEditForm(sightingId: string): void {

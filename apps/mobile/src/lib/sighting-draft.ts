@@ -29,7 +29,10 @@ export const IN_FUTURE_MESSAGE = 'observedAt may not be in the future';
 /** The values of the sighting form, validated with the server's field schemas. */
 export const sightingDraftSchema = z.object({
   speciesId: speciesIdSchema,
-  observedAt: observedAtSchema.refine((observedAt) => !isInFuture(observedAt, Date.now()), IN_FUTURE_MESSAGE),
+  /** Null until the user chooses a time. */
+  observedAt: observedAtSchema
+    .refine((observedAt) => !isInFuture(observedAt, Date.now()), IN_FUTURE_MESSAGE)
+    .nullable(),
   /** Null until the user chooses a place. A GPS fix is never written here, so it cannot overwrite that choice. */
   location: z.custom<NamedLocation | null>(),
   count: z.string().trim().regex(/^\d+$/).transform(Number).pipe(countSchema),
@@ -43,8 +46,7 @@ export type SightingDraft = z.input<typeof sightingDraftSchema>;
 export type ValidDraft = z.output<typeof sightingDraftSchema>;
 
 export function buildNewDraft(speciesId = '', photo: PickedPhoto | null = null): SightingDraft {
-  const observedAt = new Date().toISOString();
-  return { speciesId, observedAt, location: null, count: '1', note: '', visibility: null, photo };
+  return { speciesId, observedAt: null, location: null, count: '1', note: '', visibility: null, photo };
 }
 
 export function buildEditDraft(sighting: Sighting): SightingDraft {
@@ -75,7 +77,7 @@ export function buildChanges(initial: SightingDraft, draft: ValidDraft): Partial
   const changedFields = listChangedFields(initial, { ...draft, count: String(count) });
   return {
     ...(changedFields.includes('speciesId') && { speciesId }),
-    ...(changedFields.includes('observedAt') && { observedAt }),
+    ...(changedFields.includes('observedAt') && observedAt && { observedAt }),
     ...(changedFields.includes('location') && location),
     ...(changedFields.includes('count') && { count }),
     ...(changedFields.includes('note') && { note }),

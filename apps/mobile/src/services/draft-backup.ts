@@ -32,7 +32,7 @@ export type DraftBackup = z.infer<typeof draftBackupSchema>;
 
 type DraftSource = () => DraftBackup;
 
-/** One per mounted form, topmost last. */
+/** One per opened form, topmost last. */
 let draftSources: DraftSource[] = [];
 
 const getStorageKey = (accountId: string) => accountKey(accountId, 'draft-backup');

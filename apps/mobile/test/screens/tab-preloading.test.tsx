@@ -1,14 +1,8 @@
-import { SECOND_MS } from '@kievit/domain';
 import { screen } from 'expo-router/testing-library';
-import { advanceTimers, pressButton } from '../support/actions';
+import { pressButton, waitUntilIdle } from '../support/actions';
 import { openApp } from '../support/open-app';
 
 const queryLogTab = () => screen.queryByText('Annual list', { includeHiddenElements: true });
-
-/** React applies the updates of one `act` together, so the time passes in steps. */
-async function waitUntilIdle(): Promise<void> {
-  for (let step = 0; step < 10; step++) await advanceTimers(SECOND_MS);
-}
 
 it('mounts the Log tab behind an idle radar', async () => {
   await openApp('/');

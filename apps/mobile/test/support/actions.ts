@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@kievit/domain';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 export async function pressButton(name: string | RegExp): Promise<void> {
@@ -7,4 +8,9 @@ export async function pressButton(name: string | RegExp): Promise<void> {
 
 export async function advanceTimers(durationMs: number): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Lets the app preload its screens. React applies the updates of one `act` together, so the time passes in steps. */
+export async function waitUntilIdle(): Promise<void> {
+  for (let step = 0; step < 10; step++) await advanceTimers(SECOND_MS);
 }

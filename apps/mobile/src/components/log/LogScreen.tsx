@@ -4,6 +4,7 @@ import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } f
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FormPreloader } from '@/components/sighting-form/FormPreloader';
 import { Column, Segments } from '@/components/ui';
 import { DeferredSearchField } from '@/components/ui/DeferredSearchField';
 import { useLifeList } from '@/hooks/useLists';
@@ -78,6 +79,7 @@ export function LogScreen() {
         )}
       </KeyboardAvoidingView>
       {(isPastHero || !hasHero) && <AddSightingButton toastOffset={128} style={styles.floatingButton} />}
+      <FormPreloader />
     </View>
   );
 }

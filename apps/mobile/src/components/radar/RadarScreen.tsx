@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ADD_BUTTON_SIZE, AddSightingButton } from '@/components/log/AddSightingButton';
 import { useMapCamera } from '@/components/map/useMapCamera';
+import { FormPreloader } from '@/components/sighting-form/FormPreloader';
 import { useWatchPosition } from '@/hooks/useWatchPosition';
 import { space } from '@/theme';
 import { MapControls } from './MapControls';
@@ -106,6 +107,7 @@ export function RadarScreen() {
         onClose={() => setIsPlaceSheetOpen(false)}
         onSelect={settings.selectPlace}
       />
+      <FormPreloader />
     </View>
   );
 }

@@ -1,23 +1,12 @@
 import { SECOND_MS } from '@kievit/domain';
-import { useIsFetching } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
+import { IdleTimer } from './IdleTimer';
 
 const RADAR_ROUTE = 'index';
 const PRELOADED_ROUTES = ['log', 'friends', 'species', 'me'];
 const IDLE_DELAY_MS = SECOND_MS;
-
-/** Calls `onIdle` after `IDLE_DELAY_MS` without a running query. */
-function IdleTimer({ onIdle }: { onIdle: () => void }) {
-  const isFetching = useIsFetching() > 0;
-  useEffect(() => {
-    if (isFetching) return;
-    const timer = setTimeout(onIdle, IDLE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [isFetching, onIdle]);
-  return null;
-}
 
 /**
  * Mounts the other tabs one at a time, so that a first visit costs no more than a return. It runs only while the
@@ -33,5 +22,5 @@ export function TabPreloader({ state, navigation }: BottomTabBarProps) {
     navigation.preload(routeName);
     setPreloadedCount(preloadedCount + 1);
   };
-  return <IdleTimer onIdle={preloadTab} />;
+  return <IdleTimer delayMs={IDLE_DELAY_MS} onIdle={preloadTab} />;
 }

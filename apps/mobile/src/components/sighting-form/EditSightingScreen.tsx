@@ -43,6 +43,7 @@ function EditSightingForm({ sighting }: { sighting: LocalSighting }) {
       title={t('editTitle')}
       draftState={draftState}
       sighting={sighting}
+      observedAt={draft.observedAt ?? sighting.observedAt}
       location={draft.location}
       visibility={draft.visibility ?? sighting.visibility}
       onSave={saveDraft}

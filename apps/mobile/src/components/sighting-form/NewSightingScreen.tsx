@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { useConfirmLeaving } from '@/hooks/useConfirmLeaving';
+import { useScreenOpening } from '@/hooks/useScreenOpening';
 import { goBack } from '@/lib/navigation';
 import { prefillPhotoPayload } from '@/lib/open-sighting-form';
 import { waitForRender } from '@/lib/render-delay';
@@ -41,19 +42,20 @@ export function NewSightingScreen() {
       prefillPhotoPayload.getValue(params.photoKey),
     ),
   );
-  const { form, initialDraft, draft, updateDraft, changedFields } = draftState;
+  const { form, draft, updateDraft, changedFields } = draftState;
   const hasDetails =
     draft.photo !== null || changedFields.some((name) => name !== 'speciesId' && name !== 'visibility');
   const markSaved = useConfirmLeaving(hasDetails);
 
-  const openedAt = Date.parse(initialDraft.observedAt);
-  const fix = useFormFix(openedAt);
+  const opening = useScreenOpening();
+  const observedAt = draft.observedAt ?? new Date(opening.openedAt).toISOString();
+  const fix = useFormFix(opening);
   const gpsLocation = useMemo(() => fix && nameLocation(fix), [fix]);
   const displayedLocation = draft.location ?? gpsLocation;
-  const defaultVisibility = getDefaultVisibility(preference, displayedLocation, openedAt);
+  const defaultVisibility = getDefaultVisibility(preference, displayedLocation, opening.openedAt);
 
-  // The backup includes the GPS position, because the app may restart somewhere else.
-  useDraftBackup(() => ({ sightingId: null, values: { ...draft, location: displayedLocation } }));
+  // The backup includes the default time and position, because the app may restart later and somewhere else.
+  useDraftBackup(() => ({ sightingId: null, values: { ...draft, observedAt, location: displayedLocation } }));
 
   const [hasQuickSaveTimedOut, setHasQuickSaveTimedOut] = useState(false);
 
@@ -72,7 +74,7 @@ export function NewSightingScreen() {
   }
 
   async function saveDraft(validDraft: ValidDraft): Promise<boolean> {
-    const { speciesId, observedAt, count, note } = validDraft;
+    const { speciesId, count, note } = validDraft;
     if (!displayedLocation) {
       form.setError('location', { type: 'required' });
       return false;
@@ -112,6 +114,7 @@ export function NewSightingScreen() {
     <SightingForm
       title={t('newTitle')}
       draftState={draftState}
+      observedAt={observedAt}
       location={displayedLocation}
       visibility={draft.visibility ?? defaultVisibility}
       notice={hasQuickSaveTimedOut && !draft.location ? t('place.confirm') : undefined}

@@ -4,6 +4,7 @@ import { useMemo, useState } from 'react';
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { useCurrentMonth } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
+import { useScreenOpening, type ScreenOpening } from '@/hooks/useScreenOpening';
 import { mergeSightings } from '@/lib/logbook';
 import { sortSpecies } from '@/lib/species-filters';
 import { buildSuggestionRows, type PickerRow } from '@/lib/species-suggestions';
@@ -14,12 +15,20 @@ import { useNearbySpecies } from './useNearbySpecies';
 /** A later response would reorder the rows just before a tap, so it is only cached for the next form. */
 const NEARBY_DEADLINE_MS = 1.5 * SECOND_MS;
 
-function useStableNearbyIds(): string[] | undefined {
-  const [deadline] = useState(() => Date.now() + NEARBY_DEADLINE_MS);
+function useStableNearbyIds({ isPreloaded, openedAt }: ScreenOpening): string[] | undefined {
   const { data, dataUpdatedAt } = useNearbySpecies();
   const [speciesIds, setSpeciesIds] = useState(data);
-  if (data && !speciesIds && dataUpdatedAt <= deadline) setSpeciesIds(data);
+  const isInTime = speciesIds === undefined && dataUpdatedAt <= openedAt + NEARBY_DEADLINE_MS;
+  if (data !== speciesIds && (isPreloaded || isInTime)) setSpeciesIds(data);
   return speciesIds;
+}
+
+/** The outbox as it was when the form opened. A quick-save would otherwise reorder the rows of the closing form. */
+function useStableChanges({ isPreloaded }: ScreenOpening) {
+  const latestChanges = usePendingChanges();
+  const [changes, setChanges] = useState(latestChanges);
+  if (latestChanges !== changes && isPreloaded) setChanges(latestChanges);
+  return changes;
 }
 
 /** Recently logged species, then those reported nearby, then the likeliest this month. */
@@ -27,10 +36,10 @@ export function useSpeciesSuggestions(): PickerRow[] {
   const catalogue = useCatalogue();
   const month = useCurrentMonth();
   const { language } = useFormat();
-  // The outbox as it was when the form opened. A quick-save would otherwise reorder the rows of the closing form.
-  const [changes] = useState(usePendingChanges());
+  const opening = useScreenOpening();
+  const changes = useStableChanges(opening);
   const latestSightings = useInfiniteQuery({ ...logQuery, refetchOnMount: false }).data?.pages[0]?.items;
-  const nearbyIds = useStableNearbyIds();
+  const nearbyIds = useStableNearbyIds(opening);
   return useMemo(
     () =>
       buildSuggestionRows({

@@ -8,6 +8,7 @@ import {
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useScreenOpening } from '@/hooks/useScreenOpening';
 import { goBack } from '@/lib/navigation';
 import { colors, space, TOUCH_TARGET } from '@/theme';
 import { IconButton } from './IconButton';
@@ -44,6 +45,16 @@ export function Header({ title, leave = 'back', onLeave = goBack, action }: Head
   );
 }
 
+/** Disabled while preloaded, because another screen's keyboard would resize the hidden list in every frame. */
+function KeyboardAvoidingArea({ children }: PropsWithChildren) {
+  const { isPreloaded } = useScreenOpening();
+  return (
+    <KeyboardAvoidingView enabled={!isPreloaded} behavior="padding" style={styles.fill}>
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
 interface ScreenProps extends HeaderProps {
   ground?: 'page' | 'card';
   wash?: WashProps['tint'];
@@ -75,10 +86,10 @@ export function Screen({
       {wash && <Wash tint={wash} ground={ground} />}
       {header.title !== undefined && <Header {...header} />}
       {list ? (
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <KeyboardAvoidingArea>
           <View style={styles.fill}>{children}</View>
           {pinned}
-        </KeyboardAvoidingView>
+        </KeyboardAvoidingArea>
       ) : (
         <>
           <KeyboardAwareScrollView

@@ -1,11 +1,13 @@
+import { HOUR_MS, type NewSighting } from '@kievit/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getPendingResultAsync, launchCameraAsync } from 'expo-image-picker';
 import { router } from 'expo-router';
 import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { takeDraftBackup } from '@/services/draft-backup';
 import { useLocation } from '@/services/location';
 import { accountKey } from '@/services/storage';
 import { useSession } from '@/stores/session';
-import { advanceTimers, pressButton } from '../../support/actions';
+import { advanceTimers, pressButton, waitUntilIdle } from '../../support/actions';
 import { fakeServer } from '../../support/fake-server';
 import { ANNA, openApp } from '../../support/open-app';
 import { fakePhotoFiles, JPEG_ASSET } from '../../support/photo-fakes';
@@ -84,6 +86,19 @@ it('keeps the original position when the app restarts elsewhere', async () => {
   expect(await screen.findByLabelText('Adjust place: Utrecht')).toBeOnTheScreen();
 });
 
+it('keeps the original time when the app restarts later', async () => {
+  await openFormWithNote();
+  await pressButton('Add a photo');
+  await openCamera();
+  const interruptedAt = Date.now();
+  jest.setSystemTime(interruptedAt + HOUR_MS);
+  restartApp();
+  await pressButton('Save');
+  await waitFor(() => expect(findRequestBody('POST /sightings')).toBeDefined());
+  const { observedAt } = findRequestBody('POST /sightings') as NewSighting;
+  expect(Date.parse(observedAt)).toBeLessThanOrEqual(interruptedAt);
+});
+
 it('sends only the changed fields of a recovered edit', async () => {
   await interruptForm(`/sighting/${HERON.id}/edit`);
   await pressButton('Save');
@@ -118,6 +133,14 @@ it('opens a new form with a photo that was taken in Identify', async () => {
   await openCamera();
   restartApp();
   expect(await screen.findByLabelText('Change photo')).toBeOnTheScreen();
+});
+
+it('does not back up a preloaded form with a photo that was taken in Identify', async () => {
+  await openApp('/log', APP_OPTIONS);
+  await waitUntilIdle();
+  act(() => router.push('/identify'));
+  await openCamera();
+  expect(await takeDraftBackup(ANNA.id)).toEqual({ sightingId: null, values: {} });
 });
 
 it('opens no form after a picker that returned normally', async () => {

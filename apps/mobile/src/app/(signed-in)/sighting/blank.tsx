@@ -1,0 +1,1 @@
+export { NewSightingScreen as default } from '@/components/sighting-form/NewSightingScreen';
