@@ -61,7 +61,7 @@ test('an imported sighting without a position can be edited without getting one'
   await getCards(page).click();
   await expect(page.getByText('Imported without a position')).toBeVisible();
   await button(page, 'Edit').click();
-  await page.getByLabel('Count', { exact: true }).fill('12');
+  await page.getByRole('textbox', { name: 'Count', exact: true }).fill('12');
   await button(page, 'Save').click();
 
   await expect(page.getByText('12 birds')).toBeVisible();

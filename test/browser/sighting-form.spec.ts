@@ -89,7 +89,7 @@ test('Add details edits the quick-saved sighting', async ({ api, openApp }) => {
   await searchInNewForm(page, 'Grey Heron');
   await button(page, 'Quick-save Grey Heron').click();
   await button(page, 'Add details').click();
-  await page.getByLabel('Note', { exact: true }).fill('Fishing in the canal');
+  await page.getByRole('textbox', { name: 'Note', exact: true }).fill('Fishing in the canal');
   await button(page, 'Save').click();
 
   await expect.poll(() => listSightings(anna)).toMatchObject([{ note: 'Fishing in the canal' }]);
@@ -143,4 +143,17 @@ test('a photo over 2 MB is downscaled to 2048 pixels before it is queued', async
   await getCards(page, 'Queued').click();
 
   await expect(button(page, 'View photo').locator('img')).toHaveJSProperty('naturalWidth', 2048);
+});
+
+test('the preloaded form suggests the birds nearby without a connection', async ({ api, openApp }) => {
+  const position = { lat: 53.4791, lng: 6.1612 };
+  const [anna, bas] = await Promise.all([api.signUp('Anna'), api.signUp('Bas')]);
+  await bas.log({ speciesId: BIRD.bluethroat, ...position });
+  const page = await openApp(anna, { position });
+  await page.getByLabel('Quick-save Bluethroat').waitFor({ state: 'attached' });
+  await page.context().setOffline(true);
+
+  await button(page, 'Add a sighting').click();
+  await button(page, 'Quick-save Bluethroat').click();
+  await expect(getToast(page, 'Bluethroat saved')).toBeVisible();
 });
