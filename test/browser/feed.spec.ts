@@ -144,6 +144,31 @@ test('the feed is readable after a restart without a connection', async ({ api, 
   await expect(page.getByText('By the bridge')).toBeVisible();
 });
 
+test("a card opens the friend's sighting without a connection", async ({ api, openApp }) => {
+  const { viewer, anna } = await signUpFriends(api);
+  await anna.log({ visibility: 'friends' });
+  const page = await openApp(viewer, { path: '/friends' });
+  const card = button(page, 'Grey Heron, seen by Anna');
+  await card.waitFor();
+  await page.context().setOffline(true);
+
+  await card.click();
+  await expect(button(page, 'About the Grey Heron')).toBeVisible();
+});
+
+test('the card of a sighting that is no longer shared opens the missing state', async ({ api, openApp }) => {
+  const { viewer, anna } = await signUpFriends(api);
+  const { id } = await anna.log({ visibility: 'friends' });
+  const page = await openApp(viewer, { path: '/friends' });
+  const card = button(page, 'Grey Heron, seen by Anna');
+  await card.waitFor();
+  await anna.patch(`/sightings/${id}`, { visibility: 'private' });
+
+  await card.click();
+  await expect(page.getByText('Flown away')).toBeVisible();
+  await expect(button(page, 'About the Grey Heron')).toBeHidden();
+});
+
 test("the map shows a pin with the friend's name", async ({ api, openApp }) => {
   const { viewer, anna } = await signUpFriends(api);
   await anna.log({ visibility: 'friends' });

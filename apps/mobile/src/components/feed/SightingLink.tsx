@@ -1,9 +1,9 @@
-import { appPaths, type Sighting } from '@kievit/domain';
-import { router } from 'expo-router';
+import type { Sighting } from '@kievit/domain';
 import { Touchable, type TouchableProps } from '@/components/ui';
 import { useCurrentMinute } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { joinDetails } from '@/lib/join-details';
+import { openSharedSighting } from '@/lib/open-sighting';
 import type { FeedMark } from './FeedMarks';
 import { useSightingTexts } from './useSightingTexts';
 
@@ -27,7 +27,7 @@ export function SightingLink({ sighting, marks = [], ...touchable }: SightingLin
         age,
         sighting.note,
       ])}
-      onPress={() => router.push(appPaths.sighting(sighting.id))}
+      onPress={() => openSharedSighting(sighting)}
       {...touchable}
     />
   );

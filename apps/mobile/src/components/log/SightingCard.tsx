@@ -11,6 +11,7 @@ import { useSpecies } from '@/hooks/useCatalogue';
 import { useFormat } from '@/hooks/useFormat';
 import { useMe } from '@/hooks/useMe';
 import type { LocalSighting } from '@/lib/logbook';
+import { openSharedSighting } from '@/lib/open-sighting';
 import { colors, radius, shadows, space } from '@/theme';
 import { RetryButton } from './RetryButton';
 import { SyncBadge } from './SyncBadge';
@@ -40,7 +41,7 @@ export const SightingCard = memo(function SightingCard({ sighting }: { sighting:
     <View style={styles.card}>
       <Touchable
         label={labelParts.filter(Boolean).join(', ')}
-        onPress={() => router.push(appPaths.sighting(sighting.id))}
+        onPress={() => (isOwn ? router.push(appPaths.sighting(sighting.id)) : openSharedSighting(sighting))}
       >
         <View
           style={[
