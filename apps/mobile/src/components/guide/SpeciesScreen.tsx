@@ -11,6 +11,7 @@ import { WishButton } from '@/components/species/WishButton';
 import { Banner, Column, IconButton, QueryFallback, Screen, Text } from '@/components/ui';
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsAfterFirstFrame } from '@/hooks/useHasElapsed';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { openSightingForm } from '@/lib/open-sighting-form';
 import { fetchSpecies } from '@/services/api/species';
@@ -38,6 +39,24 @@ function DetailsBanner({ query }: { query: UseQueryResult<Species> }) {
       text={t('loadFailed')}
       action={{ label: t('common:retry'), onPress: query.refetch }}
     />
+  );
+}
+
+/** These start below the viewport, so they are rendered while the screen slides in. */
+function LowerSections({ species }: { species: SpeciesSummary }) {
+  const { t } = useTranslation('guide');
+  const isAfterFirstFrame = useIsAfterFirstFrame();
+  if (!isAfterFirstFrame) return null;
+  return (
+    <>
+      <PresenceChart species={species} />
+      <RecentReports speciesId={species.id} />
+      <SpeciesFriendSightings speciesId={species.id} />
+      <OwnSightings speciesId={species.id} />
+      <Text type="caption" color="quiet">
+        {t('credits.texts')}
+      </Text>
+    </>
   );
 }
 
@@ -78,13 +97,7 @@ function SpeciesDetail({ species, query }: { species: SpeciesSummary; query: Use
           <DetailsBanner query={query} />
           {sounds.length > 0 && <SpeciesSounds sounds={sounds} />}
           {description && <SpeciesTexts species={species} description={description} />}
-          <PresenceChart species={species} />
-          <RecentReports speciesId={species.id} />
-          <SpeciesFriendSightings speciesId={species.id} />
-          <OwnSightings speciesId={species.id} />
-          <Text type="caption" color="quiet">
-            {t('credits.texts')}
-          </Text>
+          <LowerSections species={species} />
         </Column>
       </ScrollView>
     </Screen>

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner, Button, Column, EmptyState, List, QueryFallback, Segments } from '@/components/ui';
+import { useIsAfterFirstFrame } from '@/hooks/useHasElapsed';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { space } from '@/theme';
 import { sortRadarItems, type RadarOrder } from './radar-rules';
@@ -52,6 +53,10 @@ export function RadarList({ settings, data }: RadarListProps) {
   const order = !origin && settings.order === 'nearest' ? 'best' : settings.order;
   const resultItems = result?.items;
   const items = useMemo(() => sortRadarItems(resultItems ?? [], order, origin), [resultItems, order, origin]);
+
+  // The cards are rendered while the sheet slides up.
+  const isAfterFirstFrame = useIsAfterFirstFrame();
+  if (!isAfterFirstFrame) return null;
 
   const header = result && items.length > 1 && (
     <Column gap={space.gap} style={styles.header}>

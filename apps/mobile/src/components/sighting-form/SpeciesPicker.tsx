@@ -8,7 +8,7 @@ import { DeferredSearchField, Divider, List, Text } from '@/components/ui';
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { useCurrentMonth } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
-import { useIsAfterFirstFrame } from '@/hooks/useIsAfterFirstFrame';
+import { useIsAfterFirstFrame } from '@/hooks/useHasElapsed';
 import type { PickerRow } from '@/lib/species-suggestions';
 import { space } from '@/theme';
 import { QuickSaveButton } from './QuickSaveButton';

@@ -10,10 +10,13 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
+import { useHasElapsed } from '@/hooks/useHasElapsed';
 import { colors, durations, space } from '@/theme';
 import { Text } from './Text';
 
 const STEPS = 6;
+/** For a quicker response, the animation would only flash and delay the result. */
+const FOOTPRINTS_DELAY_MS = 200;
 
 function Footprint({ step, walk }: { step: number; walk: SharedValue<number> }) {
   const fade = useAnimatedStyle(() => ({
@@ -38,8 +41,7 @@ function Footprint({ step, walk }: { step: number; walk: SharedValue<number> }) 
 }
 
 /** A bird's tracks walking up the screen. */
-export function Loader({ text, isAnimated = true }: { text?: string; isAnimated?: boolean }) {
-  const { t } = useTranslation();
+function Footprints({ isAnimated }: { isAnimated: boolean }) {
   const walk = useSharedValue(0);
   useEffect(() => {
     if (!isAnimated) return;
@@ -49,13 +51,15 @@ export function Loader({ text, isAnimated = true }: { text?: string; isAnimated?
     // Setting a value cancels the animation.
     return () => walk.set(0);
   }, [walk, isAnimated]);
+  return Array.from({ length: STEPS }, (_, step) => <Footprint key={step} step={step} walk={walk} />);
+}
+
+export function Loader({ text, isAnimated = true }: { text?: string; isAnimated?: boolean }) {
+  const { t } = useTranslation();
+  const hasFootprints = useHasElapsed(FOOTPRINTS_DELAY_MS);
   return (
     <View accessible role="progressbar" aria-label={text ?? t('loading')} style={styles.centre}>
-      <View style={styles.trail}>
-        {Array.from({ length: STEPS }, (_, step) => (
-          <Footprint key={step} step={step} walk={walk} />
-        ))}
-      </View>
+      <View style={styles.trail}>{hasFootprints && <Footprints isAnimated={isAnimated} />}</View>
       {text !== undefined && (
         <Text color="quiet" centered>
           {text}
