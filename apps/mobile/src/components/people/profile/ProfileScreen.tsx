@@ -1,6 +1,6 @@
 import { idSchema } from '@kievit/domain';
 import type { Profile } from '@kievit/domain/people';
-import { useQuery } from '@tanstack/react-query';
+import { usePrefetchInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +13,7 @@ import { space } from '@/theme';
 import { ComparisonTab } from './ComparisonTab';
 import type { ListScope } from './ListScopePicker';
 import { ListsTab } from './ListsTab';
-import { buildProfileQuery } from './profile-queries';
+import { buildProfileQuery, buildProfileSightingsQuery } from './profile-queries';
 import { ProfileHeader } from './ProfileHeader';
 import { SightingsTab } from './SightingsTab';
 
@@ -51,6 +51,8 @@ function UserProfile({ userId, isFromInvite }: { userId: string; isFromInvite: b
   const navigation = useNavigation();
   const query = useQuery(buildProfileQuery(userId));
   const profile = shownData(query);
+  // The first tab would request its sightings only after the profile's response.
+  usePrefetchInfiniteQuery(buildProfileSightingsQuery(userId));
 
   function closeProfile() {
     // The user may have navigated elsewhere while the block request was pending.
