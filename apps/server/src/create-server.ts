@@ -18,6 +18,8 @@ import type { Settings } from './settings.ts';
 const COMPRESS_FROM_BYTES = 30_000;
 /** On JSON, zlib's default level 6 takes 60% longer and saves 5% of the bytes. */
 const GZIP_LEVEL = 3;
+/** Each output chunk costs a thread pool task and a socket write. A list or a radar fits in one of this size. */
+const GZIP_CHUNK_BYTES = 128 * 1024;
 
 /** Answers are personal unless their route says otherwise. */
 const forbidCaching: RequestHandler = (_request, response, next) => {
@@ -59,7 +61,7 @@ export async function createServer(
     logRequests(log),
     helmet(),
     forbidCaching,
-    compression({ threshold: COMPRESS_FROM_BYTES, level: GZIP_LEVEL }),
+    compression({ threshold: COMPRESS_FROM_BYTES, level: GZIP_LEVEL, chunkSize: GZIP_CHUNK_BYTES }),
   );
   if (tlsOptions) {
     app.set('trust proxy', tlsOptions.trustedProxies);

@@ -100,6 +100,15 @@ describe('the logbook', () => {
     });
   });
 
+  it('orders a list by newest first sighting, then by taxon', async () => {
+    const anna = await api.signUp();
+    await anna.log({ speciesId: BIRD.greyHeron, observedAt: '2024-03-01T10:00:00.000Z' });
+    for (const speciesId of [BIRD.greatTit, BIRD.lapwing])
+      await anna.log({ speciesId, observedAt: '2024-03-01T10:00:00.001Z' });
+    const { life } = await anna.get<Lists>('/me/lists');
+    expect(life.map(({ speciesId }) => speciesId)).toEqual([BIRD.lapwing, BIRD.greatTit, BIRD.greyHeron]);
+  });
+
   it('derives both lists by Amsterdam years, and drops a species with its only sighting', async () => {
     const anna = await api.signUp();
     await anna.log({ speciesId: BIRD.lapwing, observedAt: '2024-12-31T22:30:00.000Z' });

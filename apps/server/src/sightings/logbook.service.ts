@@ -1,6 +1,7 @@
 import {
   amsterdamYear,
   foldName,
+  LIMITS,
   startOfAmsterdamYear,
   type ListEntry,
   type Lists,
@@ -22,9 +23,6 @@ import {
   type LogbookScope,
 } from './logbook-page.query.ts';
 import { selectSightings, toSighting, type SightingRow } from './sighting.view.ts';
-
-/** Bounds `sightingCount`, and with it the rows that a list reads per species. */
-const MAX_COUNTED_SIGHTINGS = 10;
 
 /** One person's sightings and lists, as far as the viewer may see them. */
 @Injectable()
@@ -77,7 +75,7 @@ export class LogbookService {
   }
 
   /** One index probe per taxon, so the cost depends on the length of the list and not on the sighting count. */
-  private listFirstSightings(scope: LogbookScope, period: Sql): Promise<ListEntry[]> {
+  private async listFirstSightings(scope: LogbookScope, period: Sql): Promise<ListEntry[]> {
     const isOwner = scope.ownerId === scope.viewerId;
     const ownerColumns = isOwner
       ? sql`, ids[2] AS "secondSightingId", ${formatInstant(sql`times[2]`)} AS "secondSeenAt",
@@ -86,14 +84,16 @@ export class LogbookService {
     const earliestSightings = sql`
       SELECT s.id, s.observed_at FROM sighting s
       WHERE s.user_id = ${scope.ownerId} AND s.species_id = sp.id ${period} AND ${isVisibleInLogbook(scope)}
-      ORDER BY s.observed_at LIMIT ${raw(String(isOwner ? MAX_COUNTED_SIGHTINGS : 1))}`;
+      ORDER BY s.observed_at LIMIT ${raw(String(isOwner ? LIMITS.countedSightings : 1))}`;
     // array_agg keeps the order of its sorted subquery.
-    return this.database.prepared<ListEntry>(sql`
+    const entries = await this.database.prepared<ListEntry>(sql`
       SELECT sp.id AS "speciesId", ids[1] AS "sightingId", ${formatInstant(sql`times[1]`)} AS "firstSeenAt"
         ${ownerColumns}
-      FROM species sp CROSS JOIN LATERAL (
+      FROM (SELECT id, taxon_order FROM species ORDER BY taxon_order) sp CROSS JOIN LATERAL (
         SELECT array_agg(id) AS ids, array_agg(observed_at) AS times FROM (${earliestSightings}) s) earliest
       WHERE ids IS NOT NULL
-      ORDER BY times[1] DESC, sp.taxon_order`);
+      ORDER BY sp.taxon_order`);
+    // Without a final sort in SQL, rows are parsed while PostgreSQL still probes. Ties keep their taxon order.
+    return entries.sort((left, right) => right.firstSeenAt.localeCompare(left.firstSeenAt));
   }
 }
