@@ -5,6 +5,7 @@ import {
   distanceKm,
   HOUR_MS,
   KM_PER_DEGREE,
+  LIMITS,
   roundToGrid,
   type Radar,
   type Sighting,
@@ -135,6 +136,44 @@ it('answers at most 500 items, the newest, and counts them all', async () => {
   const times = items.map(({ observedAt }) => observedAt);
   expect([items.length, total]).toEqual([500, 505]);
   expect(times).toEqual(times.toSorted().reverse());
+});
+
+describe('filter=all when rare birds alone reach the item limit', () => {
+  const getAllItems = () => nearby(bas, 'filter=all');
+
+  beforeEach(async () => {
+    const { id } = await anna.log({ speciesId: BIRD.rarity3, observedAt: ago(HOUR_MS) });
+    await database.rows(sql`
+      INSERT INTO sighting (id, user_id, species_id, observed_at, created_at, updated_at,
+        lat, lng, cell_lat, cell_lng, cell, count, visibility, source)
+      SELECT gen_random_uuid(), user_id, species_id, observed_at, created_at, updated_at,
+        lat, lng, cell_lat, cell_lng, cell + cell_offset, count, visibility, source
+      FROM sighting, generate_series(1, ${LIMITS.radarItems - 1}) cell_offset WHERE id = ${id}`);
+  });
+
+  it('omits a newer common bird', async () => {
+    await anna.log({ speciesId: BIRD.greatTit });
+    expect(await speciesOn(getAllItems())).toEqual(Array<string>(LIMITS.radarItems).fill(BIRD.rarity3));
+  });
+
+  it('starts with a common wish bird', async () => {
+    await bas.put(`/me/wishes/${BIRD.greatTit}`);
+    const { id } = await anna.log({ speciesId: BIRD.greatTit });
+    expect((await getAllItems()).items[0]).toMatchObject({ id, wished: true });
+  });
+
+  it('counts the reports of a common bird in one cell as one item', async () => {
+    await anna.log({ speciesId: BIRD.greatTit });
+    await bas.log({ speciesId: BIRD.greatTit });
+    expect((await getAllItems()).total).toBe(LIMITS.radarItems + 1);
+  });
+
+  it('does not count the report of a hidden observer', async () => {
+    const observer = await api.signUp();
+    await observer.log({ speciesId: BIRD.greatTit });
+    await database.rows(sql`UPDATE app_user SET hidden_at = now() WHERE id = ${observer.id}`);
+    expect((await getAllItems()).total).toBe(LIMITS.radarItems);
+  });
 });
 
 describe('rounding', () => {

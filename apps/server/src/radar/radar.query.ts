@@ -33,6 +33,8 @@ interface Variant {
   getPlaceholder: GetPlaceholder<RadarParameters>;
 }
 
+const ITEM_LIMIT = raw(String(LIMITS.radarItems));
+
 /** `isInBox` only narrows the index scan. `isInArea` decides, on the position as the viewer gets it. */
 function buildAreaConditions({ mode, getPlaceholder }: Variant): Record<'isInBox' | 'isInArea', Sql> {
   const bounds = {
@@ -71,7 +73,7 @@ function selectCandidates({ mode, filter, getPlaceholder }: Variant, isInBox: Sq
   }[filter];
 }
 
-/** Selects the reports in the area that the viewer may see, by cell and species and then newest first. */
+/** Selects the reports in the area that the viewer may see. */
 function selectVisibleReports(variant: Variant): Sql {
   const viewerId = variant.getPlaceholder('viewerId');
   const { isInBox, isInArea } = buildAreaConditions(variant);
@@ -79,24 +81,45 @@ function selectVisibleReports(variant: Variant): Sql {
   return sql`
     SELECT r.id, r.cell, r.species_id, r.rarity, r.observed_at, spot.rounded
     FROM (${selectCandidates(variant, isInBox)} OFFSET 0) r CROSS JOIN ${radarSpot(viewerId, 'r')} spot
-    WHERE r.observed_at > ${variant.getPlaceholder('since')} AND ${isInArea} AND ${maySeeRadarItem(viewerId, 'r')}
-    ORDER BY r.cell, r.species_id, r.observed_at DESC, r.id`;
+    WHERE r.observed_at > ${variant.getPlaceholder('since')} AND ${isInArea} AND ${maySeeRadarItem(viewerId, 'r')}`;
 }
 
-/** Groups and ranks narrow rows, of which a wide area has tens of thousands, and completes only those returned. */
-function selectItems(variant: Variant): Sql {
+/** Groups the reports by cell and species, and selects the first `ITEM_LIMIT` groups with the `total` of all. */
+function selectTopGroups(variant: Variant): Sql {
   const wishedIds = sql`SELECT species_id FROM wish_bird WHERE user_id = ${variant.getPlaceholder('viewerId')}`;
   // array_agg keeps the order of its sorted subquery. With an ORDER BY of its own, it would run one sort per group.
   return sql`
+    SELECT (array_agg(id))[1] AS id, (array_agg(rounded))[1] AS rounded, max(observed_at) AS observed_at,
+      max(rarity) AS rarity, species_id IN (${wishedIds}) AS wished,
+      count(*)::int AS reports, count(*) OVER ()::int AS total
+    FROM (${selectVisibleReports(variant)} ORDER BY r.cell, r.species_id, r.observed_at DESC, r.id) report
+    GROUP BY cell, species_id
+    ORDER BY wished DESC, rarity DESC, observed_at DESC, id LIMIT ${ITEM_LIMIT}`;
+}
+
+/**
+ * Equals `selectTopGroups` for the filter `all`. Wish birds and rare birds rank first, and in a wide area they reach
+ * `ITEM_LIMIT` by themselves. Its tens of thousands of other groups are then only counted.
+ */
+function selectTopUnfilteredGroups(variant: Variant): Sql {
+  const isLimitReached = sql`(SELECT count(*) = ${ITEM_LIMIT} FROM wished_or_rare)`;
+  const groupCount = sql`(
+    SELECT count(*)::int FROM (SELECT DISTINCT cell, species_id FROM (${selectVisibleReports(variant)}) report) item)`;
+  return sql`
+    WITH wished_or_rare AS (${selectTopGroups({ ...variant, filter: 'wish,rare' })})
+    SELECT id, rounded, observed_at, rarity, wished, reports, ${groupCount} AS total
+    FROM wished_or_rare WHERE ${isLimitReached}
+    UNION ALL
+    SELECT * FROM (${selectTopGroups(variant)}) unfiltered WHERE NOT ${isLimitReached}`;
+}
+
+/** Ranks narrow rows, and completes only those returned. */
+function selectItems(variant: Variant): Sql {
+  const topGroups = variant.filter === 'all' ? selectTopUnfilteredGroups(variant) : selectTopGroups(variant);
+  return sql`
     SELECT r.id, r.species_id AS "speciesId", r.count, spot.*, r.origin, r.photo_id AS "photoId", r.rarity,
       ${formatInstant(sql`r.observed_at`)} AS "observedAt", ranked.wished, ranked.reports, ranked.total
-    FROM (
-      SELECT (array_agg(id))[1] AS id, (array_agg(rounded))[1] AS rounded, max(observed_at) AS observed_at,
-        max(rarity) AS rarity, species_id IN (${wishedIds}) AS wished,
-        count(*)::int AS reports, count(*) OVER ()::int AS total
-      FROM (${selectVisibleReports(variant)}) report
-      GROUP BY cell, species_id
-      ORDER BY wished DESC, rarity DESC, observed_at DESC, id LIMIT ${raw(String(LIMITS.radarItems))}) ranked
+    FROM (${topGroups}) ranked
     JOIN radar_item r ON r.id = ranked.id CROSS JOIN ${repeatSpot('r', sql`ranked.rounded`)} spot
     ORDER BY ranked.wished DESC, ranked.rarity DESC, ranked.observed_at DESC, ranked.id`;
 }
