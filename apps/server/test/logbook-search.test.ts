@@ -12,7 +12,7 @@ const account = await api.signUp();
 /** Oldest first: the herons at the end fill the recent rows, so only the indexes can find the other rows. */
 const ROWS = [
   { speciesId: BIRD.lapwing, note: 'Kievit met kuikens' },
-  { speciesId: BIRD.bluethroat },
+  { speciesId: BIRD.bluethroat, note: 'Kanji 𠮷田' },
   ...Array.from({ length: PAGE_SIZE + 5 }, () => ({ placeName: 'De Slufter' })),
   ...Array.from({ length: RECENT_ROW_COUNT }, () => ({ placeName: 'Utrecht' })),
 ];
@@ -39,10 +39,16 @@ it.each([
   ['species', 'blauwborst', BIRD.bluethroat],
   ['misspelled species', 'blauborst', BIRD.bluethroat],
   ['note', 'kuikens', BIRD.lapwing],
+  ['note, given two letters', 'ku', BIRD.lapwing],
+  ['note with a surrogate pair', 'kanji𠮷田', BIRD.bluethroat],
   ['species and note at once', 'kievit', BIRD.lapwing],
 ])('finds an old sighting exactly once by its %s', async (_field, searchText, expectedSpeciesId) => {
   const { items } = await searchLog(`q=${searchText}`);
   expect(items.map(({ speciesId }) => speciesId)).toEqual([expectedSpeciesId]);
+});
+
+it('finds nothing if only the start of a long term matches', async () => {
+  expect((await searchLog('q=sluftervallei')).items).toEqual([]);
 });
 
 it('pages through old matches without gaps or repeats', async () => {

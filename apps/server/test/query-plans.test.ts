@@ -32,13 +32,18 @@ function explainQuery({ text, values }: PreparedQuery): Promise<string> {
   });
 }
 
-/** Returns those of `USER_INDEXES` that occur in the plans of the queries that `GET path` runs. */
-async function listPlannedIndexes(path: string): Promise<string[]> {
+/** Returns the plans of the queries that `GET path` runs. */
+async function listPlans(path: string): Promise<string[]> {
   const spies = [vi.spyOn(database, 'rows'), vi.spyOn(database, 'prepared')];
   await (await account.send('GET', path)).arrayBuffer();
   const queries = spies.flatMap((spy) => spy.mock.calls.flat());
   for (const spy of spies) spy.mockRestore();
-  const plans = await Promise.all(queries.map(explainQuery));
+  return Promise.all(queries.map(explainQuery));
+}
+
+/** Returns those of `USER_INDEXES` that occur in the plans of `GET path`. */
+async function listPlannedIndexes(path: string): Promise<string[]> {
+  const plans = await listPlans(path);
   return USER_INDEXES.filter((indexName) => plans.some((plan) => plan.includes(indexName)));
 }
 
@@ -60,4 +65,8 @@ describe.each(USER_INDEXES)('when %s is the newest index', (newestIndexName) => 
   ])('reads %s from the timeline index', async (_, path) => {
     expect(await listPlannedIndexes(path)).toContain(TIMELINE_INDEX);
   });
+});
+
+it.each(['/me/sightings', '/users'])('plans no LIKE pattern without a trigram for %s', async (path) => {
+  expect((await listPlans(`${path}?q=qx`)).join()).not.toContain('%qx%');
 });

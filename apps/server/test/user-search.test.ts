@@ -2,7 +2,7 @@ import type { Page } from '@kievit/domain';
 import type { RelatedPerson, SentFriendRequest } from '@kievit/domain/people';
 import { beforeEach, expect, it } from 'vitest';
 import { sql } from '../src/database/database.ts';
-import { encodeCursor } from '../src/http/paging.ts';
+import { encodeCursor, PAGE_SIZE } from '../src/http/paging.ts';
 import { befriend, startTestServer, type Account } from './support/index.ts';
 
 const { api, database } = await startTestServer();
@@ -116,4 +116,16 @@ it('pages across equal names and rank groups without gaps or duplicates', async 
   const listedIds = [...firstPage.items, ...secondPage.items].map(({ id }) => id);
   expect(listedIds.sort()).toEqual(users.map(({ id }) => id).sort());
   expect(secondPage.nextCursor).toBeNull();
+});
+
+it.each([PAGE_SIZE, PAGE_SIZE + 1])('pages past %i friends to a friend of a friend', async (friendCount) => {
+  const friends = await signUpUsers(Array<string>(friendCount).fill('Jan'));
+  const [mutualFriend, friendOfFriend] = [await api.signUp('Joris'), await api.signUp('Arjan')];
+  for (const friend of [...friends, mutualFriend]) await befriend(friend, viewer);
+  await befriend(friendOfFriend, mutualFriend);
+
+  const firstPage = await searchUsers('jan');
+  const secondPage = await searchUsers('jan', firstPage.nextCursor ?? '');
+  const listedIds = [...firstPage.items, ...secondPage.items].map(({ id }) => id);
+  expect(listedIds).toEqual([...friends.map(({ id }) => id).sort(), friendOfFriend.id]);
 });

@@ -2,6 +2,7 @@
 import type { SightingsQuery } from '@kievit/domain';
 import { maySeeSighting } from '../access/visibility.ts';
 import { empty, sql, type Queries, type Sql } from '../database/database.ts';
+import { containsText } from '../database/text-sql.ts';
 import { olderThan, PAGE_SIZE } from '../http/paging.ts';
 import { selectTimeline } from './timeline.query.ts';
 
@@ -65,7 +66,7 @@ export async function searchPageIds(
   if (speciesIds.length === 0 && !foldedText) return [];
   // For an empty ANY, the planner can scan an unrelated partial index in full.
   const isSpeciesMatch = speciesIds.length > 0 ? sql`species_id = ANY (${speciesIds}::text[])` : sql`false`;
-  const isTextMatch = foldedText ? sql`search_text LIKE ${`%${foldedText}%`}` : sql`false`;
+  const isTextMatch = foldedText ? containsText(sql`search_text`, foldedText) : sql`false`;
 
   const searchRecentRows = (rowCount: number) =>
     readIds(
