@@ -29,14 +29,13 @@ export class FeedService {
   }
 
   async getMap(viewerId: string): Promise<FeedMap> {
-    const rows = await this.database.rows<FeedMapRow>(
+    const rows = await this.database.prepared<FeedMapRow>(
       buildFeedMapQuery(viewerId, this.clock.ago(MAP_WINDOW_MS)),
     );
     return {
       items: rows.map(({ cell, total: _total, ...item }) => ({
         ...item,
         placeName: placeNameOf({ cell, placeName: item.placeName }),
-        observedAt: item.observedAt.toISOString(),
       })),
       total: rows[0]?.total ?? 0,
     };

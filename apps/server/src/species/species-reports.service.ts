@@ -19,15 +19,18 @@ export class SpeciesReportsService {
 
   /** The nationwide radar items of one species at any rarity: one per 1 km cell, newest first. */
   async listReports(viewerId: string, speciesId: string): Promise<SpeciesReports> {
-    const rows = await this.database.rows<ReportRow>(sql`
+    const visibleReports = sql`
+      SELECT r.id, r.cell, r.observed_at FROM radar_item r CROSS JOIN ${radarSpot(viewerId, 'r')} spot
+      WHERE r.species_id = ${speciesId} AND r.observed_at > ${this.clock.ago(RADAR_WINDOW_MS)}
+        AND ${isWithinBounds(sql`spot.lat`, sql`spot.lng`, NETHERLANDS)} AND ${maySeeRadarItem(viewerId, 'r')}
+      ORDER BY r.cell, r.observed_at DESC, r.id`;
+    // array_agg keeps the order of its sorted subquery.
+    const rows = await this.database.prepared<ReportRow>(sql`
       WITH per_cell AS (
-        SELECT (array_agg(r.id ORDER BY r.observed_at DESC, r.id))[1] AS id, max(r.observed_at) AS newest,
+        SELECT (array_agg(id))[1] AS id, max(observed_at) AS newest,
           count(*)::int AS reports, sum(count(*)) OVER ()::int AS total
-        FROM radar_item r CROSS JOIN ${radarSpot(viewerId, 'r')} spot
-        WHERE r.species_id = ${speciesId} AND r.observed_at > ${this.clock.ago(RADAR_WINDOW_MS)}
-          AND ${isWithinBounds(sql`spot.lat`, sql`spot.lng`, NETHERLANDS)}
-          AND ${maySeeRadarItem(viewerId, 'r')}
-        GROUP BY r.cell
+        FROM (${visibleReports}) report
+        GROUP BY cell
         ORDER BY newest DESC, id LIMIT ${MAX_SPECIES_REPORTS})
       SELECT r.id, r.count, spot.*, r.observed_at AS "observedAt", r.origin, reports, total
       FROM per_cell JOIN radar_item r ON r.id = per_cell.id CROSS JOIN ${radarSpot(viewerId, 'r')} spot
