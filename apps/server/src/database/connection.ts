@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@kievit/domain';
 import { runMigrations as migrateJobQueue, Logger as WorkerLogger } from 'graphile-worker';
 import { DataSource, DefaultNamingStrategy, type DataSourceOptions } from 'typeorm';
 import type { Settings } from '../settings.ts';
@@ -18,8 +19,12 @@ export const databaseOptions = (
   namingStrategy: new SnakeCaseColumns(),
   installExtensions: false,
   migrations: MIGRATIONS,
-  // Compiling a plan takes longer than any query here runs.
-  extra: { options: '-c jit=off' },
+  extra: {
+    // Compiling a plan takes longer than any query here runs.
+    options: '-c jit=off',
+    // A new connection has to plan every prepared statement again. The default timeout is 10 seconds.
+    idleTimeoutMillis: 3 * MINUTE_MS,
+  },
 });
 
 /** Servers that start together take turns, so that each migration runs once. */
