@@ -19,7 +19,7 @@ const en: LegalDocument = {
     {
       heading: 'Your location and photos',
       statements: [
-        'The app reads your location only while it is open, and only if you allow it. The radar sends it to our server to find birds near you; it is stored only with a sighting that you save, or as your home.',
+        'The app reads your location only while it is open, and only if you allow it. Your location goes to our server to find birds near you; it is stored only with a sighting that you save, or as your home.',
         'Photos are stored without their hidden details, such as place and camera. A photo that you only use to identify a bird is not kept.',
         'An import file is read on your phone. Only the sightings in it are sent to us.',
       ],
@@ -80,7 +80,7 @@ const nl: LegalDocument = {
     {
       heading: 'Je locatie en foto’s',
       statements: [
-        'De app leest je locatie alleen als hij open is, en alleen als jij dat toestaat. De radar stuurt je locatie naar onze server om vogels in de buurt te vinden; we bewaren die alleen bij een waarneming die je opslaat, of als je thuislocatie.',
+        'De app leest je locatie alleen als hij open is, en alleen als jij dat toestaat. Je locatie gaat naar onze server om vogels in de buurt te vinden; we bewaren die alleen bij een waarneming die je opslaat, of als je thuislocatie.',
         'Foto’s bewaren we zonder verborgen gegevens, zoals plek en camera. Een foto die je alleen gebruikt om een vogel te herkennen, bewaren we niet.',
         'Een importbestand wordt op je telefoon gelezen. Alleen de waarnemingen erin gaan naar ons.',
       ],
