@@ -138,8 +138,13 @@ it('answers at most 500 items, the newest, and counts them all', async () => {
   expect(times).toEqual(times.toSorted().reverse());
 });
 
-describe('filter=all when rare birds alone reach the item limit', () => {
-  const getAllItems = () => nearby(bas, 'filter=all');
+it('lists a common bird after a rare one for filter=all at 50 km', async () => {
+  for (const speciesId of [BIRD.rarity3, BIRD.greatTit]) await anna.log({ speciesId });
+  expect(await speciesOn(nearby(bas, 'filter=all&radiusKm=50'))).toEqual([BIRD.rarity3, BIRD.greatTit]);
+});
+
+describe('filter=all at 50 km when rare birds alone reach the item limit', () => {
+  const getAllItems = () => nearby(bas, 'filter=all&radiusKm=50');
 
   beforeEach(async () => {
     const { id } = await anna.log({ speciesId: BIRD.rarity3, observedAt: ago(HOUR_MS) });

@@ -113,9 +113,8 @@ function selectTopUnfilteredGroups(variant: Variant): Sql {
     SELECT * FROM (${selectTopGroups(variant)}) unfiltered WHERE NOT ${isLimitReached}`;
 }
 
-/** Ranks narrow rows, and completes only those returned. */
-function selectItems(variant: Variant): Sql {
-  const topGroups = variant.filter === 'all' ? selectTopUnfilteredGroups(variant) : selectTopGroups(variant);
+/** Completes the narrow rows of `topGroups`. */
+function selectItems(topGroups: Sql): Sql {
   return sql`
     SELECT r.id, r.species_id AS "speciesId", r.count, spot.*, r.origin, r.photo_id AS "photoId", r.rarity,
       ${formatInstant(sql`r.observed_at`)} AS "observedAt", ranked.wished, ranked.reports, ranked.total
@@ -126,7 +125,9 @@ function selectItems(variant: Variant): Sql {
 
 function defineModeStatements(mode: RadarMode) {
   const defineVariant = (filter: RadarFilter) =>
-    defineStatement<RadarParameters>((getPlaceholder) => selectItems({ mode, filter, getPlaceholder }));
+    defineStatement<RadarParameters>((getPlaceholder) =>
+      selectItems(selectTopGroups({ mode, filter, getPlaceholder })),
+    );
   return {
     all: defineVariant('all'),
     rare: defineVariant('rare'),
@@ -137,6 +138,12 @@ function defineModeStatements(mode: RadarMode) {
 
 const STATEMENTS = { nearby: defineModeStatements('nearby'), nationwide: defineModeStatements('nationwide') };
 
+/** In a smaller area, wish birds and rare birds seldom reach `ITEM_LIMIT`, so reading them first only adds time. */
+const MIN_WIDE_RADIUS_KM = 50;
+const WIDE_UNFILTERED_STATEMENT = defineStatement<RadarParameters>((getPlaceholder) =>
+  selectItems(selectTopUnfilteredGroups({ mode: 'nearby', filter: 'all', getPlaceholder })),
+);
+
 /** Selects the newest visible report of each species and cell: wish birds first, then rarest, then newest. */
 export function selectRadar(viewerId: string, query: RadarQuery, since: Date): PreparedQuery {
   const { mode, filter = DEFAULT_RADAR_FILTER[mode], lat, lng, radiusKm } = query;
@@ -144,7 +151,8 @@ export function selectRadar(viewerId: string, query: RadarQuery, since: Date): P
     mode === 'nearby' && lat !== undefined && lng !== undefined
       ? boundsAround({ lat, lng }, radiusKm + CELL_REACH_KM)
       : NETHERLANDS;
-  const bindParameters = STATEMENTS[mode][filter];
+  const bindParameters =
+    filter === 'all' && radiusKm >= MIN_WIDE_RADIUS_KM ? WIDE_UNFILTERED_STATEMENT : STATEMENTS[mode][filter];
   return bindParameters({
     viewerId,
     since: since.toISOString(),
