@@ -2,7 +2,7 @@
 import type { SightingsQuery } from '@kievit/domain';
 import { maySeeSighting } from '../access/visibility.ts';
 import { empty, sql, type Queries, type Sql } from '../database/database.ts';
-import { containsText } from '../database/text-sql.ts';
+import { containsText, hasTrigram } from '../database/text-sql.ts';
 import { olderThan, PAGE_SIZE } from '../http/paging.ts';
 import { selectTimeline } from './timeline.query.ts';
 
@@ -25,6 +25,7 @@ interface SearchTerms {
 
 export const RECENT_ROW_COUNT = 2000;
 const EXTENDED_ROW_COUNT = 16_000;
+const NO_ROW_LIMIT = null;
 
 /** Condition that the viewer may see the `sighting` row aliased `s`, which must belong to `ownerId`. */
 export function isVisibleInLogbook({ ownerId, viewerId, isPublicOnly }: LogbookScope): Sql {
@@ -40,7 +41,7 @@ const selectPageSource = (request: PageRequest) =>
   request.speciesId ? selectOwnSightings(request) : selectTimeline(request.ownerId);
 
 /** With a subquery as the limit, the planner chooses an ordered index scan even if it underestimates `source`. */
-const selectNewest = (request: PageRequest, source: Sql, rowCount: number) => sql`
+const selectNewest = (request: PageRequest, source: Sql, rowCount: number | null) => sql`
   SELECT s.id, s.observed_at, s.species_id, s.search_text FROM (${source}) s
   WHERE ${olderThan(request.cursor, sql`s.observed_at, s.id`)} AND ${isVisibleInLogbook(request)}
     ${request.speciesId ? sql`AND s.species_id = ${request.speciesId}` : empty}
@@ -68,12 +69,15 @@ export async function searchPageIds(
   const isSpeciesMatch = speciesIds.length > 0 ? sql`species_id = ANY (${speciesIds}::text[])` : sql`false`;
   const isTextMatch = foldedText ? containsText(sql`search_text`, foldedText) : sql`false`;
 
-  const searchRecentRows = (rowCount: number) =>
+  const searchRecentRows = (rowCount: number | null) =>
     readIds(
       queries,
       sql`SELECT id FROM (${selectNewest(request, selectPageSource(request), rowCount)}) recent
         WHERE ${isSpeciesMatch} OR ${isTextMatch} ORDER BY observed_at DESC, id DESC LIMIT ${PAGE_SIZE + 1}`,
     );
+  // No index finds a shorter text, so one scan that stops at a full page reads the fewest rows.
+  if (foldedText && !hasTrigram(foldedText)) return searchRecentRows(NO_ROW_LIMIT);
+
   let recentIds = await searchRecentRows(RECENT_ROW_COUNT);
   // From a quarter of a page on, a longer scan is likely to fill the page and reads less than all matches.
   if (recentIds.length >= PAGE_SIZE / 4 && recentIds.length <= PAGE_SIZE) {
