@@ -85,7 +85,7 @@ export function DetailsStep(props: DetailsStepProps) {
       {notice !== undefined && <Banner icon="pin" text={notice} />}
       {photoField}
       {pickedPhoto && <PhotoMetadataOffer key={pickedPhoto.uri} photo={pickedPhoto} onAccept={updateDraft} />}
-      {draft.speciesId !== '' && <SpeciesField speciesId={draft.speciesId} onPress={onChangeSpecies} />}
+      <SpeciesField speciesId={draft.speciesId} onPress={onChangeSpecies} />
       <ObservedAtFields
         value={observedAt}
         error={errors.observedAt}

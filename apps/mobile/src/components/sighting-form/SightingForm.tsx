@@ -1,6 +1,6 @@
 import type { Visibility } from '@kievit/domain';
 import { useIsFocused } from 'expo-router';
-import { Activity, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Screen } from '@/components/ui';
 import { useBackButton } from '@/hooks/useBackButton';
@@ -55,9 +55,21 @@ export function SightingForm({ sighting, visibility, quickSave, ...detailsProps 
   const visibilityChips = (
     <VisibilityChips value={visibility} onChange={(value) => updateDraft({ visibility: value })} />
   );
+
+  if (hasSpecies && !isChangingSpecies) {
+    return (
+      <DetailsStep
+        {...detailsProps}
+        photoField={photoField}
+        visibilityChips={visibilityChips}
+        onChangeSpecies={() => setIsChangingSpecies(true)}
+      />
+    );
+  }
+
   // A timed-out quick-save continues in the fields, which the picker would cover.
   const availableQuickSave = isChangingSpecies ? undefined : quickSave;
-  const speciesStep = (
+  return (
     <Screen
       list
       ground="card"
@@ -73,21 +85,5 @@ export function SightingForm({ sighting, visibility, quickSave, ...detailsProps 
     >
       <SpeciesPicker header={photoField} quickSave={availableQuickSave} onSelect={selectSpecies} />
     </Screen>
-  );
-
-  if (isChangingSpecies) return speciesStep;
-  return (
-    <>
-      {!hasSpecies && speciesStep}
-      {/* React renders the hidden fields in idle time, so choosing a species only reveals them. */}
-      <Activity mode={hasSpecies ? 'visible' : 'hidden'}>
-        <DetailsStep
-          {...detailsProps}
-          photoField={photoField}
-          visibilityChips={visibilityChips}
-          onChangeSpecies={() => setIsChangingSpecies(true)}
-        />
-      </Activity>
-    </>
   );
 }
