@@ -6,9 +6,10 @@ import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { openIdentify } from '@/lib/open-identify';
 import { continueInSightingForm } from '@/lib/open-sighting-form';
 import { useLocation } from '@/services/location';
+import { getOutbox } from '@/services/outbox/account-outbox';
 import { pressButton } from '../support/actions';
 import { fakeServer } from '../support/fake-server';
-import { openApp } from '../support/open-app';
+import { ANNA, openApp } from '../support/open-app';
 import { fakePhotoFiles, JPEG_ASSET } from '../support/photo-fakes';
 
 jest.mock('expo-image-picker', () => ({
@@ -90,6 +91,16 @@ it('reports a save that cannot be stored and keeps the form', async () => {
     },
   );
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Fishing in the canal');
+});
+
+it('keeps Save disabled when the species is changed during a save', async () => {
+  await openHeronForm();
+  await screen.findByLabelText('Adjust place: Utrecht');
+  jest.spyOn(getOutbox(ANNA.id), 'createSighting').mockReturnValueOnce(new Promise(() => undefined));
+  await pressButton('Save');
+  await pressButton('Change species: Grey Heron');
+  await pressButton('Back');
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
 
 it('merges the result of Identify into the form that opened it', async () => {

@@ -1,5 +1,5 @@
 import { LIMITS } from '@kievit/domain';
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -34,18 +34,19 @@ export interface DetailsProps {
 interface DetailsStepProps extends DetailsProps {
   photoField: ReactNode;
   visibilityChips: ReactNode;
+  /** Held by the parent, because this step unmounts while the species is being changed. */
+  isSaving: boolean;
+  setIsSaving: (isSaving: boolean) => void;
   onChangeSpecies: () => void;
 }
 
 /** The form's fields and its Save button. */
 export function DetailsStep(props: DetailsStepProps) {
   const { title, draftState, observedAt, location, locationStatus, notice, onSave } = props;
-  const { photoField, visibilityChips, onChangeSpecies } = props;
+  const { photoField, visibilityChips, isSaving, setIsSaving, onChangeSpecies } = props;
   const { form, draft, updateDraft, errors } = draftState;
   const { t } = useTranslation(['sighting', 'common']);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-  // Stays true after a save, so that a second tap during the closing transition saves nothing.
-  const [isSaving, setIsSaving] = useState(false);
   const pickedPhoto = getPickedPhoto(draft);
 
   function scrollToErrors(fieldErrors: FieldErrors<SightingDraft> = {}): void {

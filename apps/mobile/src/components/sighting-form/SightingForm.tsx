@@ -27,6 +27,8 @@ export function SightingForm({ sighting, visibility, quickSave, ...detailsProps 
   const { title, draftState } = detailsProps;
   const { draft, updateDraft } = draftState;
   const [isChangingSpecies, setIsChangingSpecies] = useState(false);
+  // Stays true after a save, so that a second tap during the closing transition saves nothing.
+  const [isSaving, setIsSaving] = useState(false);
   const hasSpecies = draft.speciesId !== '';
   const pickedPhoto = getPickedPhoto(draft);
   const isFocused = useIsFocused();
@@ -62,6 +64,8 @@ export function SightingForm({ sighting, visibility, quickSave, ...detailsProps 
         {...detailsProps}
         photoField={photoField}
         visibilityChips={visibilityChips}
+        isSaving={isSaving}
+        setIsSaving={setIsSaving}
         onChangeSpecies={() => setIsChangingSpecies(true)}
       />
     );
