@@ -3,17 +3,20 @@ import { expect, it } from 'vitest';
 import { BIRD } from '../../../test/support/api-client.ts';
 import { importRows } from '../../../test/support/imports.ts';
 import { PAGE_SIZE } from '../src/http/paging.ts';
-import { RECENT_ROW_COUNT } from '../src/sightings/logbook-page.query.ts';
+import { RECENT_ROW_COUNT } from '../src/sightings/logbook-search.query.ts';
 import { startTestServer } from './support/index.ts';
 
 const { api } = await startTestServer();
 const account = await api.signUp();
+
+const SPOONBILL = 'platalea-leucorodia';
 
 /** Oldest first: the herons at the end fill the recent rows, so only the indexes can find the other rows. */
 const ROWS = [
   { speciesId: BIRD.lapwing, note: 'Kievit met kuikens' },
   { speciesId: BIRD.bluethroat, note: 'Kanji 𠮷田' },
   ...Array.from({ length: PAGE_SIZE + 5 }, () => ({ placeName: 'De Slufter' })),
+  ...Array.from({ length: PAGE_SIZE + 5 }, () => ({ speciesId: SPOONBILL })),
   ...Array.from({ length: RECENT_ROW_COUNT }, () => ({ placeName: 'Utrecht' })),
 ];
 /** Gives `PAGE_SIZE` matches in the recent rows, and one more before them. */
@@ -40,6 +43,7 @@ it.each([
   ['misspelled species', 'blauborst', BIRD.bluethroat],
   ['note', 'kuikens', BIRD.lapwing],
   ['note, given two letters', 'ku', BIRD.lapwing],
+  ['note, given its last character', '田', BIRD.bluethroat],
   ['note with a surrogate pair', 'kanji𠮷田', BIRD.bluethroat],
   ['species and note at once', 'kievit', BIRD.lapwing],
 ])('finds an old sighting exactly once by its %s', async (_field, searchText, expectedSpeciesId) => {
@@ -51,17 +55,23 @@ it('finds nothing if only the start of a long term matches', async () => {
   expect((await searchLog('q=sluftervallei')).items).toEqual([]);
 });
 
-it('pages through old matches without gaps or repeats', async () => {
-  const firstPage = await searchLog('q=slufter');
-  const secondPage = await searchLog(`q=slufter&cursor=${firstPage.nextCursor ?? ''}`);
+it.each([
+  ['place', 'slufter', 2],
+  ['species', 'lepelaar', 2 + PAGE_SIZE + 5],
+])(
+  'pages through the old matches of a %s without gaps or repeats',
+  async (_field, searchText, firstRowIndex) => {
+    const firstPage = await searchLog(`q=${searchText}`);
+    const secondPage = await searchLog(`q=${searchText}&cursor=${firstPage.nextCursor ?? ''}`);
 
-  const expectedTimes = Array.from({ length: PAGE_SIZE + 5 }, (_, index) =>
-    getObservedAt(index + 2),
-  ).reverse();
-  expect([...firstPage.items, ...secondPage.items].map(({ observedAt }) => observedAt)).toEqual(
-    expectedTimes,
-  );
-});
+    const expectedTimes = Array.from({ length: PAGE_SIZE + 5 }, (_, index) =>
+      getObservedAt(firstRowIndex + index),
+    ).reverse();
+    expect([...firstPage.items, ...secondPage.items].map(({ observedAt }) => observedAt)).toEqual(
+      expectedTimes,
+    );
+  },
+);
 
 it('continues past the recent rows for a term that nearly fills the page', async () => {
   const { nextCursor } = await searchLog('q=zingend');

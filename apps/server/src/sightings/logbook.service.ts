@@ -18,10 +18,10 @@ import { CatalogueService } from '../species/catalogue.service.ts';
 import {
   findPageIds,
   isVisibleInLogbook,
-  searchPageIds,
   type PageRequest,
   type LogbookScope,
 } from './logbook-page.query.ts';
+import { searchPageIds } from './logbook-search.query.ts';
 import { selectSightings, toSighting, type SightingRow } from './sighting.view.ts';
 
 /** One person's sightings and lists, as far as the viewer may see them. */

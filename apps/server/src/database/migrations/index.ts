@@ -12,6 +12,7 @@ import { TimelineIndex1799400000000 } from './1799400000000-timeline-index.ts';
 import { ImportDuplicates1799400000100 } from './1799400000100-import-duplicates.ts';
 import { JobHeartbeats1799400000101 } from './1799400000101-job-heartbeats.ts';
 import { ImportOrigins1799500000100 } from './1799500000100-import-origins.ts';
+import { ShardedTextIndex1799600000000 } from './1799600000000-sharded-text-index.ts';
 
 /** In order. A released migration never changes: add another. */
 export const MIGRATIONS = [
@@ -29,4 +30,5 @@ export const MIGRATIONS = [
   ImportDuplicates1799400000100,
   JobHeartbeats1799400000101,
   ImportOrigins1799500000100,
+  ShardedTextIndex1799600000000,
 ];
