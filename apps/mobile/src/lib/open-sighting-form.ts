@@ -1,5 +1,5 @@
 import { appPaths } from '@kievit/domain';
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import type { PickedPhoto } from '@/services/pick-photo';
 import { hideCurrentToast } from '@/stores/overlays';
 import { createRoutePayload } from './route-payload';
@@ -26,15 +26,19 @@ function prepareFormRoute({ speciesId, photo }: FormPrefill) {
 
 export const preloadSightingForm = () => router.prefetch(BLANK_FORM_PATH);
 
-/** Opens the form for a new sighting. */
-export function openSightingForm(prefill?: FormPrefill): void {
+function openFormRoute(route: Href): void {
   // The toast of the previous save would cover the form's visibility chips.
   hideCurrentToast();
-  router.push(prefill ? prepareFormRoute(prefill) : BLANK_FORM_PATH);
+  router.push(route);
+}
+
+/** Opens the form for a new sighting. */
+export function openSightingForm(prefill?: FormPrefill): void {
+  openFormRoute(prefill ? prepareFormRoute(prefill) : BLANK_FORM_PATH);
 }
 
 export function openEditForm(sightingId: string): void {
-  router.push(`${appPaths.sighting(sightingId)}/edit`);
+  openFormRoute(`${appPaths.sighting(sightingId)}/edit`);
 }
 
 /** Returns a function that removes `listener`. */

@@ -4,9 +4,10 @@ import { getCurrentPositionAsync } from 'expo-location';
 import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { openIdentify } from '@/lib/open-identify';
-import { continueInSightingForm } from '@/lib/open-sighting-form';
+import { continueInSightingForm, openEditForm, openSightingForm } from '@/lib/open-sighting-form';
 import { useLocation } from '@/services/location';
 import { getOutbox } from '@/services/outbox/account-outbox';
+import { showToast } from '@/stores/overlays';
 import { pressButton } from '../support/actions';
 import { fakeServer } from '../support/fake-server';
 import { ANNA, openApp } from '../support/open-app';
@@ -101,6 +102,18 @@ it('keeps Save disabled when the species is changed during a save', async () => 
   await pressButton('Change species: Grey Heron');
   await pressButton('Back');
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+it.each([
+  ['a new sighting', () => openSightingForm()],
+  ['an edit', () => openEditForm('sighting-id')],
+])('hides the toast when the form opens for %s', async (_purpose, openForm) => {
+  await openApp('/log');
+  await screen.findByRole('tab', { name: 'Sightings' });
+  act(() => showToast({ text: 'Grey Heron saved' }));
+  const toastText = screen.getByText('Grey Heron saved');
+  act(openForm);
+  expect(toastText).not.toBeOnTheScreen();
 });
 
 it('merges the result of Identify into the form that opened it', async () => {
