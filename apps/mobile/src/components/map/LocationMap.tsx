@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Icon, Row, Sheet, Text, Touchable } from '@/components/ui';
+import { useIsAfterFirstFrame } from '@/hooks/useHasElapsed';
 import { formatCoordinates } from '@/lib/format-coordinates';
 import { openDirections } from '@/lib/open-directions';
 import type { MapMarker } from '@/platform/map';
@@ -77,10 +78,12 @@ function DirectionsRow({ position, rounded }: LocationMapProps) {
 export function LocationMap(props: LocationMapProps) {
   const { t } = useTranslation('map');
   const [isEnlarged, setIsEnlarged] = useState(false);
+  // Creating the map view would delay the first frame of the screen.
+  const isAfterFirstFrame = useIsAfterFirstFrame();
   return (
     <View style={styles.card}>
       <View style={styles.preview}>
-        <PositionMap {...props} isInteractive={false} />
+        {isAfterFirstFrame && <PositionMap {...props} isInteractive={false} />}
         <Touchable label={t('spot.enlarge')} onPress={() => setIsEnlarged(true)} style={styles.enlarge}>
           <View style={styles.enlargeIcon}>
             <Icon name="scan" size={18} />
