@@ -38,7 +38,7 @@ const serverHostName = getServerHostName(process.env.EXPO_PUBLIC_API_URL);
 const config: ExpoConfig = {
   name: 'Kievit',
   slug: 'kievit',
-  version: '1.0.2',
+  version: '1.0.3',
   scheme: 'kievit',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
@@ -48,14 +48,14 @@ const config: ExpoConfig = {
   locales: { en: { ios: PERMISSION_TEXTS.en }, nl: { ios: PERMISSION_TEXTS.nl } },
   ios: {
     bundleIdentifier: APP_IDENTIFIER,
-    buildNumber: '3',
+    buildNumber: '4',
     associatedDomains: [`webcredentials:${serverHostName}`, `applinks:${serverHostName}`],
     config: { usesNonExemptEncryption: false },
     infoPlist: { ...PERMISSION_TEXTS.en, NSAppTransportSecurity: { NSAllowsArbitraryLoads: false } },
   },
   android: {
     package: APP_IDENTIFIER,
-    versionCode: 3,
+    versionCode: 4,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon-monochrome.png',
