@@ -5,19 +5,22 @@ import { afterAll, beforeEach, expect, it, onTestFinished } from 'vitest';
 import { WorkerHeartbeat } from '../src/core/worker-heartbeat.ts';
 import { databaseOptions, openMigrated } from '../src/database/connection.ts';
 import { Database, sql } from '../src/database/database.ts';
+import { closePgPool, createPgPool } from '../src/database/pg-pool.ts';
 
 const scratchDatabase = await createScratchDatabase('test');
 const dataSource = await openMigrated(
   databaseOptions({ DATABASE_URL: scratchDatabase.url, DATABASE_POOL_SIZE: 2 }),
 );
 const database = new Database(dataSource);
-const workerUtils = await makeWorkerUtils({ connectionString: scratchDatabase.url });
+const pgPool = createPgPool({ connectionString: scratchDatabase.url, max: 1 });
+const workerUtils = await makeWorkerUtils({ pgPool });
 const events = new EventEmitter();
 const heartbeat = new WorkerHeartbeat(workerUtils, events);
 
 beforeEach(() => database.rows(sql`TRUNCATE worker_heartbeat, graphile_worker._private_jobs`));
 afterAll(async () => {
-  await Promise.all([heartbeat.stopHeartbeat(), dataSource.destroy()]);
+  await heartbeat.stopHeartbeat();
+  await Promise.all([closePgPool(pgPool), dataSource.destroy()]);
   await scratchDatabase.drop();
 });
 

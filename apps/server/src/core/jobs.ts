@@ -14,8 +14,10 @@ import {
   type CronItem,
   type Runner,
 } from 'graphile-worker';
+import type { Pool } from 'pg';
 import type { z } from 'zod';
 import { sql, type Transaction } from '../database/database.ts';
+import { closePgPool, createPgPool } from '../database/pg-pool.ts';
 import { SETTINGS, type Settings } from '../settings.ts';
 import { WorkerHeartbeat } from './worker-heartbeat.ts';
 
@@ -38,10 +40,16 @@ export class Jobs implements OnApplicationBootstrap, OnModuleDestroy {
   private readonly logger = new Logger(Jobs.name);
   private readonly tasks: Record<string, (payload: unknown) => Promise<void>> = {};
   private readonly schedules: CronItem[] = [];
+  private readonly runnerPgPool: Pool;
+  /** Separate from `runnerPgPool`, so that a saturated pool cannot delay the heartbeat. */
+  private readonly heartbeatPgPool: Pool;
   private runner?: Runner;
   private heartbeat?: WorkerHeartbeat;
 
-  constructor(@Inject(SETTINGS) private readonly settings: Settings) {}
+  constructor(@Inject(SETTINGS) settings: Pick<Settings, 'DATABASE_URL'>) {
+    this.runnerPgPool = createPgPool({ connectionString: settings.DATABASE_URL, max: CONCURRENT_JOBS + 1 });
+    this.heartbeatPgPool = createPgPool({ connectionString: settings.DATABASE_URL, max: 1 });
+  }
 
   /** Call from a constructor. The name and the payload are stored, so a later release must still read them. */
   define<Payload>(
@@ -77,21 +85,18 @@ export class Jobs implements OnApplicationBootstrap, OnModuleDestroy {
   }
 
   async onApplicationBootstrap(): Promise<void> {
-    const connectionString = this.settings.DATABASE_URL;
     const events = new EventEmitter();
     const logger = new WorkerLogger(() => (level: string, message) => {
       if (level === 'error') this.logger.error(message);
       if (level === 'warning') this.logger.warn(message);
     });
-    // The heartbeat has its own connection, so that a saturated pool cannot delay it.
     this.heartbeat = new WorkerHeartbeat(
-      await makeWorkerUtils({ connectionString, maxPoolSize: 1, logger }),
+      await makeWorkerUtils({ pgPool: this.heartbeatPgPool, logger }),
       events,
     );
     this.runner = await run({
-      connectionString,
+      pgPool: this.runnerPgPool,
       concurrency: CONCURRENT_JOBS,
-      maxPoolSize: CONCURRENT_JOBS + 1,
       noHandleSignals: true,
       taskList: this.tasks,
       parsedCronItems: parseCronItems(this.schedules),
@@ -103,5 +108,8 @@ export class Jobs implements OnApplicationBootstrap, OnModuleDestroy {
   async onModuleDestroy(): Promise<void> {
     await this.runner?.stop();
     await this.heartbeat?.stopHeartbeat();
+    // `runner.stop()` does not await the query that records the outcome of the last job.
+    await closePgPool(this.runnerPgPool);
+    await closePgPool(this.heartbeatPgPool);
   }
 }

@@ -1,8 +1,9 @@
 import { MINUTE_MS } from '@kievit/domain';
-import { runMigrations as migrateJobQueue, Logger as WorkerLogger } from 'graphile-worker';
+import { Logger as WorkerLogger, runMigrations } from 'graphile-worker';
 import { DataSource, DefaultNamingStrategy, type DataSourceOptions } from 'typeorm';
 import type { Settings } from '../settings.ts';
 import { MIGRATIONS } from './migrations/index.ts';
+import { closePgPool, createPgPool } from './pg-pool.ts';
 
 class SnakeCaseColumns extends DefaultNamingStrategy {
   override columnName(propertyName: string, customName?: string): string {
@@ -27,15 +28,21 @@ export const databaseOptions = (
   },
 });
 
+async function migrateJobQueue(options: DataSourceOptions): Promise<void> {
+  const pgPool = createPgPool({ connectionString: 'url' in options ? options.url : undefined, max: 1 });
+  try {
+    await runMigrations({ pgPool, logger: new WorkerLogger(() => () => undefined) });
+  } finally {
+    await closePgPool(pgPool);
+  }
+}
+
 /** Servers that start together take turns, so that each migration runs once. */
 export async function openMigrated(options: DataSourceOptions): Promise<DataSource> {
   const dataSource = await new DataSource(options).initialize();
   await dataSource.transaction(async (turn) => {
     await turn.query(`SELECT pg_advisory_xact_lock(hashtextextended('migrations', 0))`);
-    await migrateJobQueue({
-      connectionString: 'url' in options ? options.url : undefined,
-      logger: new WorkerLogger(() => () => undefined),
-    });
+    await migrateJobQueue(options);
     await dataSource.runMigrations();
   });
   return dataSource;
