@@ -25,7 +25,7 @@ interface WorkerFixtures {
   appUrl: string;
   /** Extra settings for the server. Override it with `test.extend`; the spec then runs in its own worker. */
   serverEnv: NodeJS.ProcessEnv;
-  server: { api: ApiClient; database: pg.Pool };
+  server: { api: ApiClient; database: pg.Client };
 }
 
 interface TestFixtures {
@@ -59,7 +59,9 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
         PUBLIC_URL: appUrl,
         ...serverEnv,
       });
-      const database = new pg.Pool({ connectionString: scratch.url, max: 1 });
+      // Unlike `Pool.end()`, `Client.end()` waits for the socket to close, so the drop below cannot terminate it.
+      const database = new pg.Client(scratch.url);
+      await database.connect();
       await provide({ api: server.api, database });
       await Promise.all([database.end(), server.stop('SIGKILL')]);
       await Promise.all([scratch.drop(), rm(media, { recursive: true })]);
